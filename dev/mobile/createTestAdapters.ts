@@ -1,0 +1,84 @@
+import { hash, randomUUID } from 'node:crypto';
+
+import { createClock } from '@sinonjs/fake-timers';
+import { noop } from 'es-toolkit';
+import { io } from 'socket.io-client';
+import initSqlJs from 'sql.js';
+
+import type { DeviceAdapters, SecureStorage } from '@/adapters/DeviceAdapters';
+
+import { createListenerSet } from './createListenerSet';
+import { createMemoryDatabaseFile, createSqlJsSqlite } from './createSqlJsSqlite';
+
+export interface TestAdapters extends DeviceAdapters {
+  /** Moves the phone's clock, which otherwise stands still, and fires the timers that fall due. */
+  advanceSeconds: (seconds: number) => void;
+  setForeground: (isForeground: boolean) => void;
+  notifyConnectivityChange: () => void;
+  receiveUrl: (url: string) => void;
+  copiedTexts: string[];
+  openedUrls: string[];
+  reportedErrors: unknown[];
+}
+
+function createMemorySecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    deleteItem: async (key) => void values.delete(key),
+  };
+}
+
+/** One phone. Its storage outlives a session, so passing it to a new session is a restart of the app. */
+export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): TestAdapters {
+  const fakeClock = createClock(Date.now());
+  const appStateListeners = createListenerSet<boolean>();
+  const connectivityListeners = createListenerSet();
+  const urlListeners = createListenerSet<string>();
+  const copiedTexts: string[] = [];
+  const openedUrls: string[] = [];
+  const reportedErrors: unknown[] = [];
+  let isForeground = true;
+
+  return {
+    description: { name: 'Test phone', platform: 'ios' },
+    locale: { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true },
+    clock: {
+      now: () => fakeClock.now,
+      setTimeout(callback, delayMs) {
+        const timer = fakeClock.setTimeout(callback, delayMs);
+        return () => fakeClock.clearTimeout(timer);
+      },
+    },
+    secureStorage: createMemorySecureStorage(),
+    sqlite: createSqlJsSqlite(initSqlJs(), createMemoryDatabaseFile()),
+    appState: { isForeground: () => isForeground, subscribe: appStateListeners.subscribe },
+    connectivity: { subscribe: connectivityListeners.subscribe },
+    crypto: { createUuid: randomUUID, computeSha256: async (text) => hash('sha256', text) },
+    links: {
+      getInitialUrl: async () => null,
+      subscribe: urlListeners.subscribe,
+      openUrl: async (url) => void openedUrls.push(url),
+      openSettings: async () => void openedUrls.push('app-settings:'),
+    },
+    createSocket: io,
+    copyText: async (text) => void copiedTexts.push(text),
+    playHaptic: noop,
+    clearImageCache: async () => undefined,
+    hideSplashScreen: noop,
+    reportError: (error) => reportedErrors.push(error),
+    ...overrides,
+
+    advanceSeconds: (seconds) => void fakeClock.tick(seconds * 1000),
+    setForeground(value) {
+      isForeground = value;
+      appStateListeners.notifyListeners(value);
+    },
+    notifyConnectivityChange: connectivityListeners.notifyListeners,
+    receiveUrl: urlListeners.notifyListeners,
+    copiedTexts,
+    openedUrls,
+    reportedErrors,
+  };
+}

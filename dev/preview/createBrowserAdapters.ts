@@ -1,0 +1,72 @@
+import { noop } from 'es-toolkit';
+import { del, get, set } from 'idb-keyval';
+import { io } from 'socket.io-client';
+import initSqlJs from 'sql.js';
+import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { DeviceAdapters, Unsubscribe } from '@/adapters/DeviceAdapters';
+import { systemClock } from '@/adapters/systemClock';
+
+import { createSqlJsSqlite } from '../mobile/createSqlJsSqlite';
+
+function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
+  eventNames.forEach((eventName) => window.addEventListener(eventName, listener));
+  return () => eventNames.forEach((eventName) => window.removeEventListener(eventName, listener));
+}
+
+/** The page's fragment stands in for a deep link, as in `/#tern://…`. */
+function getFragmentUrl(): string {
+  return location.hash.slice(1);
+}
+
+export function createBrowserAdapters(deviceKey: string): DeviceAdapters {
+  const databaseKey = `database:${deviceKey}`;
+  return {
+    description: { name: 'Browser preview', platform: 'android' },
+    locale: {
+      languageTag: navigator.language,
+      regionCode: new Intl.Locale(navigator.language).region ?? null,
+      uses24HourClock: !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+    },
+    clock: systemClock,
+    secureStorage: {
+      getItem: async (key) => sessionStorage.getItem(key),
+      setItem: async (key, value) => sessionStorage.setItem(key, value),
+      deleteItem: async (key) => sessionStorage.removeItem(key),
+    },
+    sqlite: createSqlJsSqlite(initSqlJs({ locateFile: () => sqliteWasmUrl }), {
+      readBytes: () => get(databaseKey),
+      writeBytes: (bytes) => set(databaseKey, bytes),
+      deleteBytes: () => del(databaseKey),
+    }),
+    appState: {
+      isForeground: () => !document.hidden,
+      subscribe: (listener) => subscribeToEvents(['visibilitychange'], () => listener(!document.hidden)),
+    },
+    connectivity: { subscribe: (listener) => subscribeToEvents(['online', 'offline'], listener) },
+    crypto: {
+      createUuid: () => crypto.randomUUID(),
+      async computeSha256(text) {
+        const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+        return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+      },
+    },
+    links: {
+      getInitialUrl: async () => getFragmentUrl() || null,
+      subscribe: (listener) => subscribeToEvents(['hashchange'], () => listener(getFragmentUrl())),
+      openUrl: async (url) =>
+        void window.open(
+          url.startsWith('tern:') ? `#${url}` : url,
+          url.startsWith('tern:') ? '_self' : '_blank',
+          'noopener',
+        ),
+      openSettings: async () => alert('On a phone, this opens the system settings for Tern.'),
+    },
+    createSocket: io,
+    copyText: (text) => navigator.clipboard.writeText(text),
+    playHaptic: noop,
+    clearImageCache: async () => undefined,
+    hideSplashScreen: noop,
+    reportError: (error) => console.error(error),
+  };
+}

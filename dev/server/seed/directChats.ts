@@ -1,0 +1,121 @@
+import type { PersonKey } from './people';
+import { DAY_MINUTES, HOUR_MINUTES } from './SeedContext';
+
+/** Messages a minute apart. They are unread from the other person's last line on, unless `isRead` is set. */
+export interface Exchange {
+  members: [PersonKey, PersonKey];
+  minutesAgo: number;
+  lines: [sender: PersonKey, text: string][];
+  isRead?: boolean;
+}
+
+/** Oldest first within each chat. */
+export const EXCHANGES: Exchange[] = [
+  {
+    members: ['maya', 'lucia'],
+    minutesAgo: DAY_MINUTES + 40,
+    lines: [
+      ['maya', 'Booked! I’m coming to Granada tomorrow ✈️'],
+      ['lucia', '¡Qué alegría! Te preparo la habitación de invitados.'],
+      ['lucia', '🎉🎉'],
+      ['maya', 'Do I need a warm coat?'],
+      ['lucia', 'Sí, por la noche hace mucho frío.'],
+    ],
+  },
+  {
+    members: ['maya', 'lucia'],
+    minutesAgo: 8,
+    lines: [
+      ['maya', 'At the gate now'],
+      ['maya', 'I land at six, so I’m free all evening'],
+      ['lucia', 'Conozco un sitio de tapas buenísimo 😍'],
+      ['lucia', '¿Nos vemos a las ocho en la plaza?'],
+    ],
+  },
+  {
+    members: ['maya', 'chen'],
+    minutesAgo: 45,
+    isRead: true,
+    lines: [
+      ['maya', 'Morning! Any news from the factory?'],
+      ['chen', '样品明天上午寄出。'],
+      ['chen', '我们明天去杭州开会'],
+      ['maya', 'Great, send me the tracking number when you have it'],
+    ],
+  },
+  {
+    members: ['maya', 'priya'],
+    minutesAgo: 2 * HOUR_MINUTES,
+    lines: [
+      ['maya', 'Can we move our one-to-one to three?'],
+      ['priya', 'हाँ, तीन बजे ठीक है।'],
+      ['priya', 'I’ll book the small room'],
+      ['priya', 'Bring the pricing notes too'],
+    ],
+  },
+  {
+    members: ['maya', 'omar'],
+    minutesAgo: DAY_MINUTES + 10,
+    isRead: true,
+    lines: [
+      ['maya', 'The contract is signed. Thank you for all the late nights!'],
+      ['omar', 'مبروك! هذا خبر رائع.'],
+      ['omar', 'Lunch is on me next week'],
+    ],
+  },
+  {
+    members: ['maya', 'jonas'],
+    minutesAgo: DAY_MINUTES + 90,
+    isRead: true,
+    lines: [
+      ['jonas', 'Das Wetter am Samstag sieht gut aus ☀️'],
+      ['maya', 'Then let’s do the lake route'],
+      ['jonas', 'Wer bringt das Zelt mit?'],
+    ],
+  },
+  {
+    members: ['maya', 'aiko'],
+    minutesAgo: 3 * DAY_MINUTES,
+    isRead: true,
+    lines: [
+      ['aiko', '今日はありがとう！楽しかったです。'],
+      ['maya', 'My bowl survived the kiln, just about'],
+      ['maya', 'Same time next week?'],
+    ],
+  },
+  {
+    members: ['maya', 'linh'],
+    minutesAgo: 5 * DAY_MINUTES,
+    lines: [
+      ['linh', 'Chào chị! Em vừa gửi bản thiết kế mới.'],
+      ['maya', 'Love the new icons. Two small notes in the file'],
+    ],
+  },
+  {
+    members: ['maya', 'sam'],
+    minutesAgo: 9 * DAY_MINUTES,
+    isRead: true,
+    lines: [
+      ['sam', 'Do you still have my drill?'],
+      ['maya', 'Define “still”'],
+      ['sam', 'Bring it on Sunday, thief 😄'],
+    ],
+  },
+  {
+    members: ['maya', 'tomas'],
+    minutesAgo: 16 * DAY_MINUTES,
+    isRead: true,
+    lines: [
+      ['maya', 'Happy birthday, Tomás! 🎂'],
+      ['tomas', 'Obrigado! Quando vens a Lisboa?'],
+    ],
+  },
+  {
+    members: ['lucia', 'tomas'],
+    minutesAgo: 4 * HOUR_MINUTES,
+    lines: [
+      ['lucia', 'Maya llega hoy. ¿Te apuntas a cenar?'],
+      ['tomas', 'Claro! Levo os pastéis de nata.'],
+    ],
+  },
+];

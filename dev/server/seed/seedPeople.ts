@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAvatar } from '@dicebear/core';
+import * as notionists from '@dicebear/notionists';
+import { users } from '@tern/server/database/schema/accounts';
+import { attachments } from '@tern/server/database/schema/attachments';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+
+import type { ServerWithFakes } from '../startServerWithFakes';
+import { PEOPLE, type SeedPerson } from './people';
+import type { SeedContext } from './SeedContext';
+import { createUser } from '../testing/fixtures';
+import type { TestClient } from '../testing/TestClient';
+
+const AVATAR_SIZE = 384;
+
+function drawAvatar(
+  seed: string,
+  { backgroundColor, hair, hasBeard }: NonNullable<SeedPerson['avatar']>,
+): Promise<Buffer> {
+  const svg = createAvatar(notionists, {
+    seed,
+    size: AVATAR_SIZE,
+    scale: 125,
+    translateY: 4,
+    backgroundColor: [backgroundColor],
+    hair: [hair],
+    lips: ['variant03', 'variant14', 'variant22', 'variant23', 'variant25'],
+    beardProbability: hasBeard ? 100 : 0,
+    gestureProbability: 0,
+    bodyIconProbability: 0,
+  }).toString();
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+async function seedPerson(server: ServerWithFakes, { avatar, ...fields }: SeedPerson): Promise<TestClient> {
+  const client = await createUser(server, { ...fields, discoverableByPhone: true });
+  if (avatar) {
+    const { database, fileStorage, clock } = server.context;
+    const id = randomUUID();
+    const image = await drawAvatar(fields.displayName, avatar);
+    await fileStorage.writeFile(id, image);
+    await database.insert(attachments).values({
+      id,
+      ownerId: client.userId,
+      fileName: 'avatar.png',
+      mimeType: 'image/png',
+      sizeBytes: image.length,
+      createdAt: clock.now(),
+    });
+    await database.update(users).set({ avatarId: id }).where(eq(users.id, client.userId));
+  }
+  return client;
+}
+
+export async function seedPeople(server: ServerWithFakes): Promise<SeedContext['clients']> {
+  const entries = await Promise.all(
+    Object.entries(PEOPLE).map(async ([key, person]) => [key, await seedPerson(server, person)]),
+  );
+  return Object.fromEntries(entries) as SeedContext['clients'];
+}

@@ -1,0 +1,77 @@
+import { createDirectConversation, createUser, openDirectConversation } from '@tern/dev/server/testing/fixtures';
+
+import { captureScreen, expect, test } from './fixtures';
+import { getButton, getField, getVisibleText, openChat, scrollMessages, sendText, signIn } from '../support/actions';
+
+test('chats', async ({ openPhone, people }) => {
+  const page = await openPhone(people.maya);
+  await openChat(page, 'Jonas Weber');
+  await getField(page, 'Message').fill('I can bring the tent if');
+  await getButton(page, 'Back').tap();
+  await people.chen.sendEvent('conversation:typing', {
+    conversationId: await openDirectConversation(people.chen, people.maya),
+  });
+  await captureScreen(page, 'chats');
+
+  await getButton(page, 'New').tap();
+  await expect(page.getByRole('menu')).toBeVisible();
+  await captureScreen(page, 'chats-menu');
+
+  await getButton(page, 'Close').tap();
+  await openChat(page, 'Lucía Ortega');
+  await captureScreen(page, 'conversation');
+});
+
+test('conversation states', async ({ openPhone, people }) => {
+  const page = await openPhone(people.maya);
+  await openChat(page, 'Omar Haddad');
+  await people.omar.sendEvent('conversation:typing', {
+    conversationId: await openDirectConversation(people.omar, people.maya),
+  });
+  await getField(page, 'Message').fill(
+    'Deal. There is a new place by the river that I have been meaning to try, if you like fish',
+  );
+  await captureScreen(page, 'conversation-typing');
+
+  await page.clock.install();
+  await page.context().setOffline(true);
+  await sendText(page, 'Tuesday works for me');
+  await expect(page.getByRole('img', { name: 'Sending' })).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await sendText(page, 'Or Wednesday');
+  await captureScreen(page, 'conversation-offline');
+
+  await page.context().setOffline(false);
+  await getButton(page, 'Back').tap();
+  await expect(getButton(page, /unsent/)).toBeVisible();
+  await captureScreen(page, 'chats-unsent');
+});
+
+test('conversation scrolled up', async ({ openPhone, server }) => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  await sender.sendNumberedTexts(conversationId, 60);
+  const page = await openPhone(recipient);
+  await openChat(page, 'Alice');
+  await scrollMessages(page, 10);
+  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  await captureScreen(page, 'conversation-unread');
+});
+
+test('chats without data', async ({ openPhone, server }) => {
+  const user = await createUser(server);
+  const page = await openPhone();
+  await page.route('**/conversations', () => undefined);
+  await signIn(page, user.address);
+  await captureScreen(page, 'chats-loading');
+
+  await page.route('**/conversations', (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'chats-error');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getVisibleText(page, 'No chats yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'chats-empty-offline');
+});

@@ -1,0 +1,53 @@
+import { DEVICE_NAME_MAX_LENGTH, truncateGraphemes } from '@tern/protocol';
+import { setStringAsync } from 'expo-clipboard';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Image } from 'expo-image';
+import { getCalendars, getLocales } from 'expo-localization';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+import { io } from 'socket.io-client';
+
+import type { DeviceAdapters } from '../DeviceAdapters';
+import { systemClock } from '../systemClock';
+import { nativeAppState } from './nativeAppState';
+import { nativeConnectivity } from './nativeConnectivity';
+import { nativeLinks } from './nativeLinks';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSqlite } from './nativeSqlite';
+
+function reportError(error: unknown): void {
+  console.error(error);
+}
+
+export function createNativeAdapters(): DeviceAdapters {
+  const [{ languageTag, regionCode }] = getLocales();
+  const [{ uses24hourClock }] = getCalendars();
+  return {
+    description: {
+      name: truncateGraphemes(modelName ?? Platform.OS, DEVICE_NAME_MAX_LENGTH),
+      platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    },
+    locale: { languageTag, regionCode, uses24HourClock: uses24hourClock ?? true },
+    clock: systemClock,
+    secureStorage: nativeSecureStorage,
+    sqlite: nativeSqlite,
+    appState: nativeAppState,
+    connectivity: nativeConnectivity,
+    crypto: { createUuid: randomUUID, computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
+    links: nativeLinks,
+    createSocket: io,
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    playHaptic() {
+      impactAsync(ImpactFeedbackStyle.Medium).catch(reportError);
+    },
+    async clearImageCache() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+    hideSplashScreen,
+    reportError,
+  };
+}

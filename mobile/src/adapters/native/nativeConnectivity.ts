@@ -1,0 +1,16 @@
+import { addEventListener, type NetInfoState } from '@react-native-community/netinfo';
+
+import type { Connectivity } from '../DeviceAdapters';
+
+export const nativeConnectivity: Connectivity = {
+  subscribe(listener) {
+    // NetInfo also reports the initial state and changes of signal strength.
+    let previousState: NetInfoState | undefined;
+    return addEventListener((state) => {
+      if (previousState && (previousState.type !== state.type || previousState.isConnected !== state.isConnected)) {
+        listener();
+      }
+      previousState = state;
+    });
+  },
+};

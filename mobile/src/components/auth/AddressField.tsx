@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useCapabilities } from '@/hooks/app/useCapabilities';
+import { isPhoneInput, type AddressInput } from '@/hooks/auth/addressInput';
+import { getCountry } from '@/utils/countries';
+
+import { CountrySheet } from './CountrySheet';
+
+interface AddressFieldProps {
+  field: { value: AddressInput; onChange: (value: AddressInput) => void; ref?: TextFieldProps['ref'] };
+  isInvalid: boolean;
+  onSubmit: () => void;
+}
+
+/** Takes an e-mail address, or a phone number if the server can send SMS. A national number gets a country picker. */
+export function AddressField({ field: { value, onChange, ref }, isInvalid, onSubmit }: AddressFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [isPickingCountry, setIsPickingCountry] = useState(false);
+  const addressKind = useCapabilities()?.sms ? 'phoneOrEmail' : 'email';
+  const isPhone = addressKind === 'phoneOrEmail' && isPhoneInput(value);
+  const country = getCountry(value.country);
+
+  const countryButton = (
+    <Pressable
+      role="button"
+      aria-label={t('auth.country.change', { name: country.name })}
+      onPress={() => setIsPickingCountry(true)}
+      className="-me-2 min-h-11 flex-row items-center active:opacity-60"
+    >
+      <Text>{`${country.flag} ${country.callingCode}`}</Text>
+      <Icon name="arrow-drop-down" />
+    </Pressable>
+  );
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={t(`auth.${addressKind}`)}
+        icon={isPhone ? 'phone' : 'alternate-email'}
+        leading={isPhone && !value.text.includes('+') ? countryButton : undefined}
+        value={value.text}
+        onChangeText={(text) => onChange({ ...value, text })}
+        error={isInvalid ? t(`auth.invalid.${addressKind}`) : undefined}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        textContentType="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={onSubmit}
+      />
+      {isPickingCountry && (
+        <CountrySheet
+          onSelect={(code) => onChange({ ...value, country: code })}
+          onClose={() => setIsPickingCountry(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useTimeFormatter } from '@/hooks/app/useTime';
+import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
+
+import { MessageStatusIcon } from './MessageStatusIcon';
+
+// A no-break space keeps its width at the end of a line. Two are about as wide as a digit.
+const DIGIT_WIDE_SPACE = '\u00A0\u00A0';
+
+function useMetaText({ message }: MessageItem): string {
+  return useTimeFormatter().formatTime(message.createdAt);
+}
+
+/** A message's time and, for one's own, its status. */
+export function MessageMeta({ item }: { item: MessageItem }): ReactNode {
+  const { status } = item;
+  return (
+    <View className="flex-row items-center gap-[3px]">
+      <Text variant="time" color="text-secondary">
+        {useMetaText(item)}
+      </Text>
+      {status && status !== 'failed' && <MessageStatusIcon status={status} size={status === 'sending' ? 13 : 15} />}
+    </View>
+  );
+}
+
+/** Blank inline text that reserves the width of `MessageMeta` at the end of a paragraph's last line. */
+export function MessageMetaSpacer({ item }: { item: MessageItem }): ReactNode {
+  const spaceCount = useMetaText(item).length + (item.status ? 5 : 1);
+  return <Text variant="inherit" className="text-[11px]">{` ${DIGIT_WIDE_SPACE.repeat(spaceCount)}`}</Text>;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { usePulse } from '@/hooks/app/usePulse';
+import { useTypingUserIds } from '@/hooks/chats/useTypingUserIds';
+
+const DOT_DELAYS_MS = [0, 160, 320];
+
+interface TypingIndicatorProps {
+  conversationId: string;
+  onAppear: (() => void) | undefined;
+}
+
+function TypingDot({ delayMs }: { delayMs: number }): ReactNode {
+  const pulse = usePulse(480, delayMs);
+  const style = useAnimatedStyle(() => ({
+    opacity: 0.45 + pulse.get() * 0.55,
+    transform: [{ translateY: -2 * pulse.get() }],
+  }));
+  return (
+    <Animated.View style={style}>
+      <View className="size-[7px] rounded-full bg-icon" />
+    </Animated.View>
+  );
+}
+
+/** Hidden from screen readers, which get "typing…" from the header. */
+export function TypingIndicator({ conversationId, onAppear }: TypingIndicatorProps): ReactNode {
+  if (useTypingUserIds(conversationId).length === 0) {
+    return null;
+  }
+  return (
+    <View
+      aria-hidden
+      onLayout={onAppear}
+      className="mx-3 mb-2.5 h-9 flex-row items-center gap-1 self-start rounded-[18px] border border-bubble-incoming-border bg-bubble-incoming px-3.5"
+    >
+      {DOT_DELAYS_MS.map((delayMs) => (
+        <TypingDot key={delayMs} delayMs={delayMs} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
+
+import { MessageMeta } from '../MessageMeta';
+
+export function EmojiMessage({ item }: { item: MessageItem }): ReactNode {
+  return (
+    <View className="items-end px-1">
+      <Text variant="inherit" maxFontSizeMultiplier={1.3} className="text-[44px] leading-[56px]">
+        {item.message.body}
+      </Text>
+      <MessageMeta item={item} />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+
+import { useTheme } from '@/theme/theme';
+
+interface OverlayProps extends PropsWithChildren {
+  /** The distance from the top of the screen that stays undimmed. */
+  scrimTop?: number;
+  /** Lays out `children`. */
+  className?: string;
+  onClose: () => void;
+}
+
+/** A modal layer that closes on a tap outside its children, and on Android's back button. */
+export function Overlay({ scrimTop = 0, className = '', onClose, children }: OverlayProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View className={`flex-1 ${className}`} style={useTheme().variables}>
+        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="absolute inset-0">
+          <View className="flex-1 bg-scrim/50" style={{ marginTop: scrimTop }} />
+        </Pressable>
+        {children}
+      </View>
+    </Modal>
+  );
+}

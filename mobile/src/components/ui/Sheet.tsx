@@ -1,0 +1,69 @@
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/app/useBackButton';
+import { useTheme } from '@/theme/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** In points, or a percentage of the screen. A sheet with a text field needs the default, to clear the keyboard. */
+  height?: number | `${number}%`;
+  onClose: () => void;
+}
+
+function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+}
+
+/** Opens when mounted. Unmount it in `onClose`. */
+export function Sheet({ title, height = '90%', onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  function dismissSheet(): void {
+    sheetRef.current?.dismiss();
+  }
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+  useBackButton(dismissSheet);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      snapPoints={[height]}
+      enableDynamicSizing={false}
+      topInset={insets.top}
+      onDismiss={onClose}
+      accessible={false}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 20 }}
+      handleIndicatorStyle={{ backgroundColor: colors.icon, opacity: 0.4 }}
+    >
+      <View
+        className="w-full max-w-content flex-1 self-center"
+        style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
+      >
+        <View className="flex-row items-center pe-1.5 ps-4">
+          <Text role="heading" variant="title" weight="bold" numberOfLines={1} className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
+        </View>
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}

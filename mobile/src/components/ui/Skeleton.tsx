@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { usePulse } from '@/hooks/app/usePulse';
+
+/** The widths of each row's two bars, in percent. */
+const ROW_WIDTHS = [
+  [34, 58],
+  [46, 75],
+  [35, 52],
+  [48, 63],
+  [49, 86],
+  [38, 58],
+  [36, 68],
+  [50, 74],
+  [48, 62],
+  [40, 80],
+  [44, 56],
+  [37, 70],
+] as const;
+
+/** Stands in for a list on its first load. */
+export function Skeleton(): ReactNode {
+  const { t } = useTranslation();
+  const pulse = usePulse(900);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() * 0.45 }));
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="flex-1 overflow-hidden">
+      <Animated.View style={pulseStyle}>
+        {ROW_WIDTHS.map(([titleWidth, subtitleWidth], index) => (
+          <View key={index} className="h-[72px] flex-row items-center gap-3 ps-4">
+            <View className="size-12 rounded-full bg-border" />
+            <View className="flex-1 justify-center gap-4 self-stretch border-b border-border pe-4">
+              <View className="h-3 rounded-full bg-border" style={{ width: `${titleWidth}%` }} />
+              <View className="h-3 rounded-full bg-border" style={{ width: `${subtitleWidth}%` }} />
+            </View>
+          </View>
+        ))}
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '@/theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { InlineError } from './InlineError';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  icon?: IconName;
+  /** Replaces the icon. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+function getBoxClasses(isFocused: boolean, hasError: boolean): string {
+  if (hasError) {
+    return 'border-danger bg-danger-soft';
+  }
+  return isFocused ? 'border-accent bg-background' : 'border-input-background bg-input-background';
+}
+
+export function TextField({ label, icon, leading, trailing, hint, error, ...inputProps }: TextFieldProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View>
+      <View
+        className={`min-h-[52px] flex-row items-center rounded-xl border pe-1 ps-3.5 ${getBoxClasses(isFocused, Boolean(error))}`}
+      >
+        {leading ?? (icon && <Icon name={icon} size={20} />)}
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors['text-secondary']}
+          keyboardAppearance={scheme}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-w-0 flex-1 self-stretch px-2.5 py-2 text-[16px] text-text-primary"
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <InlineError text={error} />
+      {hint && !error && (
+        <Text variant="subtitle" color="text-secondary" className="mt-1.5 px-1">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}

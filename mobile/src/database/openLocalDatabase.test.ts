@@ -1,0 +1,35 @@
+import { createTestAdapters } from '@tern/dev/mobile/createTestAdapters';
+
+import { draftsTable } from './drafts';
+import { MIGRATIONS } from './migrations';
+import { openLocalDatabase } from './openLocalDatabase';
+
+const drafts = { conversation: { text: 'It’s "quoted" 👍🏽\n\\' } };
+
+it('keeps stored data through a later migration', async () => {
+  const { sqlite } = createTestAdapters();
+  const database = await openLocalDatabase(sqlite);
+  await database.write((connection) => draftsTable.saveValues(connection, drafts));
+  await database.close();
+
+  const migratedDatabase = await openLocalDatabase(sqlite, [
+    ...MIGRATIONS,
+    'ALTER TABLE drafts ADD COLUMN extra TEXT;',
+  ]);
+
+  expect(await migratedDatabase.read(draftsTable.selectAll)).toEqual(drafts);
+});
+
+it('rolls back only the failed one of two overlapping writes', async () => {
+  const database = await openLocalDatabase(createTestAdapters().sqlite);
+
+  await Promise.allSettled([
+    database.write(async (connection) => {
+      await draftsTable.saveValues(connection, { other: { text: 'discarded' } });
+      throw new Error('Write failed');
+    }),
+    database.write((connection) => draftsTable.saveValues(connection, drafts)),
+  ]);
+
+  expect(await database.read(draftsTable.selectAll)).toEqual(drafts);
+});

@@ -1,0 +1,58 @@
+import PQueue from 'p-queue';
+
+import type { Sqlite, SqliteConnection } from '@/adapters/Sqlite';
+
+import { MIGRATIONS } from './migrations';
+
+type RunQueued = <Result>(operation: (connection: SqliteConnection) => Promise<Result>) => Promise<Result>;
+
+/** One connection behind one queue, because a query on a connection joins whichever transaction is open. */
+export interface LocalDatabase {
+  read: RunQueued;
+  /** Runs `operation` in a transaction. */
+  write: RunQueued;
+  /** Closes the connection after the queued operations. */
+  close: () => Promise<void>;
+}
+
+export async function openLocalDatabase(sqlite: Sqlite, migrations = MIGRATIONS): Promise<LocalDatabase> {
+  const connection = await sqlite.openDatabase();
+  const version = await getSchemaVersion(connection);
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= version) {
+      await runTransaction(connection, () => connection.runScript(`${migration} PRAGMA user_version = ${index + 1};`));
+    }
+  }
+
+  const queue = new PQueue({ concurrency: 1 });
+  return {
+    read: (operation) => queue.add(() => operation(connection)),
+    write: (operation) => queue.add(() => runTransaction(connection, () => operation(connection))),
+    close: () => queue.add(connection.close),
+  };
+}
+
+/** False on a new installation. */
+export async function hasLocalDatabase(sqlite: Sqlite): Promise<boolean> {
+  const connection = await sqlite.openDatabase();
+  const version = await getSchemaVersion(connection);
+  await connection.close();
+  return version > 0;
+}
+
+async function getSchemaVersion(connection: SqliteConnection): Promise<number> {
+  const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
+async function runTransaction<Result>(connection: SqliteConnection, operation: () => Promise<Result>): Promise<Result> {
+  await connection.runScript('BEGIN IMMEDIATE');
+  try {
+    const result = await operation();
+    await connection.runScript('COMMIT');
+    return result;
+  } catch (error) {
+    await connection.runScript('ROLLBACK');
+    throw error;
+  }
+}

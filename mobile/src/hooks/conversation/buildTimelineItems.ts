@@ -1,0 +1,90 @@
+import type { HistoryPage } from '@tern/protocol';
+import { isSameDay } from 'date-fns';
+
+import type { DisplayedMessage, OutboxEntry } from '@/database/outbox';
+import { getDeliveryStatus, type MessageStatus } from '@/stores/chatSelectors';
+
+const RUN_TIMEOUT_MS = 5 * 60_000;
+
+export interface MessageItem {
+  type: 'message';
+  key: string;
+  message: DisplayedMessage;
+  /** Set only for one's own messages. */
+  status: MessageStatus | undefined;
+  isRunStart: boolean;
+  isRunEnd: boolean;
+}
+
+export type TimelineItem =
+  MessageItem | { type: 'date'; key: string; timestamp: number } | { type: 'unread'; key: string; count: number };
+
+/** The unread messages at the moment the conversation was opened. */
+export interface UnreadRange {
+  readSeq: number;
+  count: number;
+}
+
+interface TimelineSource {
+  timeline: HistoryPage;
+  outboxEntries: OutboxEntry[];
+  unreadRange: UnreadRange;
+  userId: string;
+  peerReadSeq: number | null;
+}
+
+/** Lays out stored messages by seq, then unsent ones, with date pills, the unread divider and runs. */
+export function buildTimelineItems({
+  timeline,
+  outboxEntries,
+  unreadRange,
+  userId,
+  peerReadSeq,
+}: TimelineSource): TimelineItem[] {
+  const items: TimelineItem[] = [];
+  let previousItem: MessageItem | undefined;
+
+  function addSeparators(message: DisplayedMessage, previousMessage: DisplayedMessage | undefined): void {
+    const { id, seq = 0, createdAt } = message;
+    if (
+      !previousMessage ||
+      (createdAt > previousMessage.createdAt && !isSameDay(createdAt, previousMessage.createdAt))
+    ) {
+      items.push({ type: 'date', key: `date:${id}`, timestamp: createdAt });
+    }
+    if (unreadRange.count > 0 && seq > unreadRange.readSeq && (previousMessage?.seq ?? 0) <= unreadRange.readSeq) {
+      items.push({ type: 'unread', key: 'unread', count: unreadRange.count });
+    }
+  }
+
+  function addMessage(message: DisplayedMessage, status: MessageStatus | undefined): void {
+    // A separator above the first loaded message could vanish with the next page, and shift the list.
+    if (previousItem || !timeline.hasOlderMessages) {
+      addSeparators(message, previousItem?.message);
+    }
+    const item: MessageItem = { type: 'message', key: message.id, message, status, isRunStart: true, isRunEnd: true };
+    if (previousItem && items.at(-1) === previousItem && continuesRun(previousItem.message, message)) {
+      previousItem.isRunEnd = false;
+      item.isRunStart = false;
+    }
+    items.push(item);
+    previousItem = item;
+  }
+
+  for (const message of timeline.messages) {
+    addMessage(message, message.senderId === userId ? getDeliveryStatus(message, peerReadSeq) : undefined);
+  }
+  for (const { message, status } of outboxEntries) {
+    addMessage(message, status);
+  }
+  return items;
+}
+
+function continuesRun(previousMessage: DisplayedMessage, message: DisplayedMessage): boolean {
+  return (
+    previousMessage.senderId === message.senderId &&
+    previousMessage.kind !== 'system' &&
+    message.kind !== 'system' &&
+    Math.abs(message.createdAt - previousMessage.createdAt) < RUN_TIMEOUT_MS
+  );
+}

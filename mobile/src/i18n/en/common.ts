@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Tern',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  retry: 'Retry',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  loading: 'Loading',
+  offline: 'Offline',
+  loadFailed: 'Couldn’t load this',
+  noResults: 'No results',
+  noResultsFor: 'Nothing matches “{{query}}”.',
+  userId: 'ID {{numericId}}',
+  deletedUser: 'Deleted user',
+} as const;

@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useAppServices } from '@/context/AppContext';
+import { SessionContext } from '@/context/SessionContext';
+import { useTheme } from '@/theme/theme';
+
+import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const { adapters, sessionManager, signedOutQueryClient } = useAppServices();
+  const state = useStore(sessionManager.store);
+
+  useEffect(() => {
+    if (state.status !== 'restoring') {
+      adapters.hideSplashScreen();
+    }
+  }, [adapters, state.status]);
+
+  if (state.status === 'restoring') {
+    return null;
+  }
+  if (state.status === 'restoreFailed') {
+    return <ErrorState description={t('errors.storage')} onRetry={() => void sessionManager.restoreSession()} />;
+  }
+
+  const session = state.status === 'signedIn' ? state.session : null;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    // The key discards every screen and sheet of the previous session.
+    <SessionContext key={session?.credentials.deviceId} value={session}>
+      <QueryClientProvider client={session?.queryClient ?? signedOutQueryClient}>
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+          <BottomSheetModalProvider>
+            {state.status === 'signedIn' ? <SignedInStack isNewAccount={state.isNewAccount} /> : <SignedOutStack />}
+          </BottomSheetModalProvider>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

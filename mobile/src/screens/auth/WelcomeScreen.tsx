@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddressField } from '@/components/auth/AddressField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { Button } from '@/components/ui/Button';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { InlineError } from '@/components/ui/InlineError';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useSignInForm } from '@/hooks/auth/useSignInForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+import logoImage from '../../../assets/logo.png';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const { form, submitForm, isSubmitting, errorText, requestCode, isRequestingCode } = useSignInForm();
+
+  return (
+    <Screen>
+      <FormScrollView className="max-w-form px-6">
+        <View className="grow items-center justify-end pb-9 pt-8">
+          <Image source={logoImage} alt="" style={{ width: 88, height: 88 }} />
+          <Text role="heading" variant="display" weight="bold" className="mt-3.5">
+            {t('common.appName')}
+          </Text>
+          <Text color="text-secondary" className="mt-1 text-center">
+            {t('auth.tagline')}
+          </Text>
+        </View>
+
+        <View className="gap-3">
+          <Controller
+            control={form.control}
+            name="address"
+            render={({ field, fieldState }) => (
+              <AddressField field={field} isInvalid={fieldState.invalid} onSubmit={() => form.setFocus('password')} />
+            )}
+          />
+          <Controller
+            control={form.control}
+            name="password"
+            render={({ field, fieldState }) => (
+              <PasswordField
+                label={t('auth.password')}
+                field={field}
+                isInvalid={fieldState.invalid}
+                onSubmit={submitForm}
+              />
+            )}
+          />
+        </View>
+        <InlineError text={errorText} />
+        <TextButton
+          label={t('auth.forgotPassword')}
+          variant="preview"
+          onPress={() => navigation.navigate('ResetPassword', { address: form.getValues('address') })}
+          className="self-end"
+        />
+        <Button label={t('auth.signIn')} isBusy={isSubmitting} onPress={submitForm} className="mt-1" />
+
+        <View className="my-4 flex-row items-center gap-3">
+          <View className="h-px flex-1 bg-border" />
+          <Text variant="subtitle" color="text-secondary">
+            {t('auth.or')}
+          </Text>
+          <View className="h-px flex-1 bg-border" />
+        </View>
+        <Button
+          label={t('auth.getCode')}
+          icon="pin"
+          variant="secondary"
+          isBusy={isRequestingCode}
+          onPress={requestCode}
+        />
+
+        <View className="grow justify-end pb-4 pt-16">
+          <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+            <Text variant="callout" color="text-secondary">
+              {t('auth.newToTern')}
+            </Text>
+            <TextButton
+              label={t('auth.createAccount')}
+              onPress={() => navigation.navigate('SignUp', { address: form.getValues('address') })}
+            />
+          </View>
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}

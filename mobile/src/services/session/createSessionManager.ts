@@ -1,0 +1,105 @@
+import type { SessionGrant } from '@tern/protocol';
+import PQueue from 'p-queue';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
+import { hasLocalDatabase } from '@/database/openLocalDatabase';
+
+import { createSession, type Session } from '../createSession';
+import { addPendingRevocation, sendPendingRevocations } from './pendingRevocations';
+import type { Credentials } from './SessionCore';
+import { ACCOUNT_QUERY_KEY } from '../queries/queryKeys';
+
+const CREDENTIALS_KEY = 'credentials';
+
+type StoredCredentials = Omit<Credentials, 'apiUrl'>;
+
+export type SessionState =
+  | { status: 'restoring' | 'restoreFailed' | 'signedOut' }
+  | { status: 'signedIn'; session: Session; isNewAccount: boolean };
+
+/** Owns the app's current session, and the data that it leaves on the phone. */
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  restoreSession: () => Promise<void>;
+  startSession: (grant: SessionGrant, isNewAccount?: boolean) => Promise<void>;
+  /** Wipes the phone's data at once, and revokes the token when the server is reachable. */
+  signOut: () => Promise<void>;
+  /** Stops the session and keeps its data, as when the app exits. */
+  closeSession: () => Promise<void>;
+}
+
+export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): SessionManager {
+  const { secureStorage, sqlite, reportError } = adapters;
+  const store = createStore<SessionState>(() => ({ status: 'restoring' }));
+  // A sign-in must not open the database while a sign-out is deleting it.
+  const transitions = new PQueue({ concurrency: 1 });
+
+  function openSession(credentials: StoredCredentials): Promise<Session> {
+    return createSession(adapters, { ...credentials, apiUrl }, () => {
+      transitions.add(signOut).catch(reportError);
+    });
+  }
+
+  async function disposeSession(status: 'restoring' | 'signedOut'): Promise<void> {
+    const state = store.getState();
+    store.setState({ status }, true);
+    if (state.status === 'signedIn') {
+      await state.session.dispose();
+    }
+  }
+
+  async function deleteLocalData(): Promise<void> {
+    await secureStorage.deleteItem(CREDENTIALS_KEY);
+    if (await hasLocalDatabase(sqlite)) {
+      await adapters.clearImageCache();
+      // Deleted last: its presence makes the next start repeat a wipe that was interrupted.
+      await sqlite.deleteDatabase();
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    const state = store.getState();
+    if (state.status === 'signedIn') {
+      await addPendingRevocation(secureStorage, state.session.credentials.token);
+      await disposeSession('signedOut');
+      await deleteLocalData();
+      sendPendingRevocations(secureStorage, apiUrl).catch(reportError);
+    }
+  }
+
+  async function restoreSession(): Promise<void> {
+    try {
+      const storedCredentials = await secureStorage.getItem(CREDENTIALS_KEY);
+      // The iOS keychain survives a reinstall, so credentials without a database belong to an earlier installation.
+      if (storedCredentials && (await hasLocalDatabase(sqlite))) {
+        const session = await openSession(JSON.parse(storedCredentials) as StoredCredentials);
+        store.setState({ status: 'signedIn', session, isNewAccount: false }, true);
+      } else {
+        await deleteLocalData();
+        store.setState({ status: 'signedOut' }, true);
+      }
+      sendPendingRevocations(secureStorage, apiUrl).catch(reportError);
+    } catch (error) {
+      reportError(error);
+      store.setState({ status: 'restoreFailed' }, true);
+    }
+  }
+
+  async function startSession({ token, deviceId, account }: SessionGrant, isNewAccount: boolean): Promise<void> {
+    const credentials: StoredCredentials = { token, deviceId, userId: account.id };
+    await deleteLocalData();
+    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+    const session = await openSession(credentials);
+    session.queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    store.setState({ status: 'signedIn', session, isNewAccount }, true);
+  }
+
+  return {
+    store,
+    restoreSession: () => transitions.add(restoreSession),
+    startSession: (grant, isNewAccount = false) => transitions.add(() => startSession(grant, isNewAccount)),
+    signOut: () => transitions.add(signOut),
+    closeSession: () => transitions.add(() => disposeSession('restoring')),
+  };
+}

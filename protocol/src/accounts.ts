@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { addressSchema } from './addresses';
+import { CODE_LENGTH, DEVICE_NAME_MAX_LENGTH, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './limits';
+import { countGraphemes, createNameSchema, normalizeDigits } from './text';
+import { displayNameSchema, languageTagSchema, userProfileSchema } from './users';
+
+// NFKC makes a password match whichever keyboard composed its characters.
+export const passwordSchema = z.string().min(1).max(PASSWORD_MAX_LENGTH, { abort: true }).normalize('NFKC');
+
+export const newPasswordSchema = passwordSchema.refine(
+  (password) => countGraphemes(password) >= PASSWORD_MIN_LENGTH,
+  `must have at least ${PASSWORD_MIN_LENGTH} characters`,
+);
+
+export const codeSchema = z.string().overwrite(normalizeDigits).length(CODE_LENGTH).regex(/^\d+$/);
+
+export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
+
+export const deviceDescriptionSchema = z.object({
+  name: createNameSchema(DEVICE_NAME_MAX_LENGTH).min(1),
+  platform: z.enum(DEVICE_PLATFORMS),
+});
+export type DeviceDescription = z.infer<typeof deviceDescriptionSchema>;
+
+export const codeRequestSchema = z.object({ address: addressSchema });
+
+export const signUpRequestSchema = z.object({
+  address: addressSchema,
+  code: codeSchema,
+  displayName: displayNameSchema,
+  password: newPasswordSchema,
+  preferredLanguage: languageTagSchema,
+  discoverableByPhone: z.boolean().default(false),
+  device: deviceDescriptionSchema,
+});
+export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
+
+export const passwordSignInRequestSchema = z.object({
+  address: addressSchema,
+  password: passwordSchema,
+  device: deviceDescriptionSchema,
+});
+export type PasswordSignInRequest = z.infer<typeof passwordSignInRequestSchema>;
+
+export const codeSignInRequestSchema = z.object({
+  address: addressSchema,
+  code: codeSchema,
+  device: deviceDescriptionSchema,
+});
+export type CodeSignInRequest = z.infer<typeof codeSignInRequestSchema>;
+
+export const passwordResetRequestSchema = codeSignInRequestSchema.extend({ password: newPasswordSchema });
+export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
+
+/** The signed-in user's own view of their account. */
+export const accountSchema = userProfileSchema.extend({
+  email: z.string().nullable(),
+  hasPhoneNumber: z.boolean(),
+  discoverableByPhone: z.boolean(),
+  preferredLanguage: z.string(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountUpdateSchema = z.object({ preferredLanguage: languageTagSchema });
+export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+
+export const sessionGrantSchema = z.object({ token: z.string(), deviceId: z.string(), account: accountSchema });
+export type SessionGrant = z.infer<typeof sessionGrantSchema>;
+
+/** Which optional services the operator has configured. */
+export const capabilitiesSchema = z.object({ sms: z.boolean() });
+export type Capabilities = z.infer<typeof capabilitiesSchema>;

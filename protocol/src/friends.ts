@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { emailSchema, phoneHashSchema } from './addresses';
+import { FRIEND_REQUEST_NOTE_MAX_LENGTH } from './limits';
+import { idSchema, timestampSchema } from './primitives';
+import { createNameSchema } from './text';
+import { numericIdSchema, userProfileSchema } from './users';
+
+/** Several fields may be set, because eight digits can be both an ID and a national phone number. */
+export const userLookupSchema = z
+  .object({ numericId: numericIdSchema, email: emailSchema, phoneHash: phoneHashSchema })
+  .partial()
+  .refine((lookup) => Object.keys(lookup).length > 0, 'one of numericId, email and phoneHash is required');
+export type UserLookup = z.infer<typeof userLookupSchema>;
+
+export const friendRequestNoteSchema = createNameSchema(FRIEND_REQUEST_NOTE_MAX_LENGTH);
+
+export const newFriendRequestSchema = z.object({ toUserId: idSchema, note: friendRequestNoteSchema.default('') });
+export type NewFriendRequest = z.infer<typeof newFriendRequestSchema>;
+
+export const FRIEND_REQUEST_STATUSES = ['pending', 'accepted', 'declined', 'expired'] as const;
+export type FriendRequestStatus = (typeof FRIEND_REQUEST_STATUSES)[number];
+
+export const friendRequestSchema = z.object({
+  id: z.string(),
+  direction: z.enum(['received', 'sent']),
+  /** The other party. */
+  user: userProfileSchema,
+  note: z.string(),
+  status: z.enum(FRIEND_REQUEST_STATUSES),
+  createdAt: timestampSchema,
+});
+export type FriendRequest = z.infer<typeof friendRequestSchema>;
+
+export const friendRequestAnswerSchema = z.object({ status: z.enum(['accepted', 'declined']) });
+export type FriendRequestAnswer = z.infer<typeof friendRequestAnswerSchema>;
+
+export const contactSchema = z.object({ user: userProfileSchema });
+export type Contact = z.infer<typeof contactSchema>;

@@ -1,0 +1,43 @@
+import { CONVERSATION_TYPES, MEMBERSHIP_MODES } from '@tern/protocol';
+import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+import { TIMESTAMP_OPTIONS } from '../columns';
+import { users } from './accounts';
+
+export const conversations = pgTable('conversations', {
+  id: uuid().primaryKey().defaultRandom(),
+  type: text({ enum: CONVERSATION_TYPES }).notNull(),
+  /** The sorted member ids of a conversation whose members never change, which keeps it unique. */
+  memberKey: text().unique('conversations_member_key_unique'),
+  lastSeq: integer().notNull().default(0),
+  changeVersion: integer().notNull().default(0),
+  /** Raised by `lockConversation`, so that a statement that waited for the lock can detect its outdated snapshot. */
+  lockVersion: integer().notNull().default(0),
+  createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+});
+export type ConversationRow = typeof conversations.$inferSelect;
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The other member of a direct conversation. */
+    peerId: uuid().references(() => users.id),
+    mode: text({ enum: MEMBERSHIP_MODES }).notNull().default('notify'),
+    lastReadSeq: integer().notNull().default(0),
+    /** The member sees seqs above this one, which is set by joining and by clearing the history. */
+    historyStartSeq: integer().notNull().default(0),
+    /** The last seq that an ex-member sees; null for a current member. */
+    historyEndSeq: integer(),
+    historyVersion: integer().notNull().default(0),
+    isHidden: boolean().notNull().default(false),
+    joinedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId)],
+);
+export type MembershipRow = typeof memberships.$inferSelect;

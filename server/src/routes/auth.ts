@@ -1,0 +1,44 @@
+import {
+  codeRequestSchema,
+  codeSignInRequestSchema,
+  passwordResetRequestSchema,
+  passwordSignInRequestSchema,
+  signUpRequestSchema,
+} from '@tern/protocol';
+import { Router } from 'express';
+
+import { resetPassword } from '../services/accounts/resetPassword';
+import { sendCode } from '../services/accounts/sendCode';
+import { signInWithCode } from '../services/accounts/signInWithCode';
+import { signInWithPassword } from '../services/accounts/signInWithPassword';
+import { signUp } from '../services/accounts/signUp';
+import type { ServiceContext } from '../services/context';
+
+/** These routes need no session. */
+export function createAuthRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.post('/auth/codes', async (request, response) => {
+    await sendCode(context, { ...codeRequestSchema.parse(request.body), ipAddress: request.ip ?? '' });
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/sign-up', async (request, response) => {
+    response.status(201).json(await signUp(context, signUpRequestSchema.parse(request.body)));
+  });
+
+  router.post('/auth/sign-in/password', async (request, response) => {
+    const body = passwordSignInRequestSchema.parse(request.body);
+    response.json(await signInWithPassword(context, { ...body, ipAddress: request.ip ?? '' }));
+  });
+
+  router.post('/auth/sign-in/code', async (request, response) => {
+    response.json(await signInWithCode(context, codeSignInRequestSchema.parse(request.body)));
+  });
+
+  router.post('/auth/password-reset', async (request, response) => {
+    response.json(await resetPassword(context, passwordResetRequestSchema.parse(request.body)));
+  });
+
+  return router;
+}

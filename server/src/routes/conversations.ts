@@ -1,0 +1,34 @@
+import { catchUpRequestSchema, historyQuerySchema, idSchema } from '@tern/protocol';
+import { Router } from 'express';
+
+import { parseMembershipKey } from './parseMembershipKey';
+import type { ServiceContext } from '../services/context';
+import { catchUpConversation } from '../services/conversations/catchUpConversation';
+import { listConversations } from '../services/conversations/listConversations';
+import { openDirectConversation } from '../services/conversations/openDirectConversation';
+import { getHistoryPage } from '../services/messages/getHistoryPage';
+
+export function createConversationsRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/conversations', async (request, response) => {
+    response.json(await listConversations(context, request.caller.userId));
+  });
+
+  router.put('/conversations/direct/:userId', async (request, response) => {
+    response.json(await openDirectConversation(context, request.caller.userId, idSchema.parse(request.params.userId)));
+  });
+
+  router.post('/conversations/:conversationId/catch-up', async (request, response) => {
+    response.json(
+      await catchUpConversation(context, parseMembershipKey(request), catchUpRequestSchema.parse(request.body)),
+    );
+  });
+
+  router.get('/conversations/:conversationId/messages', async (request, response) => {
+    const { beforeSeq } = historyQuerySchema.parse(request.query);
+    response.json(await getHistoryPage(context, parseMembershipKey(request), beforeSeq));
+  });
+
+  return router;
+}

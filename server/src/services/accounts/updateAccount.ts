@@ -1,0 +1,14 @@
+import type { Account, AccountUpdate } from '@tern/protocol';
+import { eq } from 'drizzle-orm';
+
+import { requireRow } from '../../database/requireRow';
+import { users } from '../../database/schema/accounts';
+import type { ServiceContext } from '../context';
+import { serializeAccount } from './serializeAccount';
+
+export async function updateAccount(context: ServiceContext, userId: string, update: AccountUpdate): Promise<Account> {
+  const user = requireRow(await context.database.update(users).set(update).where(eq(users.id, userId)).returning());
+
+  context.events.publishToUsers([userId], 'account:changed');
+  return serializeAccount(user);
+}

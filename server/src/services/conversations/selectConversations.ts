@@ -1,0 +1,67 @@
+import type { Conversation } from '@tern/protocol';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import { canMemberSend, isMessageVisible } from './conversationAccess';
+import type { Database } from '../../database/connectDatabase';
+import { users } from '../../database/schema/accounts';
+import { conversations, memberships } from '../../database/schema/conversations';
+import { hiddenMessages, messages } from '../../database/schema/messages';
+import { messageJson } from '../messages/messageJson';
+import { profileColumns, serializeProfile } from '../users/serializeProfile';
+
+const lastSeq = sql<number>`coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})`;
+
+// An ex-member's version follows only the messages up to their leaving, so that it reveals no later activity.
+const changeVersion = sql<number>`case
+  when ${memberships.historyEndSeq} is null then ${conversations.changeVersion}
+  else (
+    select coalesce(max(${messages.changeVersion}), 0) from ${messages}
+    where ${messages.conversationId} = ${conversations.id} and ${messages.seq} <= ${memberships.historyEndSeq}
+  )
+end`;
+
+const unreadCount = sql<number>`${lastSeq} - ${memberships.lastReadSeq} - (
+  select count(*)::int from ${hiddenMessages}
+  where ${hiddenMessages.userId} = ${memberships.userId}
+    and ${hiddenMessages.conversationId} = ${conversations.id}
+    and ${hiddenMessages.seq} > ${memberships.lastReadSeq}
+)`;
+
+const peerReadSeq = sql<number | null>`(
+  select max(least(peer.last_read_seq, ${lastSeq})) from ${memberships} peer
+  where peer.conversation_id = ${conversations.id} and peer.user_id <> ${memberships.userId}
+)`;
+
+/** Returns one member's view for each `memberships` row that matches `filter`, in one statement. */
+export async function selectConversations(database: Database, filter: SQL | undefined): Promise<Conversation[]> {
+  const lastMessage = sql<Conversation['lastMessage']>`(
+    select ${messageJson} from ${messages} where ${isMessageVisible} order by ${desc(messages.seq)} limit 1
+  )`;
+  const rows = await database
+    .select({
+      id: conversations.id,
+      type: conversations.type,
+      createdAt: conversations.createdAt,
+      peer: profileColumns,
+      canSend: canMemberSend,
+      lastSeq,
+      changeVersion,
+      historyVersion: memberships.historyVersion,
+      lastReadSeq: memberships.lastReadSeq,
+      peerReadSeq,
+      unreadCount,
+      lastMessage,
+      mode: memberships.mode,
+      isHidden: memberships.isHidden,
+    })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .leftJoin(users, eq(users.id, memberships.peerId))
+    .where(filter);
+
+  return rows.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.getTime(),
+    peer: row.peer && serializeProfile(row.peer),
+  }));
+}

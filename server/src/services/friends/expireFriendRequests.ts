@@ -1,0 +1,16 @@
+import { and, eq, lte } from 'drizzle-orm';
+
+import { friendRequests } from '../../database/schema/friends';
+import type { ServiceContext } from '../context';
+import { getExpiryCutoff } from './friendRequestStatus';
+
+export async function expireFriendRequests({ database, clock, events }: ServiceContext): Promise<void> {
+  const expiredRequests = await database
+    .update(friendRequests)
+    .set({ status: 'expired' })
+    .where(and(eq(friendRequests.status, 'pending'), lte(friendRequests.createdAt, getExpiryCutoff(clock.now()))))
+    .returning();
+
+  const userIds = expiredRequests.flatMap((request) => [request.fromUserId, request.toUserId]);
+  events.publishToUsers(userIds, 'friend-requests:changed');
+}

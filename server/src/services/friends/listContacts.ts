@@ -1,0 +1,16 @@
+import type { Contact } from '@tern/protocol';
+import { eq } from 'drizzle-orm';
+
+import { users } from '../../database/schema/accounts';
+import { friendships } from '../../database/schema/friends';
+import type { ServiceContext } from '../context';
+import { profileColumns, serializeProfile } from '../users/serializeProfile';
+
+export async function listContacts({ database }: ServiceContext, userId: string): Promise<Contact[]> {
+  const friends = await database
+    .select(profileColumns)
+    .from(friendships)
+    .innerJoin(users, eq(users.id, friendships.friendId))
+    .where(eq(friendships.ownerId, userId));
+  return friends.map((friend) => ({ user: serializeProfile(friend) }));
+}

@@ -1,0 +1,104 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { ApiError, type SendAck } from '@tern/protocol';
+import { uniq, uniqBy } from 'es-toolkit';
+
+import type { BaseContext } from '../context';
+import { logUnexpectedError } from '../logUnexpectedError';
+import { prepareInsertMessages, type Delivery, type NewMessage } from './insertMessages';
+import { publishDelivery } from './publishDelivery';
+import { writeSingleMessage } from './writeSingleMessage';
+
+const PARTITION_COUNT = 4;
+const MAX_BATCH_SIZE = 100;
+const MAX_PENDING_SEND_COUNT = 10_000;
+
+export interface MessageWriter {
+  /** Resolves after the commit. */
+  writeMessage: (newMessage: NewMessage, deviceId: string) => Promise<SendAck>;
+}
+
+interface PendingSend {
+  newMessage: NewMessage;
+  deviceId: string;
+  resolve: (ack: SendAck | Promise<SendAck>) => void;
+}
+
+/** Group commit: sends queue by conversation in a few partitions, and each partition writes one batch at a time. */
+export function createMessageWriter(context: BaseContext): MessageWriter {
+  const insertMessages = prepareInsertMessages(context.database);
+  const queuesByPartition = new Map<number, PendingSend[]>();
+  let pendingSendCount = 0;
+
+  function enqueueSend(send: PendingSend): void {
+    const partition = parseInt(send.newMessage.conversationId.slice(-2), 16) % PARTITION_COUNT;
+    const queue = queuesByPartition.get(partition);
+    if (queue) {
+      queue.push(send);
+    } else {
+      context.backgroundTasks.start(drainPartition(partition, [send]));
+    }
+  }
+
+  async function drainPartition(partition: number, queue: PendingSend[]): Promise<void> {
+    queuesByPartition.set(partition, queue);
+    try {
+      // Sends that arrived in the same turn of the event loop join the first batch.
+      await setImmediate();
+      while (queue.length > 0) {
+        await writeBatch(queue.splice(0, MAX_BATCH_SIZE));
+      }
+    } finally {
+      queuesByPartition.delete(partition);
+    }
+  }
+
+  async function writeBatch(batch: PendingSend[]): Promise<void> {
+    const uniqueSends = uniqBy(batch, (send) => send.newMessage.id);
+    const sendsById = new Map(uniqueSends.map((send) => [send.newMessage.id, send]));
+    const undecidedSends = new Set(batch);
+
+    for (const delivery of await insertBatch(uniqueSends)) {
+      const deviceIds: string[] = [];
+      for (const message of delivery.messages) {
+        const send = sendsById.get(message.id);
+        if (send) {
+          send.resolve({ id: message.id, message });
+          undecidedSends.delete(send);
+          deviceIds.push(send.deviceId);
+        }
+      }
+      publishDelivery(context, delivery, uniq(deviceIds).length === 1 ? deviceIds[0] : undefined);
+    }
+
+    for (const send of undecidedSends) {
+      send.resolve(writeSingleMessage(context, send.newMessage));
+    }
+  }
+
+  async function insertBatch(sends: PendingSend[]): Promise<Delivery[]> {
+    const newMessages = sends.map((send) => send.newMessage);
+    try {
+      return await insertMessages(newMessages, context.clock.now());
+    } catch (error) {
+      logUnexpectedError(context.logger, error, `Batch of ${sends.length} messages failed; retrying one at a time`);
+      return [];
+    }
+  }
+
+  return {
+    async writeMessage(newMessage, deviceId) {
+      if (pendingSendCount >= MAX_PENDING_SEND_COUNT) {
+        throw new ApiError('server_busy', `${MAX_PENDING_SEND_COUNT} sends are waiting for the database`, 1);
+      }
+      pendingSendCount += 1;
+      try {
+        return await new Promise<SendAck>((resolve) => {
+          enqueueSend({ newMessage, deviceId, resolve });
+        });
+      } finally {
+        pendingSendCount -= 1;
+      }
+    },
+  };
+}

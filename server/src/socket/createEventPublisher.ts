@@ -1,0 +1,26 @@
+import { getDeviceRoom, getUserRoom, type SocketServer } from './socketServer';
+import type { EventPublisher } from '../adapters/eventPublisher';
+
+/** Socket.IO treats an empty list of rooms as every socket, so each method checks for one. */
+export function createEventPublisher(io: SocketServer): EventPublisher {
+  return {
+    publishToUsers(userIds, eventName, ...payload) {
+      if (userIds.length > 0) {
+        io.to(userIds.map(getUserRoom)).emit(eventName, ...payload);
+      }
+    },
+    publishToOtherDevices({ userIds, excludedDeviceId }, eventName, ...payload) {
+      if (userIds.length > 0) {
+        io.to(userIds.map(getUserRoom))
+          .except(getDeviceRoom(excludedDeviceId))
+          .emit(eventName, ...payload);
+      }
+    },
+    disconnectDevices(deviceIds) {
+      if (deviceIds.length > 0) {
+        io.in(deviceIds.map(getDeviceRoom)).disconnectSockets(true);
+      }
+    },
+    getLocalDeviceIds: () => Array.from(io.sockets.sockets.values(), (socket) => socket.data.deviceId),
+  };
+}
