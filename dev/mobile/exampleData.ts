@@ -21,6 +21,11 @@ export function buildAccount(fields: Partial<Account> = {}): Account {
     hasPhoneNumber: false,
     discoverableByPhone: false,
     preferredLanguage: 'en',
+    sharesLastSeen: true,
+    sharesReadReceipts: true,
+    showsNotifications: true,
+    showsNotificationPreviews: true,
+    playsNotificationSound: true,
     ...fields,
   };
 }

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { PREVIEW_DIRECTORY, spawnExpo } from '@tern/dev/spawnExpo';
 
-/** With REUSE_PREVIEW set, the previous export is tested again. */
+export const EXPORT_DIRECTORY = process.env.PREVIEW_EXPORT_DIRECTORY ?? path.join(PREVIEW_DIRECTORY, 'dist');
+
+/** Skipped when PREVIEW_EXPORT_DIRECTORY names an existing export. */
 export default async function exportPreview(): Promise<void> {
-  if (process.env.REUSE_PREVIEW) {
+  if (process.env.PREVIEW_EXPORT_DIRECTORY) {
     return;
   }
   const exportProcess = spawnExpo(PREVIEW_DIRECTORY, ['export', '--platform', 'web', '--no-minify']);

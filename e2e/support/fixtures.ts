@@ -1,13 +1,12 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startTestServer, type TestServer } from '@tern/dev/server/startTestServer';
-import { PREVIEW_DIRECTORY } from '@tern/dev/spawnExpo';
 import express from 'express';
 
 import { signIn } from './actions';
+import { EXPORT_DIRECTORY } from './exportPreview';
 
 // Chromium logs these itself for a refused or offline request; they do not come from the app.
 const BROWSER_NETWORK_LOG =
@@ -27,9 +26,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   previewUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
-      const staticServer = express()
-        .use(express.static(path.join(PREVIEW_DIRECTORY, 'dist')))
-        .listen(0, '127.0.0.1');
+      const staticServer = express().use(express.static(EXPORT_DIRECTORY)).listen(0, '127.0.0.1');
       await once(staticServer, 'listening');
       await provide(`http://127.0.0.1:${(staticServer.address() as AddressInfo).port}`);
       staticServer.close();

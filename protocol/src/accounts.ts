@@ -53,16 +53,29 @@ export type CodeSignInRequest = z.infer<typeof codeSignInRequestSchema>;
 export const passwordResetRequestSchema = codeSignInRequestSchema.extend({ password: newPasswordSchema });
 export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
 
+/** Preferences that apply on all of a user's devices. */
+export const accountSettingsSchema = z.object({
+  preferredLanguage: languageTagSchema,
+  discoverableByPhone: z.boolean(),
+  sharesLastSeen: z.boolean(),
+  sharesReadReceipts: z.boolean(),
+  showsNotifications: z.boolean(),
+  showsNotificationPreviews: z.boolean(),
+  playsNotificationSound: z.boolean(),
+});
+export type AccountSettings = z.infer<typeof accountSettingsSchema>;
+
 /** The signed-in user's own view of their account. */
 export const accountSchema = userProfileSchema.extend({
   email: z.string().nullable(),
   hasPhoneNumber: z.boolean(),
-  discoverableByPhone: z.boolean(),
-  preferredLanguage: z.string(),
+  ...accountSettingsSchema.shape,
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const accountUpdateSchema = z.object({ preferredLanguage: languageTagSchema });
+export const accountUpdateSchema = accountSettingsSchema
+  .partial()
+  .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 
 export const sessionGrantSchema = z.object({ token: z.string(), deviceId: z.string(), account: accountSchema });

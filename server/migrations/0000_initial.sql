@@ -27,6 +27,11 @@ CREATE TABLE "users" (
 	"phone_hmac" text,
 	"password_hash" text NOT NULL,
 	"discoverable_by_phone" boolean DEFAULT false NOT NULL,
+	"shares_last_seen" boolean DEFAULT true NOT NULL,
+	"shares_read_receipts" boolean DEFAULT true NOT NULL,
+	"shows_notifications" boolean DEFAULT true NOT NULL,
+	"shows_notification_previews" boolean DEFAULT true NOT NULL,
+	"plays_notification_sound" boolean DEFAULT true NOT NULL,
 	"preferred_language" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
@@ -44,6 +49,13 @@ CREATE TABLE "attachments" (
 	"width" integer,
 	"height" integer,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -116,6 +128,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_id_attachments_id_fk" FOREIGN KEY ("avatar_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_cover_id_attachments_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -132,6 +146,7 @@ CREATE INDEX "devices_online_socket_id_index" ON "devices" USING btree ("online_
 CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id") WHERE "users"."avatar_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_cover_id_index" ON "users" USING btree ("cover_id") WHERE "users"."cover_id" is not null;--> statement-breakpoint
 CREATE INDEX "attachments_owner_id_index" ON "attachments" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friend_requests_from_user_id_to_user_id_index" ON "friend_requests" USING btree ("from_user_id","to_user_id");--> statement-breakpoint
 CREATE INDEX "friend_requests_to_user_id_index" ON "friend_requests" USING btree ("to_user_id");--> statement-breakpoint

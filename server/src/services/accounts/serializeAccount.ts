@@ -1,4 +1,5 @@
-import type { Account } from '@tern/protocol';
+import { accountSettingsSchema, type Account } from '@tern/protocol';
+import { pick } from 'es-toolkit';
 
 import type { UserRow } from '../../database/schema/accounts';
 import { serializeProfile } from '../users/serializeProfile';
@@ -8,7 +9,6 @@ export function serializeAccount(user: UserRow): Account {
     ...serializeProfile(user),
     email: user.email,
     hasPhoneNumber: user.phoneHmac !== null,
-    discoverableByPhone: user.discoverableByPhone,
-    preferredLanguage: user.preferredLanguage,
+    ...pick(user, accountSettingsSchema.keyof().options),
   };
 }

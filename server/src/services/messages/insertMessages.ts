@@ -46,7 +46,11 @@ const STEPS = {
   accepted: sql`
     select requested.*,
       locked.last_seq + row_number() over batch_order as seq,
-      locked.change_version + row_number() over batch_order as change_version
+      locked.change_version + row_number() over batch_order as change_version,
+      (
+        select blocker_id from memberships join blocks on blocker_id = peer_id and blocked_id = user_id
+        where conversation_id = requested.conversation_id and user_id = requested.sender_id
+      ) as blocker_id
     from requested
     join locked on locked.id = requested.conversation_id
     where locked.lock_version = (select lock_version from conversations where id = locked.id)
@@ -61,7 +65,12 @@ const STEPS = {
     insert into messages (id, conversation_id, seq, change_version, sender_id, kind, body, attachment_id, details, created_at)
     select id, conversation_id, seq, change_version, sender_id, kind, body, attachment_id, details, ${sql.placeholder('now')}
     from accepted
-    returning conversation_id, seq, ${messageJson} as message`,
+    returning id, ${messageJson} as message`,
+
+  // A direct message from a blocked user is stored as already deleted for the blocker.
+  hidden: sql`
+    insert into hidden_messages (user_id, conversation_id, seq)
+    select blocker_id, conversation_id, seq from accepted where blocker_id is not null`,
 
   advanced_conversations: sql`
     update conversations
@@ -87,11 +96,13 @@ export function prepareInsertMessages(database: Database): InsertMessages {
       messages: sql<Message[]>`json_agg(message order by seq)`,
       recipientIds: sql<string[]>`(
         select json_agg(user_id) from memberships
-        where conversation_id = inserted.conversation_id and history_end_seq is null
+        where conversation_id = accepted.conversation_id
+          and history_end_seq is null
+          and user_id is distinct from accepted.blocker_id
       )`,
     })
-    .from(sql`inserted`)
-    .groupBy(sql`conversation_id`)
+    .from(sql`inserted join accepted using (id)`)
+    .groupBy(sql`conversation_id, blocker_id`)
     .prepare('insert_messages');
 
   return (newMessages, now) => statement.execute({ newMessages: JSON.stringify(newMessages), now: now.toISOString() });
