@@ -6,6 +6,20 @@ import { idSchema, timestampSchema } from './primitives';
 import { createNameSchema } from './text';
 import { numericIdSchema, userProfileSchema } from './users';
 
+export const NICKNAME_MAX_LENGTH = 30;
+export const PROFILE_BATCH_MAX_SIZE = 500;
+export const PHONE_HASH_BATCH_MAX_SIZE = 1000;
+
+export const profileBatchRequestSchema = z.object({ userIds: z.array(idSchema).max(PROFILE_BATCH_MAX_SIZE) });
+
+export const phoneMatchRequestSchema = z.object({
+  phoneHashes: z.array(phoneHashSchema).max(PHONE_HASH_BATCH_MAX_SIZE),
+});
+export type PhoneMatchRequest = z.infer<typeof phoneMatchRequestSchema>;
+
+export const phoneMatchSchema = z.object({ phoneHash: z.string(), user: userProfileSchema });
+export type PhoneMatch = z.infer<typeof phoneMatchSchema>;
+
 /** Several fields may be set, because eight digits can be both an ID and a national phone number. */
 export const userLookupSchema = z
   .object({ numericId: numericIdSchema, email: emailSchema, phoneHash: phoneHashSchema })
@@ -35,5 +49,22 @@ export type FriendRequest = z.infer<typeof friendRequestSchema>;
 export const friendRequestAnswerSchema = z.object({ status: z.enum(['accepted', 'declined']) });
 export type FriendRequestAnswer = z.infer<typeof friendRequestAnswerSchema>;
 
-export const contactSchema = z.object({ user: userProfileSchema });
+/** A friend, with the nickname and category that only the signed-in user sees. */
+export const contactSchema = z.object({
+  user: userProfileSchema,
+  nickname: z.string().nullable(),
+  /** Null for the default Friends section. */
+  categoryId: z.string().nullable(),
+});
 export type Contact = z.infer<typeof contactSchema>;
+
+export const contactUpdateSchema = z
+  .object({
+    nickname: createNameSchema(NICKNAME_MAX_LENGTH)
+      .nullable()
+      .transform((nickname) => nickname || null),
+    categoryId: idSchema.nullable(),
+  })
+  .partial()
+  .refine((update) => Object.keys(update).length > 0, 'one of nickname and categoryId is required');
+export type ContactUpdate = z.infer<typeof contactUpdateSchema>;

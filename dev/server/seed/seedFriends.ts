@@ -1,5 +1,6 @@
 import type { PersonKey } from './people';
 import { DAY_MINUTES, HOUR_MINUTES, type SeedContext } from './SeedContext';
+import { createCategory } from '../testing/contacts';
 import { makeFriends } from '../testing/fixtures';
 
 const FRIENDS: [PersonKey, PersonKey[]][] = [
@@ -18,6 +19,11 @@ const REQUESTS: { minutesAgo: number; from: PersonKey; to: PersonKey; note: stri
   { minutesAgo: HOUR_MINUTES, from: 'hana', to: 'maya', note: 'We met at book club!' },
 ];
 
+const MAYA_CATEGORIES: Record<string, PersonKey[]> = {
+  Family: ['sam', 'ingrid', 'jonas'],
+  Work: ['chen', 'linh', 'omar', 'priya'],
+};
+
 export async function seedFriends({ clients, setMinutesAgo }: SeedContext): Promise<void> {
   for (const [personKey, friendKeys] of FRIENDS) {
     for (const friendKey of friendKeys) {
@@ -27,5 +33,9 @@ export async function seedFriends({ clients, setMinutesAgo }: SeedContext): Prom
   for (const { minutesAgo, from, to, note } of REQUESTS) {
     setMinutesAgo(minutesAgo);
     await clients[from].callRoute('POST /friend-requests', { toUserId: clients[to].userId, note });
+  }
+  for (const [name, memberKeys] of Object.entries(MAYA_CATEGORIES)) {
+    const members = memberKeys.map((memberKey) => clients[memberKey]);
+    await createCategory(clients.maya, name, members);
   }
 }

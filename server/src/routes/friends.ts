@@ -1,11 +1,13 @@
-import { friendRequestAnswerSchema, idSchema, newFriendRequestSchema } from '@tern/protocol';
+import { contactUpdateSchema, friendRequestAnswerSchema, idSchema, newFriendRequestSchema } from '@tern/protocol';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../services/context';
 import { answerFriendRequest } from '../services/friends/answerFriendRequest';
 import { listContacts } from '../services/friends/listContacts';
 import { listFriendRequests } from '../services/friends/listFriendRequests';
+import { removeFriend } from '../services/friends/removeFriend';
 import { sendFriendRequest } from '../services/friends/sendFriendRequest';
+import { updateContact } from '../services/friends/updateContact';
 import { withdrawFriendRequest } from '../services/friends/withdrawFriendRequest';
 
 export function createFriendsRouter(context: ServiceContext): Router {
@@ -13,6 +15,17 @@ export function createFriendsRouter(context: ServiceContext): Router {
 
   router.get('/contacts', async (request, response) => {
     response.json(await listContacts(context, request.caller.userId));
+  });
+
+  router.patch('/contacts/:userId', async (request, response) => {
+    const friendId = idSchema.parse(request.params.userId);
+    await updateContact(context, request.caller.userId, { friendId, ...contactUpdateSchema.parse(request.body) });
+    response.sendStatus(204);
+  });
+
+  router.delete('/contacts/:userId', async (request, response) => {
+    await removeFriend(context, request.caller.userId, idSchema.parse(request.params.userId));
+    response.sendStatus(204);
   });
 
   router.get('/friend-requests', async (request, response) => {

@@ -3,10 +3,14 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks } from '../../database/schema/blocks';
 
 /** A column or a literal id. */
-type UserId = SQLWrapper | string;
+export type UserId = SQLWrapper | string;
+
+export function matchBlockRow(blockerId: UserId, blockedId: UserId): SQL<boolean> {
+  return sql`(${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
+}
 
 export function matchBlock(blockerId: UserId, blockedId: UserId): SQL<boolean> {
-  return sql`exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
+  return sql`exists (select from ${blocks} where ${matchBlockRow(blockerId, blockedId)})`;
 }
 
 export function matchBlockEitherWay(firstUserId: UserId, secondUserId: UserId): SQL<boolean> {

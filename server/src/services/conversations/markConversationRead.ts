@@ -5,6 +5,7 @@ import { memberships } from '../../database/schema/conversations';
 import { messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
 import { matchMembership, requireConversationAccess } from './conversationAccess';
+import { matchSharing } from '../users/privacyConditions';
 
 /** Advances the member's read position. It never falls, and never passes the last seq. */
 export async function markConversationRead(
@@ -29,7 +30,13 @@ export async function markConversationRead(
   const [latestMessage] = await database
     .select({ senderId: messages.senderId })
     .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), eq(messages.seq, conversation.lastSeq)));
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.seq, conversation.lastSeq),
+        matchSharing('sharesReadReceipts', userId, messages.senderId),
+      ),
+    );
   if (latestMessage && latestMessage.senderId !== userId) {
     events.publishToUsers([latestMessage.senderId], 'conversation:peer-read', { conversationId, seq });
   }

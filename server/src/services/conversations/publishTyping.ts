@@ -1,6 +1,9 @@
+import { and, eq, isNull, ne, not } from 'drizzle-orm';
+
+import { memberships } from '../../database/schema/conversations';
+import { matchBlock } from '../blocks/blockConditions';
 import type { Caller, ServiceContext } from '../context';
 import { assertCanSend, requireConversationAccess } from './conversationAccess';
-import { listMemberIds } from './listMemberIds';
 
 export async function publishTyping(
   { database, events, rateLimiter }: ServiceContext,
@@ -10,7 +13,17 @@ export async function publishTyping(
   await rateLimiter.consumePoints('typingEvents', deviceId);
   assertCanSend(await requireConversationAccess(database, { conversationId, userId }));
 
-  const memberIds = await listMemberIds(database, conversationId);
-  const recipientIds = memberIds.filter((memberId) => memberId !== userId);
+  const recipients = await database
+    .select({ id: memberships.userId })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.conversationId, conversationId),
+        isNull(memberships.historyEndSeq),
+        ne(memberships.userId, userId),
+        not(matchBlock(memberships.userId, userId)),
+      ),
+    );
+  const recipientIds = recipients.map((recipient) => recipient.id);
   events.publishToUsers(recipientIds, 'conversation:typing', { conversationId, userId });
 }

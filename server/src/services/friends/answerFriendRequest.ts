@@ -5,6 +5,7 @@ import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
 import { getRequestStatus } from './friendRequestStatus';
 import { lockUserPair } from './lockUserPair';
+import { matchReceivedRequests } from './friendConditions';
 import { publishFriendshipChange } from './publishFriendshipChange';
 import { settleFriendRequest } from './settleFriendRequest';
 
@@ -13,7 +14,7 @@ export async function answerFriendRequest(
   userId: string,
   { requestId, status }: FriendRequestAnswer & { requestId: string },
 ): Promise<void> {
-  const isReceivedRequest = and(eq(friendRequests.id, requestId), eq(friendRequests.toUserId, userId));
+  const isReceivedRequest = and(eq(friendRequests.id, requestId), matchReceivedRequests(userId));
   const [sender] = await context.database
     .select({ id: friendRequests.fromUserId })
     .from(friendRequests)

@@ -1,9 +1,7 @@
-import { and, eq } from 'drizzle-orm';
-
+import { matchFriendshipRow } from './friendConditions';
 import type { Database } from '../../database/connectDatabase';
 import { friendships } from '../../database/schema/friends';
 
 export async function areFriends(database: Database, userId: string, otherUserId: string): Promise<boolean> {
-  const isPair = and(eq(friendships.ownerId, userId), eq(friendships.friendId, otherUserId));
-  return (await database.$count(friendships, isPair)) > 0;
+  return (await database.$count(friendships, matchFriendshipRow(userId, otherUserId))) > 0;
 }

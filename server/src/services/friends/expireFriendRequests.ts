@@ -3,6 +3,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
 import { getExpiryCutoff } from './friendRequestStatus';
+import { getRequestViewerIds } from './getRequestViewerIds';
 
 export async function expireFriendRequests({ database, clock, events }: ServiceContext): Promise<void> {
   const expiredRequests = await database
@@ -11,6 +12,5 @@ export async function expireFriendRequests({ database, clock, events }: ServiceC
     .where(and(eq(friendRequests.status, 'pending'), lte(friendRequests.createdAt, getExpiryCutoff(clock.now()))))
     .returning();
 
-  const userIds = expiredRequests.flatMap((request) => [request.fromUserId, request.toUserId]);
-  events.publishToUsers(userIds, 'friend-requests:changed');
+  events.publishToUsers(expiredRequests.flatMap(getRequestViewerIds), 'friend-requests:changed');
 }

@@ -7,10 +7,10 @@ import type { ServiceContext } from '../context';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
 
 export async function listContacts({ database }: ServiceContext, userId: string): Promise<Contact[]> {
-  const friends = await database
-    .select(profileColumns)
+  const rows = await database
+    .select({ user: profileColumns, nickname: friendships.nickname, categoryId: friendships.categoryId })
     .from(friendships)
     .innerJoin(users, eq(users.id, friendships.friendId))
     .where(eq(friendships.ownerId, userId));
-  return friends.map((friend) => ({ user: serializeProfile(friend) }));
+  return rows.map((row) => ({ ...row, user: serializeProfile(row.user) }));
 }

@@ -5,6 +5,7 @@ import { users } from '../../database/schema/accounts';
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
 import { getRequestStatus } from './friendRequestStatus';
+import { matchReceivedRequests } from './friendConditions';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
 
 const LISTED_PERIOD_MS = 30 * 24 * 60 * 60_000;
@@ -21,7 +22,10 @@ export async function listFriendRequests(
     .from(friendRequests)
     .innerJoin(users, eq(users.id, sql`case when ${fromUserId} = ${userId} then ${toUserId} else ${fromUserId} end`))
     .where(
-      and(or(eq(fromUserId, userId), eq(toUserId, userId)), gt(createdAt, new Date(now.getTime() - LISTED_PERIOD_MS))),
+      and(
+        or(eq(fromUserId, userId), matchReceivedRequests(userId)),
+        gt(createdAt, new Date(now.getTime() - LISTED_PERIOD_MS)),
+      ),
     )
     .orderBy(desc(createdAt));
 

@@ -1,13 +1,16 @@
 import { ApiError, type FriendRequestStatus, type NewFriendRequest } from '@tern/protocol';
-import { and, eq } from 'drizzle-orm';
 
 import { friendRequests } from '../../database/schema/friends';
+import { hasBlocked } from '../blocks/hasBlocked';
 import type { ServiceContext } from '../context';
 import { areFriends } from './areFriends';
+import { matchRequestRow } from './friendConditions';
 import { getRequestStatus } from './friendRequestStatus';
+import { getRequestViewerIds } from './getRequestViewerIds';
 import { lockUserPair } from './lockUserPair';
 import { publishFriendshipChange } from './publishFriendshipChange';
 import { settleFriendRequest } from './settleFriendRequest';
+import { pushFriendRequest } from '../notifications/pushFriendRequest';
 import { getProfile } from '../users/getProfile';
 
 /** Returns `accepted` when the request crosses one from the other user, which makes them friends. */
@@ -22,7 +25,7 @@ export async function sendFriendRequest(
   await context.rateLimiter.consumePoints('friendRequests', fromUserId);
   const now = context.clock.now();
 
-  const status = await context.database.transaction(async (transaction) => {
+  const { status, viewerIds, shouldPush } = await context.database.transaction(async (transaction) => {
     await lockUserPair(transaction, fromUserId, toUserId);
     const recipient = await getProfile(transaction, toUserId);
     if (recipient.isDeleted) {
@@ -31,28 +34,45 @@ export async function sendFriendRequest(
     if (await areFriends(transaction, fromUserId, toUserId)) {
       throw new ApiError('already_friends', `toUserId ${toUserId} is already a friend`);
     }
+    if (await hasBlocked(transaction, fromUserId, toUserId)) {
+      throw new ApiError('user_blocked', `toUserId ${toUserId} is blocked by the caller`);
+    }
 
     const [crossingRequest] = await transaction
       .select()
       .from(friendRequests)
-      .where(and(eq(friendRequests.fromUserId, toUserId), eq(friendRequests.toUserId, fromUserId)))
+      .where(matchRequestRow(toUserId, fromUserId))
       .for('update');
     if (crossingRequest && getRequestStatus(crossingRequest, now) === 'pending') {
       await settleFriendRequest(transaction, { request: crossingRequest, status: 'accepted', now });
-      return 'accepted';
+      return { status: 'accepted' as const, viewerIds: [fromUserId, toUserId], shouldPush: false };
     }
 
-    const values = { fromUserId, toUserId, note, status: 'pending', createdAt: now } as const;
+    const [earlierRequest] = await transaction
+      .select()
+      .from(friendRequests)
+      .where(matchRequestRow(fromUserId, toUserId));
+    const isAlreadyShown =
+      earlierRequest && !earlierRequest.isHiddenFromRecipient && getRequestStatus(earlierRequest, now) === 'pending';
+    const isHiddenFromRecipient = await hasBlocked(transaction, toUserId, fromUserId);
+    const values = { fromUserId, toUserId, note, status: 'pending', isHiddenFromRecipient, createdAt: now } as const;
     await transaction
       .insert(friendRequests)
       .values(values)
       .onConflictDoUpdate({ target: [friendRequests.fromUserId, friendRequests.toUserId], set: values });
-    return 'pending';
+    return {
+      status: values.status,
+      viewerIds: getRequestViewerIds(values),
+      shouldPush: !isHiddenFromRecipient && !isAlreadyShown,
+    };
   });
 
-  context.events.publishToUsers([fromUserId, toUserId], 'friend-requests:changed');
+  context.events.publishToUsers(viewerIds, 'friend-requests:changed');
   if (status === 'accepted') {
     await publishFriendshipChange(context, [fromUserId, toUserId]);
+  }
+  if (shouldPush) {
+    await pushFriendRequest(context, fromUserId, toUserId);
   }
   return status;
 }

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
+import { getRequestViewerIds } from './getRequestViewerIds';
 
 export async function withdrawFriendRequest(context: ServiceContext, userId: string, requestId: string): Promise<void> {
   const [request] = await context.database
@@ -19,5 +20,5 @@ export async function withdrawFriendRequest(context: ServiceContext, userId: str
     throw new ApiError('not_found', `requestId ${requestId} is not a pending request from userId ${userId}`);
   }
 
-  context.events.publishToUsers([userId, request.toUserId], 'friend-requests:changed');
+  context.events.publishToUsers(getRequestViewerIds(request), 'friend-requests:changed');
 }
