@@ -1,4 +1,4 @@
-import { catchUpRequestSchema, historyQuerySchema, idSchema } from '@tern/protocol';
+import { catchUpRequestSchema, idSchema, pageCursorSchema, seqParameterSchema } from '@tern/protocol';
 import { Router } from 'express';
 
 import { parseMembershipKey } from './parseMembershipKey';
@@ -7,6 +7,7 @@ import { catchUpConversation } from '../services/conversations/catchUpConversati
 import { listConversations } from '../services/conversations/listConversations';
 import { openDirectConversation } from '../services/conversations/openDirectConversation';
 import { getHistoryPage } from '../services/messages/getHistoryPage';
+import { findVisibleMessage } from '../services/messages/selectMessages';
 
 export function createConversationsRouter(context: ServiceContext): Router {
   const router = Router();
@@ -26,8 +27,12 @@ export function createConversationsRouter(context: ServiceContext): Router {
   });
 
   router.get('/conversations/:conversationId/messages', async (request, response) => {
-    const { beforeSeq } = historyQuerySchema.parse(request.query);
-    response.json(await getHistoryPage(context, parseMembershipKey(request), beforeSeq));
+    response.json(await getHistoryPage(context, parseMembershipKey(request), pageCursorSchema.parse(request.query)));
+  });
+
+  router.get('/conversations/:conversationId/messages/:seq', async (request, response) => {
+    const seq = seqParameterSchema.parse(request.params.seq);
+    response.json(await findVisibleMessage(context.database, parseMembershipKey(request), seq));
   });
 
   return router;

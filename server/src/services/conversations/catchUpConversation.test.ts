@@ -49,3 +49,9 @@ it.each([
     status: 404,
   });
 });
+
+it('pages the 50 messages after a seq', async () => {
+  const page = await recipient.callRoute<HistoryPage>(`GET /conversations/${conversationId}/messages?afterSeq=100`);
+
+  expect(page.messages).toEqual(messages.slice(100, 150));
+});

@@ -10,13 +10,25 @@ import {
 import type { ServiceContext } from '../context';
 import type { MembershipKey } from './conversationAccess';
 import { getConversation } from './getConversation';
+import { hideMessages } from '../messages/hideMessages';
 import { selectChangedMessages, selectMessagePage } from '../messages/selectMessages';
 
-/** Returns what a device at `versions` lacks, read from one database snapshot. */
+/** Deletes any `deletedSeqs` for the member, then returns what a device at `versions` lacks. */
 export async function catchUpConversation(
+  context: ServiceContext,
+  key: MembershipKey,
+  { versions, deletedSeqs }: CatchUpRequest,
+): Promise<CatchUpResponse> {
+  const historyVersion = deletedSeqs ? await hideMessages(context, key, deletedSeqs) : null;
+  // A device that lacks no other change to its history deletes the messages itself, and keeps its cache.
+  const isOnlyHistoryChange = versions !== null && historyVersion === versions.historyVersion + 1;
+  return readSnapshot(context, key, isOnlyHistoryChange ? { ...versions, historyVersion } : versions);
+}
+
+async function readSnapshot(
   { database }: ServiceContext,
   key: MembershipKey,
-  { versions }: CatchUpRequest,
+  versions: SyncVersions | null,
 ): Promise<CatchUpResponse> {
   return database.transaction(
     async (transaction) => {

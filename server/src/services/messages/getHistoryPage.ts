@@ -1,15 +1,23 @@
-import { HISTORY_PAGE_SIZE, type HistoryPage } from '@tern/protocol';
-import { lt } from 'drizzle-orm';
+import { HISTORY_PAGE_SIZE, type HistoryPage, type PageCursor } from '@tern/protocol';
+import { gt, lt } from 'drizzle-orm';
 
 import { messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
-import { selectMessagePage } from './selectMessages';
+import { selectMessagePage, selectVisibleMessages } from './selectMessages';
 import type { MembershipKey } from '../conversations/conversationAccess';
 
+/** With `afterSeq`, `hasOlderMessages` means only that older messages may exist. */
 export async function getHistoryPage(
   { database }: ServiceContext,
   key: MembershipKey,
-  beforeSeq: number,
+  cursor: PageCursor,
 ): Promise<HistoryPage> {
-  return selectMessagePage(database, key, { filter: lt(messages.seq, beforeSeq), pageSize: HISTORY_PAGE_SIZE });
+  if ('beforeSeq' in cursor) {
+    return selectMessagePage(database, key, {
+      filter: lt(messages.seq, cursor.beforeSeq),
+      pageSize: HISTORY_PAGE_SIZE,
+    });
+  }
+  const query = { filter: gt(messages.seq, cursor.afterSeq), limit: HISTORY_PAGE_SIZE, keepsOldest: true };
+  return { messages: await selectVisibleMessages(database, key, query), hasOlderMessages: cursor.afterSeq > 0 };
 }

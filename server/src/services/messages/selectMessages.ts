@@ -1,5 +1,5 @@
 import type { HistoryPage, Message } from '@tern/protocol';
-import { and, desc, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { messageJson } from './messageJson';
 import type { Database } from '../../database/connectDatabase';
@@ -15,29 +15,36 @@ import {
 interface MessageQuery {
   /** A condition on `messages`. */
   filter?: SQL;
-  /** Keeps only this many of the newest matches. */
+  /** Keeps only this many matches: the newest, or with `keepsOldest` the oldest. */
   limit?: number;
+  keepsOldest?: boolean;
 }
 
 /** Returns the matching messages that the member may see, oldest first. Throws `not_found` for a non-member. */
 export async function selectVisibleMessages(
   database: Database,
   key: MembershipKey,
-  { filter, limit }: MessageQuery,
+  { filter, limit, keepsOldest = false }: MessageQuery,
 ): Promise<Message[]> {
-  const { rows } = await database.execute<{ newestFirst: Message[] }>(sql`
+  const { rows } = await database.execute<{ matches: Message[] }>(sql`
     select array_to_json(array(
       select ${messageJson} from ${messages}
       where ${and(isMessageVisible, filter)}
-      order by ${desc(messages.seq)}
+      order by ${keepsOldest ? messages.seq : desc(messages.seq)}
       limit ${limit ?? null}
-    )) as "newestFirst"
+    )) as matches
     from ${memberships} where ${matchMembership(key)}
   `);
   if (!rows[0]) {
     throw createNotMemberError(key);
   }
-  return rows[0].newestFirst.toReversed();
+  return keepsOldest ? rows[0].matches : rows[0].matches.toReversed();
+}
+
+/** Null if the message does not exist or the member may not see it. */
+export async function findVisibleMessage(database: Database, key: MembershipKey, seq: number): Promise<Message | null> {
+  const [message = null] = await selectVisibleMessages(database, key, { filter: eq(messages.seq, seq) });
+  return message;
 }
 
 export async function selectChangedMessages(
