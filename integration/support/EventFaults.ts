@@ -12,6 +12,8 @@ export class EventFaults {
   /** Each event takes the first entry. Events are delivered normally once it is empty. */
   schedule: Fault[] = [];
   private delayedDeliveries: (() => void)[] = [];
+  /** All listeners of one event get the same fault. */
+  private readonly faultsByPayload = new WeakMap<object, Fault>();
 
   readonly createSocket: DeviceAdapters['createSocket'] = (url, options) => {
     this.delayedDeliveries = [];
@@ -20,7 +22,9 @@ export class EventFaults {
     socket.on = ((eventName: string, listener: (payload: unknown) => void) =>
       addListener(
         eventName,
-        SYNC_EVENT_NAMES.includes(eventName) ? (payload) => this.applyFault(() => listener(payload)) : listener,
+        SYNC_EVENT_NAMES.includes(eventName)
+          ? (payload) => this.applyFault(payload as object, () => listener(payload))
+          : listener,
       )) as Socket['on'];
     return socket;
   };
@@ -33,8 +37,9 @@ export class EventFaults {
       .forEach((deliverEvent) => deliverEvent());
   }
 
-  private applyFault(deliverEvent: () => void) {
-    const fault = this.schedule.shift() ?? 'deliver';
+  private applyFault(payload: object, deliverEvent: () => void) {
+    const fault = this.faultsByPayload.get(payload) ?? this.schedule.shift() ?? 'deliver';
+    this.faultsByPayload.set(payload, fault);
     if (fault === 'deliver' || fault === 'repeat') {
       deliverEvent();
     }

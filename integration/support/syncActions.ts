@@ -2,10 +2,14 @@ import type { TestClient } from '@tern/dev/server/testing/TestClient';
 
 import { selectConversation } from '@/stores/chatSelectors';
 
+import { SETTINGS_SYNC_ACTIONS } from './settingsSyncActions';
 import type { SimulatedDevice } from './SimulatedDevice';
+import { MESSAGE_SYNC_ACTIONS } from './messageSyncActions';
 
 export interface ActionContext {
   device: SimulatedDevice;
+  /** Another client of the user who is signed in on `device`. */
+  deviceUser: TestClient;
   conversationId: string;
   /** A member's client outside the simulated devices. */
   externalClient: TestClient;
@@ -14,7 +18,7 @@ export interface ActionContext {
   sentMessageIds: string[];
 }
 
-interface SyncAction {
+export interface SyncAction {
   weight: number;
   runAction: (context: ActionContext) => unknown;
 }
@@ -44,6 +48,8 @@ export const SYNC_ACTIONS: Record<string, SyncAction> = {
     runAction: ({ device: { session }, conversationId }) =>
       session.scope.runInBackground(session.sync.loadHistoryPage(conversationId)),
   },
+  ...MESSAGE_SYNC_ACTIONS,
+  ...SETTINGS_SYNC_ACTIONS,
   refreshList: { weight: 2, runAction: ({ device }) => device.session.listSync.refreshList() },
   releaseDelayedEvents: { weight: 3, runAction: ({ device }) => device.faults.releaseDelayedEvents() },
   goOffline: { weight: 1, runAction: ({ device }) => device.setOnline(false) },

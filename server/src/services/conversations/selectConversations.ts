@@ -2,12 +2,15 @@ import type { Conversation } from '@tern/protocol';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { canMemberSend, isMessageVisible } from './conversationAccess';
+import { settingsColumns } from './settingsColumns';
 import type { Database } from '../../database/connectDatabase';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { hiddenMessages, messages } from '../../database/schema/messages';
 import { messageJson } from '../messages/messageJson';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
+import { groupSummaryJson, serializeGroupSummary } from '../groups/groupSummary';
+import { peerReadSeq } from './peerReadSeq';
 
 const lastSeq = sql<number>`coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})`;
 
@@ -20,16 +23,11 @@ const changeVersion = sql<number>`case
   )
 end`;
 
-const unreadCount = sql<number>`${lastSeq} - ${memberships.lastReadSeq} - (
+export const unreadCount = sql<number>`${lastSeq} - ${memberships.lastReadSeq} - (
   select count(*)::int from ${hiddenMessages}
   where ${hiddenMessages.userId} = ${memberships.userId}
     and ${hiddenMessages.conversationId} = ${conversations.id}
     and ${hiddenMessages.seq} > ${memberships.lastReadSeq}
-)`;
-
-const peerReadSeq = sql<number | null>`(
-  select max(least(peer.last_read_seq, ${lastSeq})) from ${memberships} peer
-  where peer.conversation_id = ${conversations.id} and peer.user_id <> ${memberships.userId}
 )`;
 
 /** Returns one member's view for each `memberships` row that matches `filter`, in one statement. */
@@ -43,6 +41,7 @@ export async function selectConversations(database: Database, filter: SQL | unde
       type: conversations.type,
       createdAt: conversations.createdAt,
       peer: profileColumns,
+      group: groupSummaryJson,
       canSend: canMemberSend,
       lastSeq,
       changeVersion,
@@ -53,6 +52,7 @@ export async function selectConversations(database: Database, filter: SQL | unde
       lastMessage,
       mode: memberships.mode,
       isHidden: memberships.isHidden,
+      ...settingsColumns,
     })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
@@ -63,5 +63,6 @@ export async function selectConversations(database: Database, filter: SQL | unde
     ...row,
     createdAt: row.createdAt.getTime(),
     peer: row.peer && serializeProfile(row.peer),
+    group: row.group && serializeGroupSummary(row.group),
   }));
 }

@@ -3,7 +3,7 @@ import type { Delivery } from './insertMessages';
 
 /** Sends new messages to their recipients, after the commit. `excludedDeviceId` gets them in its acks instead. */
 export function publishDelivery(
-  { events }: BaseContext,
+  { events, messagePushQueue }: BaseContext,
   { messages, recipientIds }: Delivery,
   excludedDeviceId?: string,
 ): void {
@@ -12,4 +12,5 @@ export function publishDelivery(
   } else {
     events.publishToUsers(recipientIds, 'messages:changed', messages);
   }
+  messagePushQueue.enqueueDelivery({ messages, recipientIds });
 }

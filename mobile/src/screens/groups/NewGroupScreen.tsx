@@ -1,0 +1,70 @@
+import {
+  GROUP_MAX_MEMBER_COUNT,
+  GROUP_MIN_INVITEE_COUNT,
+  GROUP_NAME_MAX_LENGTH,
+  groupNameSchema,
+  type UserProfile,
+} from '@tern/protocol';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InviteePicker } from '@/components/groups/InviteePicker';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useAdapters } from '@/context/AppContext';
+import { useShowError } from '@/hooks/app/useToast';
+import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
+import type { ScreenProps } from '@/navigation/routes';
+import { createGroup } from '@/services/api/groups';
+
+export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNode {
+  const { t } = useTranslation();
+  const showError = useShowError();
+  // One id for all attempts, so that trying again after a lost response creates no second group.
+  const [conversationId] = useState(useAdapters().crypto.createUuid);
+  const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
+  const [name, setName] = useState('');
+  const isNameValid = groupNameSchema.safeParse(name).success;
+  const creation = useGroupMutation(conversationId, createGroup);
+  const hasEnoughUsers = selectedUsers.length >= GROUP_MIN_INVITEE_COUNT;
+  const subtitle = hasEnoughUsers
+    ? t('groups.selectedCount', { count: selectedUsers.length })
+    : t('groups.create.hint');
+
+  function submitGroup(): void {
+    creation.mutate(
+      { name, userIds: selectedUsers.map((user) => user.id) },
+      { onSuccess: () => navigation.replace('Conversation', { conversationId }), onError: showError },
+    );
+  }
+
+  return (
+    <Screen hasBottomInset={false} header={<Header title={t('groups.create.title')} subtitle={subtitle} />}>
+      <InviteePicker
+        selectedUsers={selectedUsers}
+        maxCount={GROUP_MAX_MEMBER_COUNT - 1}
+        onChange={setSelectedUsers}
+        submitButton={{
+          label: t('groups.create.submit'),
+          isDisabled: !hasEnoughUsers || !isNameValid,
+          isBusy: creation.isPending,
+          onPress: submitGroup,
+        }}
+      >
+        <View className="px-4 pt-3">
+          <TextField
+            value={name}
+            onChangeText={setName}
+            error={isNameValid ? undefined : t('groups.create.nameTooLong', { maxLength: GROUP_NAME_MAX_LENGTH })}
+            icon="groups"
+            label={t('groups.create.name')}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+        </View>
+      </InviteePicker>
+    </Screen>
+  );
+}

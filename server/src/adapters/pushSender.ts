@@ -1,0 +1,72 @@
+import {
+  getNotificationChannel,
+  getNotificationId,
+  type DeviceDescription,
+  type NotificationContent,
+} from '@tern/protocol';
+import { chunk } from 'es-toolkit';
+
+import { postToGateway } from './postToGateway';
+
+const MAX_PUSHES_PER_REQUEST = 100;
+const GORUSH_PLATFORMS = { ios: 1, android: 2 };
+
+export interface Push extends NotificationContent {
+  token: string;
+  platform: DeviceDescription['platform'];
+  /** The number on the iOS app icon. Android launchers count the shown notifications instead. */
+  badgeCount?: number;
+}
+
+export interface PushSender {
+  sendPushes: (pushes: Push[]) => Promise<void>;
+}
+
+/** Posts to the `/api/push` URL of the operator's gorush. `iosTopic` is the app's bundle identifier. */
+export function createGatewayPushSender(gatewayUrl: string, iosTopic: string): PushSender {
+  return {
+    async sendPushes(pushes) {
+      for (const batch of chunk(pushes, MAX_PUSHES_PER_REQUEST)) {
+        const notifications = batch.map((push) => ({
+          platform: GORUSH_PLATFORMS[push.platform],
+          tokens: [push.token],
+          priority: 'high',
+          ...(push.platform === 'ios' ? buildIosFields(push, iosTopic) : buildAndroidFields(push)),
+        }));
+        await postToGateway({ name: 'Push', url: gatewayUrl }, { notifications });
+      }
+    },
+  };
+}
+
+// expo-notifications hands the app the payload's `body` field as the notification's data.
+function buildIosFields({ title, body, target, isSilent, badgeCount }: Push, topic: string): object {
+  return {
+    topic,
+    title,
+    message: body,
+    sound: isSilent ? undefined : 'default',
+    badge: badgeCount,
+    category: target.type,
+    collapse_id: getNotificationId(target),
+    'thread-id': 'conversationId' in target ? target.conversationId : target.type,
+    data: { body: target },
+  };
+}
+
+// A data-only message is displayed by expo-notifications instead of Firebase, which keeps its actions and target.
+function buildAndroidFields(push: Push): object {
+  const { title, body, target } = push;
+  return {
+    // A phone that was offline gets only a call's last push, so an ended call does not ring.
+    android: { priority: 'high', collapse_key: 'callId' in target ? target.callId : undefined },
+    data: {
+      title,
+      message: body,
+      channelId: getNotificationChannel(push),
+      categoryId: target.type,
+      tag: getNotificationId(target),
+      body: JSON.stringify(target),
+    },
+  };
+}

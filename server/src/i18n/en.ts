@@ -1,0 +1,21 @@
+/** The texts of push notifications. */
+export const en = {
+  appName: 'Tern',
+  deletedUser: 'Deleted user',
+  unnamedGroup: 'Group chat',
+  newMessage: 'New message',
+  groupMessage: '{{name}}: {{text}}',
+  addedToGroup: '{{name}} added you to the group',
+  photo: 'Photo',
+  voiceMessage: 'Voice message',
+  file: 'File',
+  messageRecalled: 'Message recalled',
+  friendRequest: 'Sent you a friend request',
+  newFriendRequest: 'New friend request',
+  incomingVoiceCall: 'Incoming voice call',
+  incomingVideoCall: 'Incoming video call',
+  missedVoiceCall: 'Missed voice call',
+  missedVideoCall: 'Missed video call',
+  callAnswered: 'Call answered',
+  callDeclined: 'Call declined',
+};

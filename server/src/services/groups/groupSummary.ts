@@ -1,0 +1,85 @@
+import { getMentionedUserIds, type GroupSummary, type Message } from '@tern/protocol';
+import { desc, sql } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
+
+import { users } from '../../database/schema/accounts';
+import { conversations, memberships } from '../../database/schema/conversations';
+import { groups } from '../../database/schema/groups';
+import { hasMention, messages } from '../../database/schema/messages';
+import { matchBlock } from '../blocks/blockConditions';
+import { isMessageVisible } from '../conversations/conversationAccess';
+import { messageJson } from '../messages/messageJson';
+import { profileColumns, serializeProfile, type ProfileRow } from '../users/serializeProfile';
+
+const MIN_PREVIEW_MEMBER_COUNT = 3;
+const MAX_PREVIEW_MEMBER_COUNT = 4;
+const MAX_UNREAD_MENTION_COUNT = 100;
+
+interface GroupSummaryRow extends Pick<GroupSummary, 'name' | 'status' | 'ownerId' | 'memberCount'> {
+  viewerId: string;
+  earliestMembers: ProfileRow[];
+  mentionCandidates: Message[];
+}
+
+const status = sql`case
+  when ${memberships.historyEndSeq} is null then 'active'
+  when ${groups.dissolvedAt} is not null and ${memberships.historyEndSeq} = ${conversations.lastSeq} then 'dissolved'
+  else 'left'
+end`;
+
+const profileJson = sql`json_build_object(${sql.join(
+  Object.entries(profileColumns).map(([name, column]) => sql`${name}::text, ${column}`),
+  sql`, `,
+)})`;
+
+// For an ex-member, the members at the time of their leaving. The viewer may be among them, hence one more.
+const earliestMembers = sql`array(
+  select (select ${profileJson} from ${users} where ${users.id} = member.user_id)
+  from ${memberships} member
+  where member.conversation_id = ${memberships.conversationId}
+    and member.join_index is not null
+    and member.join_seq < coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})
+    and (member.history_end_seq is null or member.history_end_seq >= ${memberships.historyEndSeq})
+  order by member.join_seq, member.join_index
+  limit ${MAX_PREVIEW_MEMBER_COUNT + 1}
+)`;
+
+const mentionCandidates = sql`array(
+  select ${messageJson} from ${messages}
+  where ${isMessageVisible}
+    and ${messages.seq} > ${memberships.lastReadSeq}
+    and ${hasMention}
+    and ${messages.body} like '%tern://users/' || ${memberships.userId} || '%'
+    and not ${matchBlock(memberships.userId, messages.senderId)}
+  order by ${desc(messages.seq)}
+  limit ${MAX_UNREAD_MENTION_COUNT}
+)`;
+
+/** The group of the query's `conversations` row as its `memberships` row sees it; null for other conversations. */
+export const groupSummaryJson = sql<GroupSummaryRow | null>`case when ${conversations.type} = 'group' then (
+  select json_build_object(
+    'name', coalesce(${memberships.groupSnapshot} ->> 'name', ${groups.name}),
+    'memberCount', coalesce((${memberships.groupSnapshot} ->> 'memberCount')::int, ${groups.memberCount}),
+    'status', ${status},
+    'ownerId', case when ${memberships.historyEndSeq} is null then ${groups.ownerId} end,
+    'viewerId', ${memberships.userId},
+    'earliestMembers', ${earliestMembers},
+    'mentionCandidates', ${mentionCandidates}
+  )
+  from ${groups} where ${groups.conversationId} = ${conversations.id}
+) end`;
+
+export function serializeGroupSummary(row: GroupSummaryRow): GroupSummary {
+  const [viewers, otherMembers] = partition(row.earliestMembers, (member) => member.id === row.viewerId);
+  const members = otherMembers.length < MIN_PREVIEW_MEMBER_COUNT ? [...otherMembers, ...viewers] : otherMembers;
+  // Only the parser can tell a mention from text that merely contains its URL.
+  const mentions = row.mentionCandidates.filter((message) => getMentionedUserIds(message).includes(row.viewerId));
+  return {
+    name: row.name,
+    status: row.status,
+    ownerId: row.ownerId,
+    memberCount: row.memberCount,
+    previewMembers: members.slice(0, MAX_PREVIEW_MEMBER_COUNT).map(serializeProfile),
+    unreadMentionSeqs: mentions.map((message) => message.seq).toReversed(),
+  };
+}

@@ -1,0 +1,96 @@
+import { setTimeout } from 'node:timers/promises';
+
+import type { Message } from '@tern/protocol';
+
+import type { BackgroundTasks } from '../backgroundTasks';
+import type { ServerDependencies } from '../context';
+import { logUnexpectedError } from '../logUnexpectedError';
+import { buildMessagePushes } from './buildMessagePushes';
+import { loadPushAudience } from './loadPushAudience';
+import type { Delivery } from '../messages/insertMessages';
+
+const BATCH_INTERVAL_MS = 50;
+export const MAX_BACKLOG_MESSAGE_COUNT = 10_000;
+const MAX_BACKLOG_RECIPIENT_COUNT = 100_000;
+
+export interface QueuedMessage {
+  message: Message;
+  recipientIds: string[];
+  isRecall: boolean;
+}
+
+export interface MessagePushQueue {
+  enqueueDelivery: (delivery: Delivery) => void;
+  /** Replaces the text of the notifications that `message`, as it was before its recall, has raised. */
+  enqueueRecall: (message: Message, recipientIds: string[]) => void;
+}
+
+function createBacklog(): { entries: Map<string, QueuedMessage>; recipientCount: number; droppedCount: number } {
+  return { entries: new Map(), recipientCount: 0, droppedCount: 0 };
+}
+
+/** Turns what has accumulated into pushes with one query, one batch at a time. A full backlog drops new messages. */
+export function createMessagePushQueue(
+  { database, logger, pushSender }: ServerDependencies,
+  backgroundTasks: BackgroundTasks,
+): MessagePushQueue {
+  let backlog = createBacklog();
+  let isDraining = false;
+
+  function enqueueMessage(entry: QueuedMessage): void {
+    const { id } = entry.message;
+    if (!pushSender) {
+      return;
+    }
+    if (entry.isRecall && backlog.entries.get(id)?.isRecall === false) {
+      backlog.entries.delete(id);
+      return;
+    }
+    const isFull =
+      backlog.entries.size >= MAX_BACKLOG_MESSAGE_COUNT || backlog.recipientCount >= MAX_BACKLOG_RECIPIENT_COUNT;
+    if (isFull) {
+      backlog.droppedCount += 1;
+    } else {
+      backlog.entries.set(id, entry);
+      backlog.recipientCount += entry.recipientIds.length;
+    }
+    if (!isDraining) {
+      backgroundTasks.start(drainBacklog());
+    }
+  }
+
+  async function sendBatch(): Promise<void> {
+    const { entries, droppedCount } = backlog;
+    backlog = createBacklog();
+    if (droppedCount > 0) {
+      logger.warn({ droppedCount }, 'Push backlog was full; these messages raised no push');
+    }
+    try {
+      const batch = Array.from(entries.values());
+      const audience = await loadPushAudience(database, batch);
+      await pushSender?.sendPushes(batch.flatMap((entry) => buildMessagePushes(entry, audience)));
+    } catch (error) {
+      logUnexpectedError(logger, error, `Pushes for ${entries.size} messages failed`);
+    }
+  }
+
+  async function drainBacklog(): Promise<void> {
+    isDraining = true;
+    while (backlog.entries.size > 0) {
+      await setTimeout(BATCH_INTERVAL_MS);
+      await sendBatch();
+    }
+    isDraining = false;
+  }
+
+  return {
+    enqueueDelivery({ messages, recipientIds }) {
+      for (const message of messages) {
+        enqueueMessage({ message, recipientIds, isRecall: false });
+      }
+    },
+    enqueueRecall(message, recipientIds) {
+      enqueueMessage({ message, recipientIds, isRecall: true });
+    },
+  };
+}
