@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { addressSchema } from './addresses';
 import { CODE_LENGTH, DEVICE_NAME_MAX_LENGTH, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './limits';
+import { idSchema } from './primitives';
 import { countGraphemes, createNameSchema, normalizeDigits } from './text';
 import { displayNameSchema, languageTagSchema, userProfileSchema } from './users';
 
@@ -17,9 +18,12 @@ export const codeSchema = z.string().overwrite(normalizeDigits).length(CODE_LENG
 
 export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
 
+export const deviceNameSchema = createNameSchema(DEVICE_NAME_MAX_LENGTH).min(1);
+
 export const deviceDescriptionSchema = z.object({
-  name: createNameSchema(DEVICE_NAME_MAX_LENGTH).min(1),
+  name: deviceNameSchema,
   platform: z.enum(DEVICE_PLATFORMS),
+  isTablet: z.boolean().optional(),
 });
 export type DeviceDescription = z.infer<typeof deviceDescriptionSchema>;
 
@@ -78,9 +82,40 @@ export const accountUpdateSchema = accountSettingsSchema
   .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 
+/** `avatarId` and `coverId` are ids of photos that the user has uploaded; null removes the picture. */
+export const profileUpdateSchema = z
+  .object({ displayName: displayNameSchema, avatarId: idSchema.nullable(), coverId: idSchema.nullable() })
+  .partial()
+  .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+/** The account's password, or one of its addresses. */
+export const credentialSchema = z.union([z.object({ password: passwordSchema }), z.object({ address: addressSchema })]);
+export type Credential = z.infer<typeof credentialSchema>;
+
+/** The account's password, or a code that was sent to one of its addresses. */
+export const identityProofSchema = z.union([
+  z.object({ password: passwordSchema }),
+  z.object({ address: addressSchema, code: codeSchema }),
+]);
+export type IdentityProof = z.infer<typeof identityProofSchema>;
+
+/** `code` was sent to `address`, which is the new one. */
+export const addressChangeSchema = z.object({ address: addressSchema, code: codeSchema, password: passwordSchema });
+export type AddressChange = z.infer<typeof addressChangeSchema>;
+
+export const passwordChangeSchema = z.object({ proof: identityProofSchema, newPassword: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const accountDeletionSchema = z.object({ proof: identityProofSchema });
+
+/** The files that the user has uploaded and the server still holds. */
+export const serverStorageUsageSchema = z.object({ fileCount: z.number(), sizeBytes: z.number() });
+export type ServerStorageUsage = z.infer<typeof serverStorageUsageSchema>;
+
 export const sessionGrantSchema = z.object({ token: z.string(), deviceId: z.string(), account: accountSchema });
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 /** Which optional services the operator has configured. */
-export const capabilitiesSchema = z.object({ sms: z.boolean() });
+export const capabilitiesSchema = z.object({ sms: z.boolean(), translation: z.boolean() });
 export type Capabilities = z.infer<typeof capabilitiesSchema>;

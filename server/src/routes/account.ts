@@ -1,9 +1,23 @@
-import { accountUpdateSchema } from '@tern/protocol';
+import {
+  accountDeletionSchema,
+  accountUpdateSchema,
+  addressChangeSchema,
+  credentialSchema,
+  passwordChangeSchema,
+  profileUpdateSchema,
+} from '@tern/protocol';
 import { Router } from 'express';
 
+import { changeAddress } from '../services/accounts/changeAddress';
+import { changePassword } from '../services/accounts/changePassword';
+import { deleteAccount } from '../services/accounts/deleteAccount';
 import { getAccount } from '../services/accounts/getAccount';
+import { getStorageUsage } from '../services/accounts/getStorageUsage';
 import { updateAccount } from '../services/accounts/updateAccount';
+import { updateProfile } from '../services/accounts/updateProfile';
+import { checkCredential } from '../services/accounts/verifyIdentity';
 import type { ServiceContext } from '../services/context';
+import { openSelfConversation } from '../services/conversations/openSelfConversation';
 import { signOut } from '../services/sessions/signOut';
 
 export function createAccountRouter(context: ServiceContext): Router {
@@ -15,6 +29,37 @@ export function createAccountRouter(context: ServiceContext): Router {
 
   router.patch('/account', async (request, response) => {
     response.json(await updateAccount(context, request.caller.userId, accountUpdateSchema.parse(request.body)));
+  });
+
+  router.patch('/account/profile', async (request, response) => {
+    response.json(await updateProfile(context, request.caller.userId, profileUpdateSchema.parse(request.body)));
+  });
+
+  router.get('/account/storage', async (request, response) => {
+    response.json(await getStorageUsage(context, request.caller.userId));
+  });
+
+  router.post('/account/credential-checks', async (request, response) => {
+    await checkCredential(context, request.caller.userId, credentialSchema.parse(request.body));
+    response.sendStatus(204);
+  });
+
+  router.put('/account/address', async (request, response) => {
+    response.json(await changeAddress(context, request.caller.userId, addressChangeSchema.parse(request.body)));
+  });
+
+  router.put('/account/password', async (request, response) => {
+    await changePassword(context, request.caller, passwordChangeSchema.parse(request.body));
+    response.sendStatus(204);
+  });
+
+  router.post('/account/deletion', async (request, response) => {
+    await deleteAccount(context, request.caller.userId, accountDeletionSchema.parse(request.body).proof);
+    response.sendStatus(204);
+  });
+
+  router.put('/conversations/self', async (request, response) => {
+    response.json(await openSelfConversation(context, request.caller.userId));
   });
 
   router.delete('/session', async (request, response) => {

@@ -1,6 +1,8 @@
 import {
   codeRequestSchema,
   codeSignInRequestSchema,
+  deviceLinkSchema,
+  newDeviceLinkSchema,
   passwordResetRequestSchema,
   passwordSignInRequestSchema,
   signUpRequestSchema,
@@ -13,6 +15,8 @@ import { signInWithCode } from '../services/accounts/signInWithCode';
 import { signInWithPassword } from '../services/accounts/signInWithPassword';
 import { signUp } from '../services/accounts/signUp';
 import type { ServiceContext } from '../services/context';
+import { collectLinkedSession } from '../services/deviceLinks/collectLinkedSession';
+import { createDeviceLink } from '../services/deviceLinks/createDeviceLink';
 
 /** These routes need no session. */
 export function createAuthRouter(context: ServiceContext): Router {
@@ -38,6 +42,15 @@ export function createAuthRouter(context: ServiceContext): Router {
 
   router.post('/auth/password-reset', async (request, response) => {
     response.json(await resetPassword(context, passwordResetRequestSchema.parse(request.body)));
+  });
+
+  router.post('/auth/device-links', async (request, response) => {
+    const { device } = newDeviceLinkSchema.parse(request.body);
+    response.status(201).json(await createDeviceLink(context, { device, ipAddress: request.ip ?? '' }));
+  });
+
+  router.post('/auth/sign-in/device-link', async (request, response) => {
+    response.json(await collectLinkedSession(context, deviceLinkSchema.parse(request.body)));
   });
 
   return router;

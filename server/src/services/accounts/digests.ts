@@ -7,7 +7,7 @@ export function computeSha256(value: string): string {
 }
 
 /** For values with few possibilities, such as codes and phone numbers, which a plain digest would not hide. */
-export function computeHmac(config: Config, value: string): string {
+export function computeHmac(config: Pick<Config, 'secretKey'>, value: string): string {
   return createHmac('sha256', config.secretKey).update(value).digest('hex');
 }
 

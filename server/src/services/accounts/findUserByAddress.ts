@@ -2,6 +2,7 @@ import { ApiError, isEmailAddress } from '@tern/protocol';
 import { eq } from 'drizzle-orm';
 
 import { computePhoneHmac } from './digests';
+import { lockAccount } from './lockAccount';
 import type { Config } from '../../config';
 import type { Database } from '../../database/connectDatabase';
 import { users, type UserRow } from '../../database/schema/accounts';
@@ -19,10 +20,10 @@ export async function findUserByAddress(
 }
 
 /** Reveals whether `address` has an account, so call it only after the caller has proved control of the address. */
-export async function requireUserByAddress(database: Database, config: Config, address: string): Promise<UserRow> {
-  const user = await findUserByAddress(database, config, address);
+export async function lockUserByAddress(transaction: Database, config: Config, address: string): Promise<UserRow> {
+  const user = await findUserByAddress(transaction, config, address);
   if (!user) {
     throw new ApiError('account_not_found', 'address has no account');
   }
-  return user;
+  return lockAccount(transaction, user.id);
 }

@@ -4,15 +4,16 @@ import { eq } from 'drizzle-orm';
 
 import { devices, users } from '../../database/schema/accounts';
 import type { ServiceContext } from '../context';
-import { requireUserByAddress } from './findUserByAddress';
+import { lockUserByAddress } from './findUserByAddress';
 import { redeemCode } from './redeemCode';
 import { grantSession } from '../sessions/grantSession';
+import { publishRevocation } from '../sessions/publishRevocation';
 import { revokeSessions } from '../sessions/revokeSessions';
 
 /** Sets a new password, signs out every device, and signs in the requesting one. */
 export async function resetPassword(context: ServiceContext, request: PasswordResetRequest): Promise<SessionGrant> {
   const { grant, revokedDeviceIds } = await redeemCode(context, request, async (transaction) => {
-    const user = await requireUserByAddress(transaction, context.config, request.address);
+    const user = await lockUserByAddress(transaction, context.config, request.address);
     const passwordHash = await hash(request.password);
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, user.id));
     return {
@@ -21,6 +22,6 @@ export async function resetPassword(context: ServiceContext, request: PasswordRe
     };
   });
 
-  context.events.disconnectDevices(revokedDeviceIds);
+  publishRevocation(context, grant.account.id, revokedDeviceIds);
   return grant;
 }

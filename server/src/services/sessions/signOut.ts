@@ -1,9 +1,16 @@
-import { eq } from 'drizzle-orm';
-
-import { devices } from '../../database/schema/accounts';
-import type { Caller, ServiceContext } from '../context';
+import type { ServiceContext } from '../context';
+import { publishRevocation } from './publishRevocation';
 import { revokeSessions } from './revokeSessions';
+import { createDeviceNotFoundError, matchActiveDevice, type DeviceKey } from '../devices/activeDevices';
 
-export async function signOut({ database, events }: ServiceContext, { userId, deviceId }: Caller): Promise<void> {
-  events.disconnectDevices(await revokeSessions(database, eq(devices.userId, userId), eq(devices.id, deviceId)));
+/** Signs out the caller's own device, or another device of the same user. */
+export async function signOut(context: ServiceContext, key: DeviceKey): Promise<void> {
+  const revokedDeviceIds = await context.database.transaction((transaction) =>
+    revokeSessions(transaction, matchActiveDevice(key)),
+  );
+  if (revokedDeviceIds.length === 0) {
+    throw createDeviceNotFoundError(key);
+  }
+
+  publishRevocation(context, key.userId, revokedDeviceIds);
 }

@@ -1,0 +1,43 @@
+import { ApiError, type Account, type ProfileUpdate } from '@tern/protocol';
+import { eq } from 'drizzle-orm';
+import { compact, difference } from 'es-toolkit';
+
+import type { Database } from '../../database/connectDatabase';
+import { requireRow } from '../../database/requireRow';
+import { users } from '../../database/schema/accounts';
+import { releaseAttachments } from '../attachments/releaseAttachments';
+import { requireAttachmentAccess, type AttachmentKey } from '../attachments/requireAttachmentAccess';
+import type { ServiceContext } from '../context';
+import { lockAccount } from './lockAccount';
+import { serializeAccount } from './serializeAccount';
+import { publishProfileChange } from '../users/publishProfileChange';
+
+export async function updateProfile(context: ServiceContext, userId: string, update: ProfileUpdate): Promise<Account> {
+  await context.rateLimiter.consumePoints('accountUpdates', userId);
+
+  const user = await context.database.transaction(async (transaction) => {
+    const previousUser = await lockAccount(transaction, userId);
+    for (const attachmentId of getPictureIds(update)) {
+      await requireOwnPhoto(transaction, { userId, attachmentId });
+    }
+    const updatedUser = requireRow(await transaction.update(users).set(update).where(eq(users.id, userId)).returning());
+    await releaseAttachments(transaction, difference(getPictureIds(previousUser), getPictureIds(updatedUser)));
+    return updatedUser;
+  });
+
+  context.events.publishToUsers([userId], 'account:changed');
+  await publishProfileChange(context, userId);
+  return serializeAccount(user);
+}
+
+function getPictureIds({ avatarId, coverId }: ProfileUpdate): string[] {
+  return compact([avatarId, coverId]);
+}
+
+/** Every user can read a profile picture, so another user's photo must not become one. */
+async function requireOwnPhoto(database: Database, key: AttachmentKey): Promise<void> {
+  const { kind, ownerId } = await requireAttachmentAccess(database, key);
+  if (kind !== 'photo' || ownerId !== key.userId) {
+    throw new ApiError('invalid_request', `attachmentId ${key.attachmentId} is not a photo uploaded by the caller`);
+  }
+}
