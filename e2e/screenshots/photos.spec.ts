@@ -1,0 +1,64 @@
+import { drawLandscape } from '@tern/dev/server/seed/drawLandscape';
+
+import { captureScreen, expect, test } from './fixtures';
+import { getButton, getField, getVisibleText, openChat, openTab } from '../support/actions';
+import { choosePhotos, denyCamera } from '../support/photos';
+
+test('photo messages', async ({ openPhone, people }) => {
+  const page = await openPhone(people.maya);
+  await openChat(page, 'Jonas Weber');
+  await expect(getButton(page, 'Photo 5 of 5').locator('img[src^="blob:"]')).toBeVisible();
+  await captureScreen(page, 'photo-messages');
+
+  await getButton(page, 'Photo 2 of 5').tap();
+  await captureScreen(page, 'photo-viewer');
+
+  await getButton(page, 'Zoom').tap();
+  await captureScreen(page, 'photo-viewer-zoomed');
+
+  await getButton(page, 'Close').tap();
+  await denyCamera(page);
+  await getButton(page, 'Attach').tap();
+  await getButton(page, 'Camera').tap();
+  await captureScreen(page, 'photo-camera-denied');
+
+  await getButton(page, 'Cancel').tap();
+  const images = [
+    drawLandscape('sunset', { width: 900, height: 1200 }),
+    drawLandscape('morning'),
+    drawLandscape('night'),
+  ];
+  await choosePhotos(getButton(page, 'Photos'), await Promise.all(images));
+  await getField(page, 'Add a caption').fill('The same lake last autumn');
+  await captureScreen(page, 'photo-preview');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Send').tap();
+  await expect(getButton(page, 'Cancel upload')).toHaveCount(3);
+  await captureScreen(page, 'photo-uploading');
+});
+
+test('shared media', async ({ openPhone, people }) => {
+  const page = await openPhone(people.maya);
+  async function openSharedMedia(title: string) {
+    await openChat(page, title);
+    await getButton(page, 'Chat options').tap();
+    await getButton(page, 'Photos, files and links').tap();
+  }
+
+  await openSharedMedia('Jonas Weber');
+  await expect(getButton(page, /^Photo, /)).toHaveCount(6);
+  await captureScreen(page, 'shared-photos');
+  await openTab(page, 'Files');
+  await expect(getVisibleText(page, 'No files yet')).toBeVisible();
+  await captureScreen(page, 'shared-files-empty');
+
+  await page.reload();
+  await openSharedMedia('Linh Tran');
+  await openTab(page, 'Files');
+  await captureScreen(page, 'shared-files');
+  await page.context().setOffline(true);
+  await openTab(page, 'Links');
+  await expect(getVisibleText(page, 'example.org')).toBeVisible();
+  await captureScreen(page, 'shared-links-offline');
+});

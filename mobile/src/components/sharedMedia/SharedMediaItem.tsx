@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AttachmentImage } from '@/components/media/AttachmentImage';
+import { FileRow } from '@/components/media/FileRow';
+import { Text } from '@/components/ui/Text';
+import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useTimeFormatter } from '@/hooks/app/useTime';
+import type { SharedMediaRow } from '@/hooks/photos/buildSharedMediaRows';
+
+import { SharedLinkRow } from './SharedLinkRow';
+
+export function SharedMediaItem({ row, now }: { row: SharedMediaRow; now: number }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatListTime, formatMonth } = useTimeFormatter();
+  const { message } = row;
+  const time = formatListTime(message.createdAt, now);
+  const meta = (
+    <Text variant="caption" color="text-secondary">
+      {time}
+    </Text>
+  );
+
+  switch (row.type) {
+    case 'month':
+      return (
+        <Text role="heading" variant="subtitle" weight="medium" color="text-secondary" className="px-4 pb-2 pt-3">
+          {formatMonth(message.createdAt)}
+        </Text>
+      );
+    case 'photos':
+      return (
+        <Pressable
+          role="button"
+          aria-label={t('photos.shared.photoLabel', { time })}
+          onPress={() => navigation.navigate('ChatPhotoViewer', { message, isFromSharedMedia: true })}
+          className="aspect-square p-px active:opacity-80"
+        >
+          <View className="flex-1 bg-border">
+            <AttachmentImage attachment={row.attachment} />
+          </View>
+        </Pressable>
+      );
+    case 'files':
+      return (
+        <View className="ms-4 border-b border-border py-3 pe-4">
+          <FileRow attachment={row.attachment} meta={meta} />
+        </View>
+      );
+    case 'links':
+      return <SharedLinkRow url={row.url} message={message} meta={meta} />;
+  }
+}
