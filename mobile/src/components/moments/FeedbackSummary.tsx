@@ -1,0 +1,66 @@
+import { MOMENT_LIST_COMMENT_COUNT, MOMENT_LIST_LIKER_COUNT, type Moment } from '@tern/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useOwnUserId } from '@/hooks/account/useAccount';
+import { useGetUserName } from '@/hooks/contacts/useGetUserName';
+
+import { CommentAuthors } from './CommentAuthors';
+
+/** "You, Aiko, Tomás and 3 others". */
+export function LikerNames({ moment, maxCount }: { moment: Moment; maxCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  const ownUserId = useOwnUserId();
+  const getUserName = useGetUserName();
+  const friendNames = moment.likers.filter(({ id }) => id !== ownUserId).map(getUserName);
+  const shownNames = (moment.isLiked ? [t('moments.you'), ...friendNames] : friendNames).slice(0, maxCount);
+  const names = shownNames.join(t('moments.nameSeparator'));
+  const otherCount = moment.likeCount - shownNames.length;
+  return (
+    <View className="flex-row gap-1">
+      <View role="img" aria-label={t('moments.likeCount', { count: moment.likeCount })} className="h-5 justify-center">
+        <Icon name="favorite-border" size={15} color="link" />
+      </View>
+      <Text variant="preview" weight="medium" color="link" className="shrink">
+        {otherCount > 0 ? t('moments.namesAndOthers', { names, count: otherCount }) : names}
+      </Text>
+    </View>
+  );
+}
+
+/** The likers and latest comments under a post in a list. Renders nothing if there are none. */
+export function FeedbackSummary({ moment, onPress }: { moment: Moment; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { likeCount, commentCount } = moment;
+  if (likeCount + commentCount === 0) {
+    return null;
+  }
+  return (
+    <Pressable
+      role="link"
+      onPress={onPress}
+      className="mb-3 min-h-11 justify-center gap-0.5 rounded-xl bg-input-background px-3 py-2.5 active:opacity-70"
+    >
+      {likeCount > 0 && <LikerNames moment={moment} maxCount={MOMENT_LIST_LIKER_COUNT} />}
+      {likeCount > 0 && commentCount > 0 && <View className="my-1 h-px bg-icon/15" />}
+      {commentCount > MOMENT_LIST_COMMENT_COUNT && (
+        <Text variant="preview" color="text-secondary">
+          {t('moments.comments.viewAll', { count: commentCount })}
+        </Text>
+      )}
+      {moment.comments.slice(-MOMENT_LIST_COMMENT_COUNT).map((comment) => (
+        <Text key={comment.id} variant="preview" numberOfLines={3}>
+          <CommentAuthors comment={comment} /> {isolateDirection(comment.text)}
+        </Text>
+      ))}
+    </Pressable>
+  );
+}
+
+/** Wraps `text` in Unicode isolates, so that it takes its direction from itself and not from the name before it. */
+function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}

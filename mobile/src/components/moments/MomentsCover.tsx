@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Cover } from '@/components/contacts/Cover';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { useUserName } from '@/hooks/contacts/useUserName';
+import { useUserProfile } from '@/hooks/contacts/useUserProfile';
+
+/** Below the status bar. */
+export const MOMENTS_COVER_HEIGHT = 168;
+
+interface MomentsCoverProps extends PropsWithChildren {
+  userId: string;
+  onUserPress: () => void;
+}
+
+/** A user's cover, name and avatar. `children` lie over the cover's top. */
+export function MomentsCover({ userId, onUserPress, children }: MomentsCoverProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const user = useUserProfile(userId);
+  const name = useUserName(userId);
+  const height = MOMENTS_COVER_HEIGHT + top;
+  return (
+    <View>
+      <View className="bg-tile-slate" style={{ height }}>
+        {user && <Cover user={user} height={height} />}
+        {/* The scrim keeps white text readable on a bright photo. */}
+        <View className={`absolute inset-0 ${user?.coverUrl ? 'bg-black/30' : ''}`} style={{ paddingTop: top }}>
+          {children}
+        </View>
+      </View>
+      <Pressable
+        role="link"
+        onPress={onUserPress}
+        className="-mt-12 h-[70px] max-w-full flex-row gap-2.5 self-end pe-3.5 ps-4 active:opacity-80"
+      >
+        <Text
+          variant="heading"
+          weight="bold"
+          color="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="mt-4 shrink"
+        >
+          {name}
+        </Text>
+        <View className="size-[70px] rounded-full bg-background p-[3px]">
+          {user && <Avatar user={user} size={64} />}
+        </View>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { hasLetters, type Moment } from '@tern/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '@/components/ui/TextButton';
+import { useOwnUserId } from '@/hooks/account/useAccount';
+import type { MomentTranslation } from '@/hooks/moments/useMomentTranslation';
+import type { ColorName } from '@/theme/theme';
+
+interface TranslateButtonProps {
+  /** A post or a comment. */
+  source: Pick<Moment, 'author' | 'text'>;
+  state: MomentTranslation;
+  color?: ColorName;
+}
+
+/** A text action under a paragraph. Its target keeps its height, although the line takes less. */
+export function InlineAction(props: { label: string; color?: ColorName; onPress: () => void }): ReactNode {
+  return <TextButton {...props} variant="subtitle" className="-my-[11px]" />;
+}
+
+/** Renders nothing for one's own text, or for one without words. */
+export function TranslateButton({
+  source,
+  color,
+  state: { translation, isPending, toggleTranslation },
+}: TranslateButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const ownUserId = useOwnUserId();
+  if (!toggleTranslation || source.author.id === ownUserId || !hasLetters(source.text)) {
+    return null;
+  }
+  const label = t(translation ? 'moments.hideTranslation' : 'moments.translate');
+  return (
+    <InlineAction label={isPending ? t('moments.translating') : label} color={color} onPress={toggleTranslation} />
+  );
+}
