@@ -1,27 +1,26 @@
-import { randomUUID } from 'node:crypto';
-
 import { createAvatar } from '@dicebear/core';
 import * as notionists from '@dicebear/notionists';
 import { users } from '@tern/server/database/schema/accounts';
-import { attachments } from '@tern/server/database/schema/attachments';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 
 import type { ServerWithFakes } from '../startServerWithFakes';
 import { PEOPLE, type SeedPerson } from './people';
 import type { SeedContext } from './SeedContext';
+import { uploadPhoto } from '../testing/attachments';
 import { createUser } from '../testing/fixtures';
 import type { TestClient } from '../testing/TestClient';
 
 const AVATAR_SIZE = 384;
 
-function drawAvatar(
+export function drawAvatar(
   seed: string,
   { backgroundColor, hair, hasBeard }: NonNullable<SeedPerson['avatar']>,
+  size = AVATAR_SIZE,
 ): Promise<Buffer> {
   const svg = createAvatar(notionists, {
     seed,
-    size: AVATAR_SIZE,
+    size,
     scale: 125,
     translateY: 4,
     backgroundColor: [backgroundColor],
@@ -37,19 +36,8 @@ function drawAvatar(
 async function seedPerson(server: ServerWithFakes, { avatar, ...fields }: SeedPerson): Promise<TestClient> {
   const client = await createUser(server, { ...fields, discoverableByPhone: true });
   if (avatar) {
-    const { database, fileStorage, clock } = server.context;
-    const id = randomUUID();
-    const image = await drawAvatar(fields.displayName, avatar);
-    await fileStorage.writeFile(id, image);
-    await database.insert(attachments).values({
-      id,
-      ownerId: client.userId,
-      fileName: 'avatar.png',
-      mimeType: 'image/png',
-      sizeBytes: image.length,
-      createdAt: clock.now(),
-    });
-    await database.update(users).set({ avatarId: id }).where(eq(users.id, client.userId));
+    const { id } = await uploadPhoto(client, await drawAvatar(fields.displayName, avatar));
+    await server.context.database.update(users).set({ avatarId: id }).where(eq(users.id, client.userId));
   }
   return client;
 }

@@ -1,32 +1,29 @@
 import { ApiError } from '@tern/protocol';
-import { and, eq, exists, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 
+import { matchVisibleReference } from './attachmentReferences';
 import type { Database } from '../../database/connectDatabase';
-import { users } from '../../database/schema/accounts';
 import { attachments, type AttachmentRow } from '../../database/schema/attachments';
 
-interface AttachmentAccessInput {
+export interface AttachmentKey {
   userId: string;
   attachmentId: string;
 }
 
-/** The only rule for reading a file. A file that the user may not read answers like one that does not exist. */
-export async function requireAttachmentAccess(
-  database: Database,
-  { userId, attachmentId }: AttachmentAccessInput,
-): Promise<AttachmentRow> {
-  const isProfilePicture = exists(
-    database
-      .select({ id: users.id })
-      .from(users)
-      .where(or(eq(users.avatarId, attachmentId), eq(users.coverId, attachmentId))),
-  );
+/** A file that the user may not read answers like one that does not exist. */
+export function createAttachmentNotFoundError({ userId, attachmentId }: AttachmentKey): ApiError {
+  return new ApiError('not_found', `attachmentId ${attachmentId} does not exist for userId ${userId}`);
+}
+
+/** The only rule for reading a file, and for storing a new reference to it. */
+export async function requireAttachmentAccess(database: Database, key: AttachmentKey): Promise<AttachmentRow> {
+  const isOwnUpload = and(eq(attachments.ownerId, key.userId), eq(attachments.status, 'uploaded'));
   const [attachment] = await database
     .select()
     .from(attachments)
-    .where(and(eq(attachments.id, attachmentId), isProfilePicture));
+    .where(and(eq(attachments.id, key.attachmentId), or(isOwnUpload, matchVisibleReference(key.userId))));
   if (!attachment) {
-    throw new ApiError('not_found', `attachmentId ${attachmentId} does not exist for userId ${userId}`);
+    throw createAttachmentNotFoundError(key);
   }
   return attachment;
 }
