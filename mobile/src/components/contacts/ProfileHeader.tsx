@@ -22,7 +22,12 @@ export function ProfileHeader({ user }: { user: UserProfile }): ReactNode {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const getUserName = useGetUserName();
-  const details = [t('common.userId', { numericId: user.numericId }), usePresenceText(user.id)];
+  const name = getUserName(user);
+  const details = [
+    name !== user.displayName && user.displayName,
+    t('common.userId', { numericId: user.numericId }),
+    usePresenceText(user.id),
+  ];
 
   return (
     <View>
@@ -36,10 +41,10 @@ export function ProfileHeader({ user }: { user: UserProfile }): ReactNode {
           <Avatar user={user} size={96} />
         </View>
         <Text role="heading" variant="profileName" weight="bold" className="mt-1.5 text-center">
-          {getUserName(user)}
+          {name}
         </Text>
         <Text variant="preview" color="text-secondary" className="mt-0.5 text-center">
-          {details.filter(Boolean).join(' · ')}
+          {user.isDeleted ? t('contacts.chatNotice.deleted') : details.filter(Boolean).join(' · ')}
         </Text>
       </View>
     </View>

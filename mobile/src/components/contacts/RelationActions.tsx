@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -9,8 +8,10 @@ import { useRelation } from '@/hooks/contacts/useRelation';
 
 import { FriendRequestButtons } from './FriendRequestButtons';
 import { FriendRequestForm } from './FriendRequestForm';
+import { RelationStatus } from './RelationStatus';
+import { UnblockButton } from './UnblockButton';
 
-/** The next step with a user: message a friend, answer or withdraw a request, or send one. */
+/** The next step with a user: message a friend, unblock, answer or withdraw a request, or send one. */
 export function RelationActions({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const relation = useRelation(userId);
@@ -27,18 +28,19 @@ export function RelationActions({ userId }: { userId: string }): ReactNode {
       return <Button label={t('contacts.message')} icon="chat" isBusy={isPending} onPress={() => openChat(userId)} />;
     case 'stranger':
       return <FriendRequestForm toUserId={userId} />;
-    case 'pending':
+    case 'blocked':
       return (
-        <View className="flex-row items-center gap-1">
-          <Text variant="preview" color="text-secondary" className="flex-1 pe-2">
-            {t(
-              relation.request.direction === 'sent'
-                ? 'contacts.relation.requestSent'
-                : 'contacts.relation.requestReceived',
-            )}
-          </Text>
-          <FriendRequestButtons request={relation.request} />
-        </View>
+        <RelationStatus text={t('contacts.blocking.notice')}>
+          <UnblockButton userId={userId} />
+        </RelationStatus>
       );
+    case 'pending': {
+      const isSent = relation.request.direction === 'sent';
+      return (
+        <RelationStatus text={t(isSent ? 'contacts.relation.requestSent' : 'contacts.relation.requestReceived')}>
+          <FriendRequestButtons request={relation.request} />
+        </RelationStatus>
+      );
+    }
   }
 }

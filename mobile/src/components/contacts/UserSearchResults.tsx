@@ -5,34 +5,17 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/FormScrollView';
-import { useAccount } from '@/hooks/account/useAccount';
-import { useCopyNumericId } from '@/hooks/account/useCopyNumericId';
 import type { UserSearch } from '@/hooks/contacts/useUserSearch';
 
+import { AddFriendOptions } from './AddFriendOptions';
 import { ProfileSummary } from './ProfileSummary';
 import { RelationActions } from './RelationActions';
 
 export function UserSearchResults({ users }: { users: UserSearch['data'] }): ReactNode {
   const { t } = useTranslation();
-  const { data: account } = useAccount();
-  const copyNumericId = useCopyNumericId();
 
   if (!users) {
-    return (
-      <EmptyState
-        icon="person-search"
-        title={t('contacts.search.introTitle')}
-        description={t('contacts.search.introDescription')}
-        action={
-          account && {
-            label: t('contacts.search.myId', { numericId: account.numericId }),
-            icon: 'content-copy',
-            variant: 'secondary',
-            onPress: () => copyNumericId(account.numericId),
-          }
-        }
-      />
-    );
+    return <AddFriendOptions />;
   }
   if (users.length === 0) {
     return (

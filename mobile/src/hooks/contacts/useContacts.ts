@@ -1,19 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Contact } from '@tern/protocol';
+import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
-import { fetchContacts } from '@/services/api/friends';
-import { CONTACTS_QUERY_KEY } from '@/services/queries/queryKeys';
+import { getContactsQueryOptions } from '@/services/friends/contactQueries';
 
-/** The user's friends, sorted by name. */
+/** The user's friends, sorted by nickname or name. */
 export function useContacts(): UseQueryResult<Contact[]> {
-  const { adapters, http } = useSession();
-  return useQuery({
-    queryKey: CONTACTS_QUERY_KEY,
-    async queryFn() {
-      const collator = new Intl.Collator(adapters.locale.languageTag);
-      const contacts = await fetchContacts(http);
-      return contacts.sort((first, second) => collator.compare(first.user.displayName, second.user.displayName));
-    },
-  });
+  return useQuery(getContactsQueryOptions(useSession()));
+}
+
+/** Undefined unless the user is a friend. */
+export function useContact(userId: string): Contact | undefined {
+  return useStore(useSession().userDirectory.store, (state) => state.contacts[userId]);
 }

@@ -9,7 +9,9 @@ import {
   sendFriendRequest,
   withdrawFriendRequest,
 } from '@/services/api/friends';
-import { CONTACTS_QUERY_KEY, FRIEND_REQUESTS_QUERY_KEY } from '@/services/queries/queryKeys';
+import { FRIEND_REQUESTS_QUERY_KEY } from '@/services/queries/queryKeys';
+
+import { useRefetchRelations } from './useRefetchRelations';
 
 export function useFriendRequests(): UseQueryResult<FriendRequest[]> {
   const { http } = useSession();
@@ -19,14 +21,6 @@ export function useFriendRequests(): UseQueryResult<FriendRequest[]> {
 export function usePendingRequestCount(direction: FriendRequest['direction'] = 'received'): number {
   const { data: requests = [] } = useFriendRequests();
   return requests.filter((request) => request.direction === direction && request.status === 'pending').length;
-}
-
-function useRefetchRelations(): () => Promise<unknown> {
-  const { queryClient } = useSession();
-  return () =>
-    Promise.all(
-      [FRIEND_REQUESTS_QUERY_KEY, CONTACTS_QUERY_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-    );
 }
 
 export function useSendFriendRequest(): UseMutationResult<void, Error, NewFriendRequest> {

@@ -1,17 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Contact, UserProfile } from '@tern/protocol';
+import type { UserProfile } from '@tern/protocol';
 
 import { useSession } from '@/context/SessionContext';
 import { fetchProfile } from '@/services/api/users';
-import { CONTACTS_QUERY_KEY, PROFILES_QUERY_KEY } from '@/services/queries/queryKeys';
+import { PROFILES_QUERY_KEY } from '@/services/queries/queryKeys';
+import { selectUserProfile } from '@/stores/userStore';
 
-/** A friend's profile starts from the cached contacts, so that it opens at once and offline. */
+/** Reloads the profile on each mount. A known user's starts from the stored copy, so it opens at once and offline. */
 export function useProfile(userId: string): UseQueryResult<UserProfile> {
-  const { http, queryClient } = useSession();
+  const { http, userDirectory } = useSession();
   return useQuery({
     queryKey: [...PROFILES_QUERY_KEY, userId],
     queryFn: () => fetchProfile(http, userId),
-    initialData: () =>
-      queryClient.getQueryData<Contact[]>(CONTACTS_QUERY_KEY)?.find(({ user }) => user.id === userId)?.user,
+    initialData: () => selectUserProfile(userDirectory.store.getState(), userId),
+    refetchOnMount: 'always',
   });
 }

@@ -28,7 +28,10 @@ export function AddFriendScreen(): ReactNode {
   }
 
   return (
-    <Screen background={search.data?.length ? 'grouped' : 'plain'} header={<Header title={t('contacts.addFriend')} />}>
+    <Screen
+      background={search.data?.length === 0 ? 'plain' : 'grouped'}
+      header={<Header title={t('contacts.addFriend')} />}
+    >
       <View className="border-b border-border bg-header-background px-4 py-2">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">

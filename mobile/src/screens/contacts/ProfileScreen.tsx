@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ProfileCards } from '@/components/contacts/ProfileCards';
 import { ProfileHeader } from '@/components/contacts/ProfileHeader';
-import { RelationActions } from '@/components/contacts/RelationActions';
-import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Header } from '@/components/ui/Header';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -26,11 +25,7 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
     <View className="flex-1 bg-grouped-background">
       <FormScrollView className="max-w-content pb-12">
         <ProfileHeader user={user} />
-        <Card>
-          <View className="p-4">
-            <RelationActions userId={user.id} />
-          </View>
-        </Card>
+        {!user.isDeleted && <ProfileCards user={user} />}
       </FormScrollView>
     </View>
   );

@@ -2,6 +2,7 @@ import {
   contactSchema,
   friendRequestSchema,
   type Contact,
+  type ContactUpdate,
   type FriendRequest,
   type FriendRequestAnswer,
   type NewFriendRequest,
@@ -12,6 +13,14 @@ import type { HttpClient } from './createHttpClient';
 export async function fetchContacts(http: HttpClient): Promise<Contact[]> {
   const response = await http.get('/contacts');
   return contactSchema.array().parse(response.data);
+}
+
+export async function updateContact(http: HttpClient, userId: string, update: ContactUpdate): Promise<void> {
+  await http.patch(`/contacts/${userId}`, update);
+}
+
+export async function removeFriend(http: HttpClient, userId: string): Promise<void> {
+  await http.delete(`/contacts/${userId}`);
 }
 
 export async function fetchFriendRequests(http: HttpClient): Promise<FriendRequest[]> {
