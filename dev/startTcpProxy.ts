@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 export interface TcpProxy {
   /** The target's URL with the proxy's port. */
   url: string;
   /** While blocked, open connections are cut and new ones are refused. */
   setBlocked: (isBlocked: boolean) => void;
+  /** From now on, cuts every open connection each time that `byteCount` more bytes have passed in either direction. */
+  setCutInterval: (byteCount: number, onCut?: () => void) => void;
+  getStatistics: () => { byteCount: number; cutCount: number };
   close: () => Promise<void>;
 }
 
@@ -14,7 +17,30 @@ export interface TcpProxy {
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const { hostname, port } = new URL(targetUrl);
   const clientSockets = new Set<Socket>();
+  const statistics = { byteCount: 0, cutCount: 0 };
   let isBlocked = false;
+  let cutInterval = Infinity;
+  let onCut: (() => void) | undefined;
+  let nextCutByteCount = Infinity;
+
+  function cutConnections(): void {
+    clientSockets.forEach((socket) => socket.destroy());
+  }
+
+  function createByteCounter(): Transform {
+    return new Transform({
+      transform(chunk: Buffer, _encoding, callback) {
+        statistics.byteCount += chunk.length;
+        if (statistics.byteCount >= nextCutByteCount) {
+          nextCutByteCount += cutInterval;
+          statistics.cutCount += 1;
+          cutConnections();
+          onCut?.();
+        }
+        callback(null, chunk);
+      },
+    });
+  }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
     if (isBlocked) {
@@ -23,14 +49,16 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     }
     clientSockets.add(clientSocket);
     const targetSocket = connect({ host: hostname, port: Number(port), noDelay: true });
-    pipeline(clientSocket, targetSocket, clientSocket, () => clientSockets.delete(clientSocket));
+    pipeline(clientSocket, createByteCounter(), targetSocket, createByteCounter(), clientSocket, () =>
+      clientSockets.delete(clientSocket),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   function setBlocked(value: boolean): void {
     isBlocked = value;
     if (isBlocked) {
-      clientSockets.forEach((socket) => socket.destroy());
+      cutConnections();
     }
   }
 
@@ -39,6 +67,12 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   return {
     url: url.href.replace(/\/$/, ''),
     setBlocked,
+    setCutInterval(byteCount, listener) {
+      cutInterval = byteCount;
+      nextCutByteCount = statistics.byteCount + byteCount;
+      onCut = listener;
+    },
+    getStatistics: () => ({ ...statistics }),
     async close() {
       setBlocked(true);
       await once(server.close(), 'close');

@@ -1,4 +1,4 @@
-import type { Message, MessageContent } from '@tern/protocol';
+import type { Attachment, ErrorCode, Message, MessageContent } from '@tern/protocol';
 
 import { defineJsonTable } from './jsonTable';
 
@@ -10,8 +10,14 @@ export interface OutboxEntry {
   content: MessageContent;
   /** `sent` lasts from the ack until the stored message is in the cache. */
   status: 'sending' | 'failed' | 'sent';
-  /** When `sending` becomes `failed`, on the phone's clock. */
+  /** When `sending` becomes `failed`, on the phone's clock. It does not apply during an upload. */
   deadlineAt: number;
+  /** The imported file that this phone uploads. A forwarded attachment needs none. */
+  upload?: Attachment;
+  /** Reset by a retry, because the server deletes an upload that stays unsent. */
+  isUploaded?: boolean;
+  /** Why the server refused a `failed` message or its file. */
+  errorCode?: ErrorCode;
 }
 
 export const outboxTable = defineJsonTable<OutboxEntry>('outbox');

@@ -1,19 +1,15 @@
-import { Image } from 'expo-image';
+import type { AttachmentVariant } from '@tern/protocol';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { useImageSource } from '@/hooks/app/useImageSource';
+import { AttachmentImage } from '../media/AttachmentImage';
 
-/** Fills its parent with the image at `path` on the API. */
-export function RemoteImage({ path }: { path: string }): ReactNode {
-  return (
-    <Image
-      source={useImageSource(path)}
-      recyclingKey={path}
-      cachePolicy="memory-disk"
-      contentFit="cover"
-      alt=""
-      style={StyleSheet.absoluteFill}
-    />
-  );
+interface RemoteImageProps {
+  /** A profile's `avatarUrl` or `coverUrl`, which ends with the attachment's id. */
+  path: string;
+  variant?: AttachmentVariant;
+}
+
+/** Fills its parent with the image, which is downloaded once and then available offline. */
+export function RemoteImage({ path, variant }: RemoteImageProps): ReactNode {
+  return <AttachmentImage attachment={{ id: path.slice(path.lastIndexOf('/') + 1) }} variant={variant} />;
 }

@@ -1,8 +1,9 @@
-import { ACK_TIMEOUT_MS, ApiError } from '@tern/protocol';
+import { ApiError } from '@tern/protocol';
 
 import type { OutboxEntry } from '@/database/outbox';
 
-import { deleteOutboxEntry, updateOutboxEntries } from './outboxEntries';
+import { deleteOutboxEntry, failOutboxEntry, renewDeadlines, updateOutboxEntries } from './outboxEntries';
+import { getBlockedEntries, isUploading } from './outboxOrder';
 import type { SessionCore } from '../session/SessionCore';
 import { isTransientError } from '../session/sessionScope';
 import type { ConversationSync } from '../sync/createConversationSync';
@@ -19,7 +20,10 @@ export function createOutboxSender(core: SessionCore, sync: ConversationSync): (
       return;
     }
     const now = adapters.clock.now();
-    for (const entry of chatStore.getState().outbox) {
+    const { outbox } = chatStore.getState();
+    const blockedEntries = getBlockedEntries(outbox);
+    const readyEntries = outbox.filter((entry) => !isUploading(entry) && !blockedEntries.has(entry));
+    for (const entry of readyEntries) {
       const { conversationId } = entry.message;
       if (entry.status === 'sending' && entry.deadlineAt > now && !busyConversationIds.has(conversationId)) {
         busyConversationIds.add(conversationId);
@@ -38,17 +42,11 @@ export function createOutboxSender(core: SessionCore, sync: ConversationSync): (
       const ack = await connection.sendEvent('message:send', { id, conversationId, content });
       updateOutboxEntries(core, (entry) => entry.message.id === id, { status: 'sent' });
       // Time spent waiting behind a message that got through does not count against the next ones.
-      updateOutboxEntries(
-        core,
-        (entry) => entry.message.conversationId === conversationId && entry.status === 'sending',
-        {
-          deadlineAt: adapters.clock.now() + ACK_TIMEOUT_MS,
-        },
-      );
+      renewDeadlines(core, conversationId);
       scope.runInBackground(ack.message ? sync.receiveMessages([ack.message]) : deleteOutboxEntry(core, id));
     } catch (error) {
       if (!isTransientError(error)) {
-        updateOutboxEntries(core, (entry) => entry.message.id === id, { status: 'failed' });
+        failOutboxEntry(core, id, error);
       } else if (error instanceof ApiError) {
         const delaySeconds = error.retryAfterSeconds ?? RETRY_DELAY_SECONDS;
         scope.setTimeout(() => releaseConversation(conversationId), delaySeconds * 1000);

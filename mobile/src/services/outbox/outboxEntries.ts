@@ -1,3 +1,4 @@
+import { ACK_TIMEOUT_MS, ApiError } from '@tern/protocol';
 import { keyBy } from 'es-toolkit';
 
 import { outboxTable, type OutboxEntry } from '@/database/outbox';
@@ -38,6 +39,22 @@ export function updateOutboxEntries(
       );
     }),
   );
+}
+
+/** Gives the conversation's `sending` entries the full timeout again. */
+export function renewDeadlines(core: SessionCore, conversationId: string): void {
+  updateOutboxEntries(
+    core,
+    ({ message, status }) => message.conversationId === conversationId && status === 'sending',
+    {
+      deadlineAt: core.adapters.clock.now() + ACK_TIMEOUT_MS,
+    },
+  );
+}
+
+export function failOutboxEntry(core: SessionCore, messageId: string, error: unknown): void {
+  const errorCode = error instanceof ApiError ? error.code : undefined;
+  updateOutboxEntries(core, (entry) => entry.message.id === messageId, { status: 'failed', errorCode });
 }
 
 /** Leaves the store first, so that the entry cannot be sent while its row is being deleted. */

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSendDocuments } from '@/hooks/files/useSendDocuments';
+
+import { PanelTile, type AttachmentTileProps } from '../composer/PanelTile';
+
+export function DocumentTile({ conversation, closePanel }: AttachmentTileProps): ReactNode {
+  const { t } = useTranslation();
+  const sendDocuments = useSendDocuments(conversation.id, closePanel);
+  return <PanelTile icon="description" color="tile-indigo" label={t('files.document')} onPress={sendDocuments} />;
+}

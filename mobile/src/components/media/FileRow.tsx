@@ -1,0 +1,60 @@
+import { isVideo, type Attachment } from '@tern/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFileControl } from '@/hooks/files/useFileControl';
+import { describeFile, describeProgress } from '@/i18n/describeFile';
+
+import { FileName } from './FileName';
+import { FileTypeTile } from './FileTypeTile';
+import { TransferRing } from './TransferRing';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface FileRowProps {
+  attachment: Attachment;
+  /** Shown at the end of the second line. */
+  meta?: ReactNode;
+}
+
+/** A file's type, name, size and progress. A tap downloads it, or opens it once it is on the phone. */
+export function FileRow({ attachment, meta }: FileRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLocal, activeTransfer, hasDownloadFailed, label, handlePress, cancelTransfer } = useFileControl(attachment);
+  const details = activeTransfer ? describeProgress(t, activeTransfer) : describeFile(t, attachment);
+  return (
+    <View className="justify-center">
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={details}
+        onPress={handlePress}
+        className="flex-row items-center gap-2.5 active:opacity-70"
+      >
+        {activeTransfer ? <View className="size-11" /> : <FileTypeTile file={attachment} />}
+        <View className="shrink grow">
+          <View className="flex-row items-center justify-between gap-3">
+            <View className="shrink">
+              <FileName fileName={attachment.fileName} />
+            </View>
+            {!isLocal && !activeTransfer && !isVideo(attachment) && (
+              <Icon name={hasDownloadFailed ? 'refresh' : 'file-download'} size={22} />
+            )}
+          </View>
+          <View className="mt-0.5 flex-row items-end justify-between gap-3">
+            <Text variant="caption" color={hasDownloadFailed ? 'danger-strong' : 'text-secondary'} className="shrink">
+              {hasDownloadFailed ? t('files.downloadFailed') : details}
+            </Text>
+            {meta}
+          </View>
+        </View>
+      </Pressable>
+      {activeTransfer && (
+        <View className="absolute start-0">
+          <TransferRing transfer={activeTransfer} variant="filled" onCancel={cancelTransfer} />
+        </View>
+      )}
+    </View>
+  );
+}

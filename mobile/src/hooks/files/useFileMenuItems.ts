@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MenuItem } from '@/components/ui/Menu';
+
+import { useFileActions } from './useFileActions';
+import type { MessageItem } from '../conversation/buildTimelineItems';
+
+export function useFileMenuItems({ message }: MessageItem): MenuItem[] {
+  const { t } = useTranslation();
+  const { shareFile } = useFileActions();
+  const attachment = message.details?.attachment;
+  return attachment?.kind === 'file'
+    ? [{ icon: 'share', label: t('files.share'), onPress: () => shareFile(attachment) }]
+    : [];
+}

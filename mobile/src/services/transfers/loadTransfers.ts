@@ -1,0 +1,76 @@
+import { getAttachmentPath, type Attachment, type AttachmentKind } from '@tern/protocol';
+
+import type { LocalFile } from '@/adapters/Files';
+import type { StoredFile } from '@/database/storedFiles';
+import { isFileClearable, loadFileStore, type FileStore } from '@/stores/fileStore';
+
+import { createDownloads, type Downloads } from './createDownloads';
+import { createFileCache, listAttachmentPaths } from './createFileCache';
+import { createTransferRunner } from './createTransferRunner';
+import { createUploads, type Uploads } from './createUploads';
+import { getOutboxPaths, watchReleasedAttachments } from './watchReleasedAttachments';
+import type { SessionCore } from '../session/SessionCore';
+
+/** Every upload and download, and the files that they leave on the phone. */
+export interface Transfers extends Uploads, Downloads {
+  store: FileStore;
+  /** Imports and uploads `file` in one step. A failure deletes it. */
+  uploadFile: (file: LocalFile, kind: AttachmentKind) => Promise<Attachment>;
+  /** Deletes an unfinished upload or download, whose promise rejects with TransferCancelledError. */
+  cancelTransfer: (attachmentId: string) => void;
+  /** Deletes the phone's copy, also a kept one. */
+  deleteFile: (attachmentId: string) => Promise<void>;
+  /** Deletes every file that can be downloaded again. */
+  clearCache: () => Promise<void>;
+}
+
+export async function loadTransfers(core: SessionCore): Promise<Transfers> {
+  const { adapters, database, http, scope } = core;
+  await adapters.files.openDirectory();
+  const store = await loadFileStore(database);
+  const runner = createTransferRunner(core, store);
+  const cache = createFileCache(core, store, runner);
+  const uploads = createUploads(core, cache, runner);
+  watchReleasedAttachments(core, cache);
+
+  function getStatus(attachmentId: string): StoredFile['status'] | undefined {
+    return store.getState().files[getAttachmentPath(attachmentId)]?.status;
+  }
+
+  async function deleteFile(attachmentId: string): Promise<void> {
+    const isUploadUnfinished = getStatus(attachmentId) === 'imported';
+    await cache.deleteFiles(listAttachmentPaths(attachmentId));
+    if (isUploadUnfinished) {
+      // If this request fails, the server deletes the upload when it expires.
+      scope.runInBackground(http.delete(`/uploads/${attachmentId}`));
+    }
+  }
+
+  function cancelTransfer(attachmentId: string): void {
+    if (getStatus(attachmentId) !== 'complete' && !scope.signal.aborted) {
+      scope.runInBackground(deleteFile(attachmentId));
+    }
+  }
+
+  return {
+    ...uploads,
+    ...createDownloads(core, cache, runner),
+    store,
+    cancelTransfer,
+    deleteFile,
+    async uploadFile(file, kind) {
+      const attachment = await uploads.importFile(file, kind);
+      try {
+        return await uploads.uploadAttachment(attachment);
+      } catch (error) {
+        cancelTransfer(attachment.id);
+        throw error;
+      }
+    },
+    async clearCache() {
+      const outboxPaths = getOutboxPaths(core);
+      const clearableFiles = Object.values(store.getState().files).filter(isFileClearable);
+      await cache.deleteFiles(clearableFiles.map((file) => file.path).filter((path) => !outboxPaths.has(path)));
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { getExportName } from './fileNames';
+
+it.each([
+  ['季度报告.pdf', '季度报告.pdf'],
+  ['résumé 🎉.txt', 'résumé 🎉.txt'],
+  ['../../etc/passwd', '__.._etc_passwd'],
+  ['..', '_'],
+  [`${'🎉'.repeat(200)}.PDF`, `${'🎉'.repeat(60)}.PDF`],
+])('exports %j as %j', (fileName, expectedName) => {
+  expect(getExportName(fileName)).toBe(expectedName);
+});
