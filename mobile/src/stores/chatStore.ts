@@ -12,6 +12,13 @@ import { draftsTable, type Draft } from '@/database/drafts';
 import type { LocalDatabase } from '@/database/openLocalDatabase';
 import { outboxTable, type OutboxEntry } from '@/database/outbox';
 
+/** An optimistic change, shown until the server has answered and never written to SQLite. */
+export interface ConversationOverride {
+  conversationId: string;
+  /** Must return the same object for the same argument, because selectors are compared by identity. */
+  applyChange: (conversation: Conversation) => Conversation;
+}
+
 /** Mirrors the chat tables in SQLite. Every record is keyed by conversation id. */
 export interface ChatState {
   syncedConversations: Record<string, SyncedConversation>;
@@ -22,6 +29,7 @@ export interface ChatState {
   drafts: Record<string, Draft>;
   /** In sending order. */
   outbox: OutboxEntry[];
+  conversationOverrides: ConversationOverride[];
   serverClockOffsetMs: number | null;
   hasListFailed: boolean;
 }
@@ -36,6 +44,7 @@ export async function loadChatStore(database: LocalDatabase): Promise<ChatStore>
     pendingReadSeqs: await database.read(pendingReadsTable.selectAll),
     drafts: await database.read(draftsTable.selectAll),
     outbox: Object.values(await database.read(outboxTable.selectAll)),
+    conversationOverrides: [],
     serverClockOffsetMs: await serverClockOffsetSetting.loadValue(database),
     hasListFailed: false,
   };

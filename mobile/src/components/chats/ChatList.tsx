@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { NoResults } from '@/components/ui/NoResults';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useChatList } from '@/hooks/chats/useChatList';
-import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
-import { matchesQuery } from '@/utils/text';
 
 import { ChatRow } from './ChatRow';
+import { AssistantRow } from '@/components/groups/AssistantRow';
 
-export function ChatList({ query }: { query: string }): ReactNode {
+export function ChatList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const getConversationTitle = useGetConversationTitle();
   const { conversations, hasFailed, refreshList } = useChatList();
 
   if (!conversations) {
@@ -34,14 +31,12 @@ export function ChatList({ query }: { query: string }): ReactNode {
   }
   return (
     <FlashList
-      data={conversations.filter((conversation) => matchesQuery(getConversationTitle(conversation), query))}
+      data={conversations.filter((conversation) => conversation.mode !== 'assistant')}
+      ListHeaderComponent={conversations.some((conversation) => conversation.group) ? AssistantRow : null}
       keyExtractor={(conversation) => conversation.id}
       renderItem={({ item }) => <ChatRow conversation={item} />}
-      ListEmptyComponent={<NoResults query={query} />}
       // Otherwise a chat that moves to the top would land above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }

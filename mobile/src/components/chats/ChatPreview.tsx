@@ -1,12 +1,15 @@
-import { truncateGraphemes, type Conversation } from '@tern/protocol';
+import { getPlainText, type Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { DisplayedMessage } from '@/database/outbox';
-import { useTypingUserIds } from '@/hooks/chats/useTypingUserIds';
+import { useNoticeText } from '@/hooks/groups/useNoticeText';
+import { useTypingText } from '@/hooks/groups/useTypingText';
+import { describeMessage, toSingleLine } from '@/i18n/describeMessage';
 
-const MAX_PREVIEW_LENGTH = 120;
+import { MessagePreviewLine } from './MessagePreviewLine';
+import { useOwnUserId } from '@/hooks/account/useAccount';
 
 interface ChatPreviewProps {
   conversation: Conversation;
@@ -14,23 +17,35 @@ interface ChatPreviewProps {
   draftText: string | undefined;
 }
 
-function toSingleLine(text: string): string {
-  return truncateGraphemes(text, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
-}
-
 export function ChatPreview({ conversation, message, draftText }: ChatPreviewProps): ReactNode {
   const { t } = useTranslation();
-  if (useTypingUserIds(conversation.id).length > 0) {
+  const ownUserId = useOwnUserId();
+  const typingText = useTypingText(conversation);
+  const noticeText = useNoticeText(message);
+  if (typingText) {
     return (
-      <Text variant="preview" color="link" numberOfLines={1}>
-        {t('chats.typing')}
+      <Text variant="preview" color="link" numberOfLines={1} className="shrink">
+        {typingText}
       </Text>
     );
   }
+  if (draftText) {
+    return (
+      <MessagePreviewLine>
+        <Text variant="inherit" color="danger">{`${t('chats.draft')} `}</Text>
+        {toSingleLine(getPlainText({ kind: 'richtext', body: draftText }))}
+      </MessagePreviewLine>
+    );
+  }
+  if (!message) {
+    return <MessagePreviewLine>{t('chats.noMessages')}</MessagePreviewLine>;
+  }
+
+  const { text, ...iconProps } = describeMessage(t, message, ownUserId);
+  const showsSender = conversation.type === 'group' && message.kind !== 'system';
   return (
-    <Text variant="preview" color="text-secondary" numberOfLines={1} className="shrink">
-      {draftText !== undefined && <Text variant="inherit" color="danger">{`${t('chats.draft')} `}</Text>}
-      {toSingleLine(draftText ?? message?.body ?? t('chats.noMessages'))}
-    </Text>
+    <MessagePreviewLine senderId={showsSender ? message.senderId : undefined} {...iconProps}>
+      {noticeText ?? text}
+    </MessagePreviewLine>
   );
 }

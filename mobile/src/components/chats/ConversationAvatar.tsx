@@ -1,15 +1,28 @@
 import type { Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 
+import { SavedMessagesAvatar } from '@/components/account/SavedMessagesAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { usePresence } from '@/hooks/contacts/usePresence';
+import { GroupAvatar } from '@/components/groups/GroupAvatar';
 
 interface ConversationAvatarProps {
   conversation: Conversation;
   size?: number;
+  showsPresence?: boolean;
 }
 
-export function ConversationAvatar({ conversation: { peer }, size }: ConversationAvatarProps): ReactNode {
+export function ConversationAvatar({
+  conversation: { type, group, peer },
+  size,
+  showsPresence = true,
+}: ConversationAvatarProps): ReactNode {
   const presence = usePresence(peer?.id);
-  return peer && <Avatar user={peer} size={size} isOnline={presence?.isOnline} />;
+  if (type === 'self') {
+    return <SavedMessagesAvatar size={size} />;
+  }
+  if (group) {
+    return <GroupAvatar group={group} size={size} />;
+  }
+  return peer && <Avatar user={peer} size={size} isOnline={showsPresence && presence?.isOnline} />;
 }

@@ -5,26 +5,43 @@ import { Pressable, View } from 'react-native';
 
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useConversationSubtitle } from '@/hooks/chats/useConversationSubtitle';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
-import { useTypingUserIds } from '@/hooks/chats/useTypingUserIds';
-import { usePresenceText } from '@/hooks/contacts/usePresence';
+import { useTypingText } from '@/hooks/groups/useTypingText';
+import { ConversationCallButtons } from '@/components/calls/CallButtons';
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getConversationTitle = useGetConversationTitle();
-  const { id, peer } = conversation;
-  const isTyping = useTypingUserIds(id).length > 0;
-  const presenceText = usePresenceText(peer?.id);
-  const subtitle = isTyping ? t('chats.typing') : presenceText;
+  const { id, peer, group } = conversation;
+  const typingText = useTypingText(conversation);
+  const idleSubtitle = useConversationSubtitle(conversation);
+  const subtitle = typingText ?? idleSubtitle;
+
+  function openOptions(): void {
+    navigation.navigate(group ? 'GroupInfo' : 'ChatOptions', { conversationId: id });
+  }
 
   return (
-    <Header>
+    <Header
+      actions={
+        <>
+          <ConversationCallButtons conversation={conversation} />
+          <IconButton
+            icon="more-vert"
+            label={t(group ? 'groups.info.title' : 'chats.options.title')}
+            onPress={openOptions}
+          />
+        </>
+      }
+    >
       <Pressable
         role="button"
-        onPress={() => peer && navigation.navigate('Profile', { userId: peer.id }, { pop: true })}
+        onPress={peer ? () => navigation.navigate('Profile', { userId: peer.id }, { pop: true }) : openOptions}
         className="-ms-1 min-h-11 flex-row items-center gap-2.5 active:opacity-60"
       >
         <ConversationAvatar conversation={conversation} size={40} />
@@ -33,7 +50,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             {getConversationTitle(conversation)}
           </Text>
           {subtitle && (
-            <Text variant="subtitle" color={isTyping ? 'link' : 'text-secondary'} numberOfLines={1}>
+            <Text variant="subtitle" color={typingText ? 'link' : 'text-secondary'} numberOfLines={1}>
               {subtitle}
             </Text>
           )}

@@ -1,4 +1,4 @@
-import type { Conversation } from '@tern/protocol';
+import { hasUserContent, type Conversation } from '@tern/protocol';
 
 import type { DisplayedMessage } from '@/database/outbox';
 import { useOwnUserId } from '@/hooks/account/useAccount';
@@ -18,7 +18,10 @@ interface ChatRowState {
 export function useChatRow(conversation: Conversation): ChatRowState {
   const userId = useOwnUserId();
   const { id, lastMessage, peerReadSeq } = conversation;
-  const storedStatus = lastMessage?.senderId === userId ? getDeliveryStatus(lastMessage, peerReadSeq) : undefined;
+  const storedStatus =
+    lastMessage?.senderId === userId && hasUserContent(lastMessage)
+      ? getDeliveryStatus(lastMessage, peerReadSeq)
+      : undefined;
 
   return useChatState((state) => {
     const entries = selectOutboxEntries(state, id);

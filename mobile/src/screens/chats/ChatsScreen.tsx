@@ -1,34 +1,46 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatList } from '@/components/chats/ChatList';
 import { UnsentBanner } from '@/components/chats/UnsentBanner';
+import { ScanQrButton } from '@/components/qr/ScanQrButton';
+import { SearchPill } from '@/components/search/SearchPill';
 import { Header } from '@/components/ui/Header';
 import { HeaderMenu } from '@/components/ui/HeaderMenu';
 import type { MenuItem } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [query, setQuery] = useState('');
   const menuItems: MenuItem[] = [
+    { icon: 'group-add', label: t('groups.create.title'), onPress: () => navigation.navigate('NewGroup') },
     { icon: 'person-add', label: t('contacts.addFriend'), onPress: () => navigation.navigate('AddFriend') },
+    { icon: 'qr-code-scanner', label: t('devices.scan'), onPress: () => navigation.navigate('ScanQr') },
   ];
 
   return (
     <Screen
       hasBottomInset={false}
       header={
-        <Header hasBackButton={false} actions={<HeaderMenu icon="add" label={t('chats.new')} items={menuItems} />}>
-          <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+        <Header
+          hasBackButton={false}
+          actions={
+            <>
+              <ScanQrButton />
+              <HeaderMenu icon="add" label={t('chats.new')} items={menuItems} />
+            </>
+          }
+        >
+          <SearchPill />
         </Header>
       }
     >
       <UnsentBanner />
-      <ChatList query={query} />
+      <NotificationPrompt />
+      <ChatList />
     </Screen>
   );
 }

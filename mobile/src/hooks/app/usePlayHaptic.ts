@@ -1,0 +1,5 @@
+import { useAdapters } from '@/context/AppContext';
+
+export function usePlayHaptic(): () => void {
+  return useAdapters().playHaptic;
+}
