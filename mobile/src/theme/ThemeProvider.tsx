@@ -2,10 +2,14 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
+import { useAppearance } from '@/hooks/account/useAppearance';
+
 import { ThemeContext, THEMES } from './theme';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const { mode } = useAppearance();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[mode === 'system' ? systemScheme : mode];
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />

@@ -6,23 +6,33 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useCapabilities } from '@/hooks/app/useCapabilities';
-import { isPhoneInput, type AddressInput } from '@/hooks/auth/addressInput';
+import { isPhoneInput, type AddressInput, type AddressKind } from '@/hooks/auth/addressInput';
 import { getCountry } from '@/utils/countries';
 
 import { CountrySheet } from './CountrySheet';
 
 interface AddressFieldProps {
   field: { value: AddressInput; onChange: (value: AddressInput) => void; ref?: TextFieldProps['ref'] };
+  /** Restricts the field to one kind of address. */
+  kind?: AddressKind;
+  hint?: string;
   isInvalid: boolean;
   onSubmit: () => void;
 }
 
 /** Takes an e-mail address, or a phone number if the server can send SMS. A national number gets a country picker. */
-export function AddressField({ field: { value, onChange, ref }, isInvalid, onSubmit }: AddressFieldProps): ReactNode {
+export function AddressField({
+  field: { value, onChange, ref },
+  kind,
+  hint,
+  isInvalid,
+  onSubmit,
+}: AddressFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isPickingCountry, setIsPickingCountry] = useState(false);
-  const addressKind = useCapabilities()?.sms ? 'phoneOrEmail' : 'email';
-  const isPhone = addressKind === 'phoneOrEmail' && isPhoneInput(value);
+  const supportedKind = useCapabilities()?.sms ? 'phoneOrEmail' : 'email';
+  const addressKind = kind ?? supportedKind;
+  const isPhone = addressKind === 'phone' || (addressKind === 'phoneOrEmail' && isPhoneInput(value));
   const country = getCountry(value.country);
 
   const countryButton = (
@@ -47,11 +57,12 @@ export function AddressField({ field: { value, onChange, ref }, isInvalid, onSub
         value={value.text}
         onChangeText={(text) => onChange({ ...value, text })}
         error={isInvalid ? t(`auth.invalid.${addressKind}`) : undefined}
-        keyboardType="email-address"
+        hint={hint}
+        keyboardType={kind === 'phone' ? 'phone-pad' : 'email-address'}
         autoCapitalize="none"
         autoCorrect={false}
-        autoComplete="username"
-        textContentType="username"
+        autoComplete={kind === 'phone' ? 'tel' : 'username'}
+        textContentType={kind === 'phone' ? 'telephoneNumber' : 'username'}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={onSubmit}

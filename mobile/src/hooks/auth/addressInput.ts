@@ -8,6 +8,8 @@ export const addressInputSchema = z
   .transform(({ text, country }) => normalizeAddress(text, country))
   .pipe(z.string());
 
+export type AddressKind = 'email' | 'phone';
+
 export type AddressInput = z.input<typeof addressInputSchema>;
 
 /** True from the first digit on, so that the country picker appears while the number is being typed. */

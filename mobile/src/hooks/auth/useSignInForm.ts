@@ -6,11 +6,11 @@ import { z } from 'zod';
 
 import { useAppServices } from '@/context/AppContext';
 import { useErrorText } from '@/hooks/app/useErrorText';
-import { getDefaultCountry } from '@/utils/countries';
 
 import { addressInputSchema } from './addressInput';
 import type { AuthForm } from './AuthForm';
 import { useCodeRequest } from './useCodeRequest';
+import { useDefaultAddressInput } from './useDefaultAddressInput';
 
 const signInFormSchema = z.object({ address: addressInputSchema, password: passwordSchema });
 
@@ -20,10 +20,10 @@ interface SignInForm extends AuthForm<typeof signInFormSchema> {
 }
 
 export function useSignInForm(): SignInForm {
-  const { adapters, auth } = useAppServices();
+  const { auth } = useAppServices();
   const form = useForm({
     resolver: zodResolver(signInFormSchema),
-    defaultValues: { address: { text: '', country: getDefaultCountry(adapters.locale.regionCode) }, password: '' },
+    defaultValues: { address: useDefaultAddressInput(), password: '' },
   });
   const codeRequest = useCodeRequest();
   const signIn = useMutation({

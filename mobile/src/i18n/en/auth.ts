@@ -1,6 +1,7 @@
 export const auth = {
   tagline: 'Stay close, in any language.',
   email: 'E-mail',
+  phone: 'Phone number',
   phoneOrEmail: 'Phone or e-mail',
   password: 'Password',
   newPassword: 'New password',
@@ -11,6 +12,7 @@ export const auth = {
   signIn: 'Sign in',
   or: 'or',
   getCode: 'Get a code',
+  linkByQr: 'Link by QR',
   newToTern: 'New to Tern?',
   createAccount: 'Create an account',
   step: 'Step {{step}} of {{stepCount}}',
@@ -44,6 +46,7 @@ export const auth = {
   },
   invalid: {
     email: 'Enter an e-mail address, like name@example.com.',
+    phone: 'Enter a full phone number.',
     phoneOrEmail: 'Enter a full phone number or an e-mail address.',
     name: 'Enter a name of 1 to {{max}} characters.',
     password: 'Enter your password.',

@@ -71,13 +71,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </Text>
           <View className="h-px flex-1 bg-border" />
         </View>
-        <Button
-          label={t('auth.getCode')}
-          icon="pin"
-          variant="secondary"
-          isBusy={isRequestingCode}
-          onPress={requestCode}
-        />
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            label={t('auth.getCode')}
+            icon="pin"
+            variant="secondary"
+            isBusy={isRequestingCode}
+            onPress={requestCode}
+            className="grow"
+          />
+          <Button
+            label={t('auth.linkByQr')}
+            icon="qr-code-2"
+            variant="secondary"
+            onPress={() => navigation.navigate('LinkDevice')}
+            className="grow"
+          />
+        </View>
 
         <View className="grow justify-end pb-4 pt-16">
           <View className="flex-row flex-wrap items-center justify-center gap-x-1">

@@ -1,44 +1,61 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { SettingsCard } from '@/components/account/SettingsCard';
 import { SignOutRow } from '@/components/account/SignOutRow';
-import { ProfileSummary } from '@/components/contacts/ProfileSummary';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
+import { CardRow } from '@/components/ui/CardRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/account/useAccount';
-import { useCopyNumericId } from '@/hooks/account/useCopyNumericId';
+import { useAccount, useOwnUserId } from '@/hooks/account/useAccount';
+import { useOpenSavedMessages } from '@/hooks/account/useOpenSavedMessages';
+import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useDevices } from '@/hooks/devices/useDevices';
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const userId = useOwnUserId();
   const { data: account } = useAccount();
-  const copyNumericId = useCopyNumericId();
+  const { data: devices } = useDevices();
+  const openSavedMessages = useOpenSavedMessages();
 
   return (
     <Screen background="grouped" hasBottomInset={false}>
       <OfflineBanner />
       <ScrollView contentContainerClassName="pb-4">
-        {account && (
-          <Card>
-            <View className="p-4">
-              <ProfileSummary
-                user={account}
-                trailing={
-                  <IconButton
-                    icon="content-copy"
-                    variant="soft"
-                    label={t('me.copyId')}
-                    onPress={() => copyNumericId(account.numericId)}
-                  />
-                }
-              />
-            </View>
-          </Card>
-        )}
+        {account && <ProfileCard account={account} />}
+        <Card>
+          <CardRow
+            icon="camera"
+            tileColor="tile-rose"
+            label={t('me.myMoments')}
+            onPress={() => navigation.navigate('UserMoments', { userId })}
+          />
+          <CardRow
+            icon="bookmark"
+            tileColor="tile-teal"
+            label={t('me.savedMessages.title')}
+            onPress={openSavedMessages}
+          />
+          <CardRow
+            icon="devices"
+            label={t('devices.title')}
+            value={devices?.length.toString()}
+            onPress={() => navigation.navigate('MyDevices')}
+          />
+        </Card>
+        {account && <SettingsCard account={account} />}
         <Card>
           <SignOutRow />
+          <CardRow
+            icon="delete-forever"
+            label={t('account.deleteAccount.action')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </Card>
       </ScrollView>
     </Screen>

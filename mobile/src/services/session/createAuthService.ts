@@ -31,6 +31,8 @@ export interface AuthService {
   requestCode: (address: string) => Promise<void>;
   /** The time from which another code can be sent to `address`. */
   getResendTime: (address: string) => number;
+  /** Lets `requestCode` send a new code to `address` at once. */
+  markCodeUsed: (address: string) => void;
   submitCode: (intent: CodeIntent, code: string) => Promise<void>;
   signInWithPassword: (address: string, password: string) => Promise<void>;
 }
@@ -48,6 +50,10 @@ export function createAuthService(
     return resendTimes.get(address) ?? 0;
   }
 
+  function markCodeUsed(address: string): void {
+    resendTimes.delete(address);
+  }
+
   return {
     http,
     async fetchCapabilities() {
@@ -61,10 +67,11 @@ export function createAuthService(
       }
     },
     getResendTime,
+    markCodeUsed,
     async submitCode({ type, ...fields }, code) {
       const preferredLanguage = findClosestLanguage(locale.languageTag);
       const response = await http.post(PATH_BY_INTENT_TYPE[type], { ...fields, code, device, preferredLanguage });
-      resendTimes.delete(fields.address);
+      markCodeUsed(fields.address);
       await sessionManager.startSession(sessionGrantSchema.parse(response.data), type === 'signUp');
     },
     async signInWithPassword(address, password) {

@@ -1,0 +1,48 @@
+export const account = {
+  edit: 'Edit profile',
+  name: 'Name',
+  id: 'ID',
+  idNote: 'Friends can find you by your ID. Tap it to copy.',
+  signIn: 'Sign-in',
+  signInNote: 'Other people never see your phone number or e-mail address.',
+  add: 'Add',
+  verified: 'Verified',
+  currentPassword: 'Current password',
+  useCode: 'Use a code instead',
+  usePassword: 'Use my password instead',
+  codeHint: 'We’ll send a code to this address of your account.',
+  sendCode: 'Send code',
+  picture: {
+    avatar: 'Change photo',
+    cover: 'Change cover',
+    saving: 'Saving the picture',
+  },
+  changeAddress: {
+    email: {
+      title: 'Your e-mail address',
+      description: 'Enter the address that you want to sign in with. We’ll send it a code to check that it’s yours.',
+    },
+    phone: {
+      title: 'Your phone number',
+      description: 'Enter the number that you want to sign in with. We’ll send it a code to check that it’s yours.',
+    },
+    done: 'Saved. You can sign in with it now.',
+  },
+  changePassword: {
+    title: 'Change your password',
+    description: 'Your other devices will be signed out.',
+    action: 'Change password',
+    done: 'Password changed',
+  },
+  deleteAccount: {
+    title: 'Delete your account',
+    description: 'This can’t be undone.',
+    profileWarning: 'Your profile, friends, moments and Saved messages are deleted, and you leave every group.',
+    devicesWarning: 'All your devices are signed out, and the files sent between them are deleted.',
+    messagesWarning: 'Messages that you sent stay in other people’s chats, from “Deleted user”.',
+    action: 'Delete account',
+    confirmTitle: 'Delete your account?',
+    confirmDescription: 'You’ll lose your chats, friends and moments for good.',
+    done: 'Your account has been deleted',
+  },
+} as const;
