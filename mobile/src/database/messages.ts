@@ -1,4 +1,4 @@
-import type { Message } from '@tern/protocol';
+import { getSearchFields, type Message } from '@tern/protocol';
 
 import type { SqliteConnection } from '@/adapters/Sqlite';
 
@@ -8,16 +8,32 @@ export async function upsertMessages(connection: SqliteConnection, messages: Mes
     return;
   }
   await connection.runStatement(
-    `INSERT INTO messages (conversation_id, seq, change_version, data)
-     SELECT value ->> 'conversationId', value ->> 'seq', value ->> 'changeVersion', value FROM json_each(?) WHERE true
-     ON CONFLICT (conversation_id, seq) DO UPDATE SET change_version = excluded.change_version, data = excluded.data
+    `INSERT INTO messages (conversation_id, seq, change_version, search_text, search_file_name, data)
+     SELECT value ->> '$.message.conversationId', value ->> '$.message.seq', value ->> '$.message.changeVersion',
+       value ->> 'text', value ->> 'fileName', value ->> 'message'
+     FROM json_each(?) WHERE true
+     ON CONFLICT (conversation_id, seq) DO UPDATE SET change_version = excluded.change_version,
+       search_text = excluded.search_text, search_file_name = excluded.search_file_name, data = excluded.data
      WHERE excluded.change_version > messages.change_version`,
-    [JSON.stringify(messages)],
+    [JSON.stringify(messages.map((message) => ({ message, ...getSearchFields(message) })))],
   );
 }
 
 export async function deleteConversationMessages(connection: SqliteConnection, conversationId: string): Promise<void> {
   await connection.runStatement('DELETE FROM messages WHERE conversation_id = ?', [conversationId]);
+}
+
+export async function deleteMessages(
+  connection: SqliteConnection,
+  conversationId: string,
+  seqs: number[],
+): Promise<void> {
+  if (seqs.length > 0) {
+    await connection.runStatement(
+      'DELETE FROM messages WHERE conversation_id = ? AND seq IN (SELECT value FROM json_each(?))',
+      [conversationId, JSON.stringify(seqs)],
+    );
+  }
 }
 
 interface CachedPageQuery {
@@ -36,4 +52,16 @@ export async function selectCachedMessages(
     [conversationId, beforeSeq, limit],
   );
   return rows.map((row) => JSON.parse(row.data) as Message).reverse();
+}
+
+/** Returns the oldest `limit` cached messages above `afterSeq`, oldest first. */
+export async function selectLaterCachedMessages(
+  connection: SqliteConnection,
+  { conversationId, afterSeq, limit }: { conversationId: string; afterSeq: number; limit: number },
+): Promise<Message[]> {
+  const rows = await connection.selectRows<{ data: string }>(
+    'SELECT data FROM messages WHERE conversation_id = ? AND seq > ? ORDER BY seq LIMIT ?',
+    [conversationId, afterSeq, limit],
+  );
+  return rows.map((row) => JSON.parse(row.data) as Message);
 }

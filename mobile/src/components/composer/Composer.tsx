@@ -1,48 +1,93 @@
-import { MESSAGE_MAX_LENGTH } from '@tern/protocol';
-import type { ReactNode } from 'react';
+import { MESSAGE_MAX_LENGTH, type Conversation } from '@tern/protocol';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
+import { useConversationView } from '@/hooks/conversation/conversationView';
 import { useComposer } from '@/hooks/conversation/useComposer';
-import { useTheme } from '@/theme/theme';
+import { useComposerPanel, useOpenPanelHeight } from '@/hooks/conversation/useComposerPanel';
 
-export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+import { AttachmentPanel } from './AttachmentPanel';
+import { ComposerBanner } from './ComposerBanner';
+import { ComposerField } from './ComposerField';
+import { EmojiPanel } from './EmojiPanel';
+import { FormattingBar } from './FormattingBar';
+import { PanelAvoidingView } from './PanelAvoidingView';
+import { MentionPicker } from '@/components/groups/MentionPicker';
+import { RecordButton } from '@/components/voice/RecordButton';
+import { PhotoButton } from '../photos/ComposerPhotoControls';
+
+export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const { text, changeText, isTooLong, canSend, sendText } = useComposer(conversationId);
+  const inputRef = useRef<TextInput>(null);
+  const composer = useComposer(conversation.id);
+  const { panel, openPanel, closePanel, handleInputFocus } = useComposerPanel(inputRef);
+  const panelHeight = useOpenPanelHeight();
+  const isEditing = useConversationView((view) => view.editedMessage !== null);
+  const hasText = composer.text !== '';
+  const hasSendButton = hasText || isEditing;
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View
-        className="border-t border-border bg-header-background pe-1.5 ps-3"
-        style={{ paddingBottom: insets.bottom }}
-      >
-        <InlineError text={isTooLong ? t('conversation.tooLong', { max: MESSAGE_MAX_LENGTH }) : undefined} />
-        <View className="flex-row items-end gap-1.5 py-1.5">
-          <TextInput
-            aria-label={t('conversation.message')}
-            placeholder={t('conversation.message')}
-            placeholderTextColor={colors['text-secondary']}
-            keyboardAppearance={scheme}
-            multiline
-            value={text}
-            onChangeText={changeText}
-            className="my-0.5 max-h-32 min-h-10 flex-1 rounded-[20px] bg-input-background px-3.5 py-[9px] text-[16px] leading-[22px] text-text-primary"
-          />
-          <IconButton
-            icon="send"
-            variant="filled"
-            label={t('conversation.send')}
-            isDisabled={!canSend}
-            onPress={sendText}
-          />
+    <>
+      <PanelAvoidingView pointerEvents="box-none">
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View className="border-t border-border bg-header-background" style={{ paddingBottom: insets.bottom }}>
+            {conversation.group && <MentionPicker conversationId={conversation.id} composer={composer} />}
+            <ComposerBanner conversationId={conversation.id} onCancelEdit={composer.endEditing} />
+            <View className="px-4">
+              <InlineError
+                text={composer.isTooLong ? t('conversation.tooLong', { max: MESSAGE_MAX_LENGTH }) : undefined}
+              />
+            </View>
+            {hasText && <FormattingBar composer={composer} />}
+            <View pointerEvents="box-none" className="flex-row items-end px-1 py-1.5">
+              <IconButton
+                icon={panel === 'attachments' ? 'add-circle' : 'add-circle-outline'}
+                color={panel === 'attachments' ? 'link' : 'icon'}
+                size={26}
+                label={t('messages.composer.attach')}
+                isDisabled={isEditing}
+                onPress={() => (panel === 'attachments' ? closePanel() : openPanel('attachments'))}
+              />
+              <ComposerField ref={inputRef} composer={composer} onFocus={handleInputFocus}>
+                <IconButton
+                  icon={panel === 'emoji' ? 'keyboard' : 'mood'}
+                  label={t(panel === 'emoji' ? 'messages.composer.keyboard' : 'messages.composer.emoji')}
+                  onPress={() => (panel === 'emoji' ? inputRef.current?.focus() : openPanel('emoji'))}
+                />
+              </ComposerField>
+              {hasSendButton && (
+                <IconButton
+                  icon={isEditing ? 'check' : 'send'}
+                  variant="filled"
+                  label={t(isEditing ? 'messages.composer.saveEdit' : 'conversation.send')}
+                  isDisabled={!composer.canSend}
+                  onPress={composer.submitText}
+                />
+              )}
+              {!hasSendButton && <PhotoButton conversationId={conversation.id} />}
+              {!hasSendButton && <RecordButton conversationId={conversation.id} />}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      </PanelAvoidingView>
+      {panel && (
+        <View
+          className="absolute inset-x-0 bottom-0 border-t border-border bg-surface"
+          style={{ height: panelHeight, paddingBottom: insets.bottom }}
+        >
+          {panel === 'emoji' ? (
+            <EmojiPanel transformInput={composer.transformInput} />
+          ) : (
+            <AttachmentPanel conversation={conversation} closePanel={closePanel} />
+          )}
         </View>
-      </View>
-    </KeyboardStickyView>
+      )}
+    </>
   );
 }

@@ -3,13 +3,25 @@ import { View } from 'react-native';
 
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
-function getShapeClasses({ status, isRunStart, isRunEnd }: MessageItem): string {
+import { MessageOrigin } from './MessageOrigin';
+import { SenderName } from '@/components/groups/SenderName';
+
+const OUTGOING_CLASSES = 'border-bubble-outgoing-border bg-bubble-outgoing';
+const INCOMING_CLASSES = 'border-bubble-incoming-border bg-bubble-incoming';
+
+export function getCornerClasses({ status, isRunStart, isRunEnd }: MessageItem): string {
   if (status) {
-    return `border-bubble-outgoing-border bg-bubble-outgoing ${isRunStart ? '' : 'rounded-se-md'} ${isRunEnd ? '' : 'rounded-ee-md'}`;
+    return `rounded-[18px] ${isRunStart ? '' : 'rounded-se-md'} ${isRunEnd ? '' : 'rounded-ee-md'}`;
   }
-  return `border-bubble-incoming-border bg-bubble-incoming ${isRunStart ? '' : 'rounded-ss-md'} ${isRunEnd ? '' : 'rounded-es-md'}`;
+  return `rounded-[18px] ${isRunStart ? '' : 'rounded-ss-md'} ${isRunEnd ? '' : 'rounded-es-md'}`;
 }
 
 export function Bubble({ item, children }: PropsWithChildren<{ item: MessageItem }>): ReactNode {
-  return <View className={`rounded-[18px] border px-3 py-2 ${getShapeClasses(item)}`}>{children}</View>;
+  return (
+    <View className={`border px-3 py-2 ${item.status ? OUTGOING_CLASSES : INCOMING_CLASSES} ${getCornerClasses(item)}`}>
+      <SenderName item={item} />
+      <MessageOrigin item={item} />
+      {children}
+    </View>
+  );
 }

@@ -1,16 +1,18 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Conversation, HistoryPage } from '@tern/protocol';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
 import type { TimelineItem } from '@/hooks/conversation/buildTimelineItems';
+import { useDisplayedHistory } from '@/hooks/conversation/useDisplayedHistory';
+import { useJumpToMessage } from '@/hooks/conversation/useJumpToMessage';
 import { useMarkVisibleRead } from '@/hooks/conversation/useMarkVisibleRead';
-import { useOlderMessages } from '@/hooks/conversation/useOlderMessages';
+import { useRefreshSelectedItem } from '@/hooks/conversation/useRefreshSelectedItem';
 import { FOLLOW_THRESHOLD, useScrollToLatest } from '@/hooks/conversation/useScrollToLatest';
 import { useTimelineItems } from '@/hooks/conversation/useTimelineItems';
 
@@ -18,8 +20,10 @@ import { DatePill } from './DatePill';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { Pill } from './Pill';
 import { TypingIndicator } from './TypingIndicator';
 import { UnreadDivider } from './UnreadDivider';
+import { NoticePill } from '@/components/groups/NoticePill';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
 // FlashList learns its offset only from scroll events, so even a short list must overflow to report what is visible.
@@ -42,7 +46,7 @@ function renderItem({ item }: ListRenderItemInfo<TimelineItem>): ReactElement {
     case 'unread':
       return <UnreadDivider count={item.count} />;
     case 'message':
-      return <MessageRow item={item} />;
+      return item.message.kind === 'system' ? <NoticePill message={item.message} /> : <MessageRow item={item} />;
   }
 }
 
@@ -50,10 +54,20 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   const { t } = useTranslation();
   const getConversationTitle = useGetConversationTitle();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
-  const { items, openingIndex } = useTimelineItems(conversation, timeline);
-  const { loadOlderMessages, hasFailed } = useOlderMessages(conversation.id, timeline.hasOlderMessages);
-  const { isScrolledUp, handleScroll, scrollToLatest } = useScrollToLatest(listRef, conversation.id);
+  const displayedHistory = useDisplayedHistory(conversation.id, timeline);
+  const { history, anchorSeq, isJumpPending, hasNewerMessages, hasFailed, loadOlderMessages } = displayedHistory;
+  const { items, openingIndex } = useTimelineItems(conversation, displayedHistory);
+  // The list opens again for a history window, and if its unread messages arrive from a catch-up after the cached ones.
+  const listKey = anchorSeq ?? (openingIndex === undefined ? 'latest' : 'unread');
+  const [loadedListKey, setLoadedListKey] = useState<typeof listKey>();
+  const jumpIndex = useJumpToMessage(listRef, items, loadedListKey === listKey && !isJumpPending);
+  const { isScrolledUp, handleScroll, handleLayout, followEnd, scrollToLatest } = useScrollToLatest(
+    listRef,
+    conversation.id,
+    anchorSeq !== undefined,
+  );
   const handleViewableItems = useMarkVisibleRead(conversation.id);
+  useRefreshSelectedItem(items);
 
   if (items.length === 0) {
     const description = t('conversation.empty.description', { name: getConversationTitle(conversation) });
@@ -62,8 +76,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   return (
     <>
       <FlashList
-        // The list opens again if its unread messages arrive from a catch-up after the cached ones.
-        key={openingIndex === undefined ? 'latest' : 'unread'}
+        key={listKey}
         ref={listRef}
         testID="message-list"
         data={items}
@@ -72,10 +85,14 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         renderItem={renderItem}
         renderScrollComponent={ChatScrollView}
         contentContainerStyle={CONTENT_STYLE}
-        initialScrollIndex={openingIndex}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialScrollIndex={jumpIndex ?? openingIndex}
+        maintainVisibleContentPosition={anchorSeq === undefined ? SCROLL_ANCHORING : undefined}
+        onLoad={() => setLoadedListKey(listKey)}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
+        onEndReached={displayedHistory.loadNewerMessages}
+        onEndReachedThreshold={1}
+        onLayout={handleLayout}
         onScroll={handleScroll}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={handleViewableItems}
@@ -83,16 +100,21 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <OlderMessagesStatus
-            hasOlderMessages={timeline.hasOlderMessages}
+            hasOlderMessages={history.hasOlderMessages}
             hasFailed={hasFailed}
             onRetry={loadOlderMessages}
           />
         }
-        ListFooterComponent={
-          <TypingIndicator conversationId={conversation.id} onAppear={isScrolledUp ? undefined : scrollToLatest} />
-        }
+        ListFooterComponent={<TypingIndicator conversationId={conversation.id} onAppear={followEnd} />}
       />
-      {isScrolledUp && <JumpToLatestButton conversation={conversation} onPress={scrollToLatest} />}
+      {isJumpPending && (
+        <View pointerEvents="none" className="absolute inset-x-0 top-2">
+          <Pill>{t('messages.quote.loading')}</Pill>
+        </View>
+      )}
+      {(isScrolledUp || hasNewerMessages) && (
+        <JumpToLatestButton conversation={conversation} onPress={scrollToLatest} />
+      )}
     </>
   );
 }

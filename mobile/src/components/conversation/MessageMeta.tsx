@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -6,23 +7,28 @@ import { useTimeFormatter } from '@/hooks/app/useTime';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { MessageStatusIcon } from './MessageStatusIcon';
+import type { ColorName } from '@/theme/theme';
 
 // A no-break space keeps its width at the end of a line. Two are about as wide as a digit.
 const DIGIT_WIDE_SPACE = '\u00A0\u00A0';
 
 function useMetaText({ message }: MessageItem): string {
-  return useTimeFormatter().formatTime(message.createdAt);
+  const { t } = useTranslation();
+  const time = useTimeFormatter().formatTime(message.createdAt);
+  return message.editedAt === undefined ? time : t('messages.editedTime', { time });
 }
 
 /** A message's time and, for one's own, its status. */
-export function MessageMeta({ item }: { item: MessageItem }): ReactNode {
+export function MessageMeta({ item, color }: { item: MessageItem; color?: ColorName }): ReactNode {
   const { status } = item;
   return (
     <View className="flex-row items-center gap-[3px]">
-      <Text variant="time" color="text-secondary">
+      <Text variant="time" color={color ?? 'text-secondary'}>
         {useMetaText(item)}
       </Text>
-      {status && status !== 'failed' && <MessageStatusIcon status={status} size={status === 'sending' ? 13 : 15} />}
+      {status && status !== 'failed' && (
+        <MessageStatusIcon status={status} color={color} size={status === 'sending' ? 13 : 15} />
+      )}
     </View>
   );
 }

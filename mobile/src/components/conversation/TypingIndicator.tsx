@@ -9,7 +9,7 @@ const DOT_DELAYS_MS = [0, 160, 320];
 
 interface TypingIndicatorProps {
   conversationId: string;
-  onAppear: (() => void) | undefined;
+  onAppear: () => void;
 }
 
 function TypingDot({ delayMs }: { delayMs: number }): ReactNode {

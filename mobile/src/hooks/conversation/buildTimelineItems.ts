@@ -1,5 +1,6 @@
 import type { HistoryPage } from '@tern/protocol';
 import { isSameDay } from 'date-fns';
+import { shallow } from 'zustand/shallow';
 
 import type { DisplayedMessage, OutboxEntry } from '@/database/outbox';
 import { getDeliveryStatus, type MessageStatus } from '@/stores/chatSelectors';
@@ -14,6 +15,28 @@ export interface MessageItem {
   status: MessageStatus | undefined;
   isRunStart: boolean;
   isRunEnd: boolean;
+  /** Photos that were sent together and share this row, in order. `message` is the last of them. */
+  album?: MessageItem[];
+}
+
+export function listItemMessages(item: MessageItem): DisplayedMessage[] {
+  return (item.album ?? [item]).map(({ message }) => message);
+}
+
+/** Items are rebuilt on every change to the timeline, but their fields keep their identity. */
+export function isSameItem(
+  { album = [], ...fields }: MessageItem,
+  { album: otherAlbum = [], ...otherFields }: MessageItem,
+): boolean {
+  return (
+    shallow(fields, otherFields) &&
+    album.length === otherAlbum.length &&
+    album.every((albumItem, index) => shallow(albumItem, otherAlbum[index]))
+  );
+}
+
+export function containsSeq(item: TimelineItem, seq: number | undefined): boolean {
+  return seq !== undefined && item.type === 'message' && listItemMessages(item).some((message) => message.seq === seq);
 }
 
 export type TimelineItem =

@@ -1,11 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
 import { selectOutboxEntries } from '@/stores/chatSelectors';
 
 import type { TimelineItem } from './buildTimelineItems';
+import { useConversationViewStore } from './conversationView';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 export const FOLLOW_THRESHOLD = 0.25;
@@ -13,6 +14,10 @@ export const FOLLOW_THRESHOLD = 0.25;
 interface ScrollToLatest {
   isScrolledUp: boolean;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Keeps the last message in view when the composer grows. */
+  handleLayout: (event: LayoutChangeEvent) => void;
+  /** Scrolls to the end only if the list is near it. */
+  followEnd: () => void;
   scrollToLatest: () => void;
 }
 
@@ -20,22 +25,37 @@ interface ScrollToLatest {
 export function useScrollToLatest(
   listRef: RefObject<FlashListRef<TimelineItem> | null>,
   conversationId: string,
+  isHistoryWindow: boolean,
 ): ScrollToLatest {
   const { chatStore } = useSession();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), [listRef]);
+  const listHeightRef = useRef(0);
+  const viewStore = useConversationViewStore();
+  const scrollToLatest = useCallback(() => {
+    // Ending the jump replaces a history window with the timeline, which opens at its end.
+    viewStore.setState({ jump: null });
+    if (!isHistoryWindow) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [isHistoryWindow, listRef, viewStore]);
 
   useEffect(
     () =>
       chatStore.subscribe((state, previousState) => {
         const hasNewEntry =
           selectOutboxEntries(state, conversationId).length > selectOutboxEntries(previousState, conversationId).length;
-        if (hasNewEntry && isScrolledUp) {
+        if (hasNewEntry && (isScrolledUp || isHistoryWindow)) {
           scrollToLatest();
         }
       }),
-    [chatStore, conversationId, isScrolledUp, scrollToLatest],
+    [chatStore, conversationId, isHistoryWindow, isScrolledUp, scrollToLatest],
   );
+
+  function followEnd(): void {
+    if (!isScrolledUp && !isHistoryWindow) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   return {
     isScrolledUp,
@@ -44,6 +64,13 @@ export function useScrollToLatest(
         contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height * FOLLOW_THRESHOLD,
       );
     },
+    handleLayout({ nativeEvent: { layout } }) {
+      if (layout.height < listHeightRef.current) {
+        followEnd();
+      }
+      listHeightRef.current = layout.height;
+    },
+    followEnd,
     scrollToLatest,
   };
 }

@@ -1,11 +1,15 @@
-import type { Conversation, HistoryPage } from '@tern/protocol';
+import type { Conversation } from '@tern/protocol';
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
 import { useChatState } from '@/hooks/chats/useChatState';
 import { selectOutboxEntries, selectReadSeq, selectUnreadCount } from '@/stores/chatSelectors';
+import { applyPendingChanges } from '@/stores/pendingChanges';
 
 import { buildTimelineItems, type TimelineItem, type UnreadRange } from './buildTimelineItems';
+import type { DisplayedHistory } from './useDisplayedHistory';
+import { groupAlbumItems } from '../photos/groupAlbumItems';
 
 interface TimelineItems {
   items: TimelineItem[];
@@ -13,22 +17,32 @@ interface TimelineItems {
   openingIndex: number | undefined;
 }
 
-export function useTimelineItems(conversation: Conversation, timeline: HistoryPage): TimelineItems {
-  const { chatStore, credentials } = useSession();
+export function useTimelineItems(
+  conversation: Conversation,
+  { history, anchorSeq, hasNewerMessages }: DisplayedHistory,
+): TimelineItems {
+  const { chatStore, credentials, messageActions } = useSession();
   const { userId } = credentials;
   const { id, peerReadSeq } = conversation;
-  const outboxEntries = useChatState((state) => selectOutboxEntries(state, id));
-  const [unreadRange] = useState<UnreadRange>(() => ({
+  const outboxEntries = useChatState((state) => (hasNewerMessages ? [] : selectOutboxEntries(state, id)));
+  const pendingChanges = useStore(messageActions.store);
+  const [unreadRange, setUnreadRange] = useState<UnreadRange>(() => ({
     readSeq: selectReadSeq(chatStore.getState(), conversation),
     count: selectUnreadCount(chatStore.getState(), conversation),
   }));
 
+  // On leaving a history window the list must open at its end, and not at the divider again.
+  if (anchorSeq !== undefined && unreadRange.count > 0) {
+    setUnreadRange({ ...unreadRange, count: 0 });
+  }
+
   return useMemo(() => {
-    const items = buildTimelineItems({ timeline, outboxEntries, unreadRange, userId, peerReadSeq });
+    const timeline = { ...history, messages: applyPendingChanges(history.messages, pendingChanges) };
+    const items = groupAlbumItems(buildTimelineItems({ timeline, outboxEntries, unreadRange, userId, peerReadSeq }));
     const firstUnreadIndex =
       unreadRange.count > 0
         ? items.findIndex((item) => item.type === 'message' && (item.message.seq ?? 0) > unreadRange.readSeq)
         : -1;
     return { items, openingIndex: firstUnreadIndex === -1 ? undefined : Math.max(0, firstUnreadIndex - 1) };
-  }, [outboxEntries, peerReadSeq, timeline, unreadRange, userId]);
+  }, [history, outboxEntries, peerReadSeq, pendingChanges, unreadRange, userId]);
 }

@@ -9,5 +9,4 @@ export const conversation = {
   tooLong: 'A message can have up to {{max, number}} characters.',
   status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
   empty: { title: 'No messages yet', description: 'Say hello to {{name}}.' },
-  deleteUnsent: { title: 'Delete this message?', description: 'It hasn’t been sent, and won’t be.' },
 } as const;

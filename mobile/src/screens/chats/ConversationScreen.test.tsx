@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createPhone, type Phone } from '@/test/phoneFixture';
 import { renderSignedInApp } from '@/test/renderApp';
@@ -36,4 +36,33 @@ it('shows the Offline banner without a connection', async () => {
   await act(async () => phone.setOnline(false));
 
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+it('takes the direction of a message from its own text', async () => {
+  phone.server.deliverMessage({ body: 'مرحبا Bo!' });
+
+  expect(within(await screen.findByTestId('message')).getByText('مرحبا Bo!')).toHaveStyle({ writingDirection: 'rtl' });
+});
+
+it('opens a bare URL at once', async () => {
+  const openUrl = jest.spyOn(phone.adapters.links, 'openUrl');
+  phone.server.deliverMessage({ body: 'See https://example.org/plan.' });
+
+  fireEvent.press(await screen.findByRole('link'));
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.org/plan');
+});
+
+it('shows the target of a labelled link first', async () => {
+  phone.server.deliverMessage({ kind: 'richtext', body: '[the plan](https://example.org/plan)' });
+
+  fireEvent.press(await screen.findByRole('link'));
+
+  expect(await screen.findByText('https://example.org/plan')).toBeOnTheScreen();
+});
+
+it('shows a mention under the current name of the user', async () => {
+  phone.server.deliverMessage({ kind: 'richtext', body: `[@Old name](tern://users/${phone.server.peer.id})` });
+
+  expect(await screen.findByRole('link', { name: '@Bob' })).toBeOnTheScreen();
 });

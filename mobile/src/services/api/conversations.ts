@@ -3,11 +3,15 @@ import {
   conversationListSchema,
   conversationSchema,
   historyPageSchema,
+  messageSchema,
   type CatchUpRequest,
   type CatchUpResponse,
   type Conversation,
   type ConversationList,
   type HistoryPage,
+  type Message,
+  type MessageReference,
+  type PageCursor,
 } from '@tern/protocol';
 
 import type { HttpClient } from './createHttpClient';
@@ -34,8 +38,17 @@ export async function fetchCatchUp(
 export async function fetchHistoryPage(
   http: HttpClient,
   conversationId: string,
-  beforeSeq: number,
+  cursor: PageCursor,
 ): Promise<HistoryPage> {
-  const response = await http.get(`/conversations/${conversationId}/messages`, { params: { beforeSeq } });
+  const response = await http.get(`/conversations/${conversationId}/messages`, { params: cursor });
   return historyPageSchema.parse(response.data);
+}
+
+/** Null if the message does not exist or the user may not see it. */
+export async function fetchMessage(
+  http: HttpClient,
+  { conversationId, seq }: MessageReference,
+): Promise<Message | null> {
+  const response = await http.get(`/conversations/${conversationId}/messages/${seq}`);
+  return messageSchema.nullable().parse(response.data);
 }

@@ -7,7 +7,7 @@ import {
   pendingReadsTable,
   type SyncedConversation,
 } from '@/database/conversations';
-import { deleteConversationMessages, upsertMessages } from '@/database/messages';
+import { deleteConversationMessages, deleteMessages, upsertMessages } from '@/database/messages';
 import { outboxTable } from '@/database/outbox';
 
 import { mergeMessages } from './mergeMessages';
@@ -22,10 +22,15 @@ export interface CacheUpdate extends SyncedConversation {
   isCatchUp?: boolean;
   /** Ids of further outbox rows to clear. */
   storedMessageIds?: string[];
+  /** Messages that the user has deleted on this device. */
+  deletedSeqs?: number[];
 }
 
 /** Writes one task's result to SQLite in one transaction, then shows it with one store update. */
-export async function commitCacheUpdate({ database, chatStore }: SessionCore, update: CacheUpdate): Promise<void> {
+export async function commitCacheUpdate(
+  { database, chatStore, userDirectory }: SessionCore,
+  update: CacheUpdate,
+): Promise<void> {
   const { conversation, oldestLoadedSeq, isReset, isCatchUp, storedMessageIds = [] } = update;
   const { id } = conversation;
   const messages = update.messages.filter((message) => message.seq >= oldestLoadedSeq);
@@ -35,11 +40,17 @@ export async function commitCacheUpdate({ database, chatStore }: SessionCore, up
     return conversation.lastReadSeq >= (chatStore.getState().pendingReadSeqs[id] ?? Infinity) ? [id] : [];
   }
 
+  if (conversation.type === 'group') {
+    // Stores the senders' profiles too, so that cached messages show their names offline.
+    userDirectory.requestProfiles(messages.map((message) => message.senderId));
+  }
+
   await database.write(async (connection) => {
     const outboxIds = chatStore.getState().outbox.map((entry) => entry.message.id);
     if (isReset) {
       await deleteConversationMessages(connection, id);
     }
+    await deleteMessages(connection, id, update.deletedSeqs ?? []);
     await upsertMessages(connection, messages);
     await conversationsTable.saveValues(connection, { [id]: { conversation, oldestLoadedSeq } });
     await listEntriesTable.deleteValues(connection, isCatchUp ? [id] : []);
@@ -64,13 +75,16 @@ export async function commitCacheUpdate({ database, chatStore }: SessionCore, up
   });
 }
 
-function updateTimeline(timeline: HistoryPage, { messages, isReset, oldestLoadedSeq }: CacheUpdate): HistoryPage {
+function updateTimeline(timeline: HistoryPage, update: CacheUpdate): HistoryPage {
+  const { messages, isReset, oldestLoadedSeq, deletedSeqs = [] } = update;
   if (isReset) {
     return { messages, hasOlderMessages: oldestLoadedSeq > 0 };
   }
   const firstSeq = timeline.messages[0]?.seq ?? 0;
   const messagesInRange = messages.filter((message) => message.seq >= firstSeq);
-  return messagesInRange.length > 0
-    ? { ...timeline, messages: mergeMessages(timeline.messages, messagesInRange) }
-    : timeline;
+  if (messagesInRange.length === 0 && deletedSeqs.length === 0) {
+    return timeline;
+  }
+  const keptMessages = timeline.messages.filter((message) => !deletedSeqs.includes(message.seq));
+  return { ...timeline, messages: mergeMessages(keptMessages, messagesInRange) };
 }

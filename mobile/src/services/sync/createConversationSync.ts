@@ -13,6 +13,8 @@ export interface ConversationSync {
   /** Takes messages of one conversation from a live event or an ack. */
   receiveMessages: (messages: Message[]) => Promise<void>;
   loadHistoryPage: (conversationId: string) => Promise<void>;
+  /** Deletes messages for the user on all their devices. This device keeps the rest of its cache. */
+  deleteMessages: (conversationId: string, seqs: number[]) => Promise<void>;
 }
 
 /** Runs the sync tasks in one serial queue per conversation. */
@@ -84,6 +86,7 @@ export function createConversationSync(core: SessionCore): ConversationSync {
   return {
     catchUp,
     receiveMessages,
+    deleteMessages: (conversationId, seqs) => enqueueTask(conversationId, () => runCatchUp(core, conversationId, seqs)),
     loadHistoryPage: (conversationId) => enqueueTask(conversationId, () => loadHistoryPage(core, conversationId)),
   };
 }

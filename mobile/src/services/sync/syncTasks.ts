@@ -10,7 +10,8 @@ import type { SessionCore } from '../session/SessionCore';
 
 // Each task reads the cached state, then commits a new one, so it must run in its conversation's serial queue.
 
-export async function runCatchUp(core: SessionCore, conversationId: string): Promise<void> {
+/** With `deletedSeqs`, the server first deletes those messages for the user. */
+export async function runCatchUp(core: SessionCore, conversationId: string, deletedSeqs?: number[]): Promise<void> {
   const state = core.chatStore.getState();
   const synced = state.syncedConversations[conversationId];
   // The snapshot covers every message acknowledged before the request, also one that it does not list.
@@ -19,7 +20,7 @@ export async function runCatchUp(core: SessionCore, conversationId: string): Pro
     .map((entry) => entry.message.id);
 
   const versions = synced ? pick(synced.conversation, ['changeVersion', 'historyVersion']) : null;
-  const response = await fetchCatchUp(core.http, conversationId, { versions });
+  const response = await fetchCatchUp(core.http, conversationId, { versions, deletedSeqs });
 
   await commitCacheUpdate(core, {
     conversation: response.conversation,
@@ -27,6 +28,7 @@ export async function runCatchUp(core: SessionCore, conversationId: string): Pro
     messages: response.messages,
     isReset: response.type === 'reset',
     isCatchUp: true,
+    deletedSeqs,
     storedMessageIds,
   });
 }
@@ -72,7 +74,7 @@ export async function applyPeerRead(core: SessionCore, { conversationId, seq }: 
 export async function loadHistoryPage(core: SessionCore, conversationId: string): Promise<void> {
   const synced = core.chatStore.getState().syncedConversations[conversationId];
   if (synced && synced.oldestLoadedSeq > 0) {
-    const page = await fetchHistoryPage(core.http, conversationId, synced.oldestLoadedSeq);
+    const page = await fetchHistoryPage(core.http, conversationId, { beforeSeq: synced.oldestLoadedSeq });
     await commitCacheUpdate(core, { ...synced, oldestLoadedSeq: getOldestLoadedSeq(page), messages: page.messages });
   }
 }

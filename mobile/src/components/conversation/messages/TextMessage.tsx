@@ -1,27 +1,31 @@
+import { getPlainText } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { I18nManager, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
+import { useAutoTranslation } from '@/hooks/translation/useMessageTranslation';
 import { getTextDirection } from '@/utils/text';
 
 import { Bubble } from '../Bubble';
 import { MessageMeta, MessageMetaSpacer } from '../MessageMeta';
+import { MessageTranslation } from '../MessageTranslation';
+import { RichText } from '../RichText';
 
 export function TextMessage({ item }: { item: MessageItem }): ReactNode {
-  const { body = '' } = item.message;
-  const direction = getTextDirection(body);
+  const { translation, isVisible: hasTranslation } = useAutoTranslation(item.message);
+  const direction = getTextDirection(getPlainText(item.message));
   // Text that runs against the layout ends on the side opposite the time, which then needs a line of its own.
-  const isMetaInline = (direction === 'rtl') === I18nManager.getConstants().isRTL;
+  const isMetaInline = !hasTranslation && (direction === 'rtl') === I18nManager.getConstants().isRTL;
   return (
     <Bubble item={item}>
-      <Text style={{ writingDirection: direction }}>
-        {body}
-        {isMetaInline && <MessageMetaSpacer item={item} />}
-      </Text>
-      <View className={isMetaInline ? 'absolute bottom-[7px] end-2.5' : 'self-end'}>
-        <MessageMeta item={item} />
-      </View>
+      <RichText message={item.message}>{isMetaInline && <MessageMetaSpacer item={item} />}</RichText>
+      {hasTranslation ? (
+        <MessageTranslation kind={item.message.kind} translation={translation} trailing={<MessageMeta item={item} />} />
+      ) : (
+        <View className={isMetaInline ? 'absolute bottom-[7px] end-2.5' : 'self-end'}>
+          <MessageMeta item={item} />
+        </View>
+      )}
     </Bubble>
   );
 }
