@@ -11,6 +11,15 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'server', include: ['{protocol,server}/src/**/*.test.ts'] } },
       { extends: true, test: { name: 'integration', include: ['integration/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'cluster',
+          include: ['integration/cluster/*.test.ts'],
+          testTimeout: 120_000,
+          fileParallelism: false,
+        },
+      },
     ],
   },
 });

@@ -10,6 +10,7 @@ const BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/main.js', import.me
 export interface ProductionServer {
   url: string;
   process: ChildProcess;
+  logLines: string[];
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
@@ -20,6 +21,7 @@ export async function startProductionServer(environment: Record<string, string>)
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');
+  const logLines: string[] = [];
 
   const port = await new Promise<number>((resolve, reject) => {
     void exit.then(() => reject(new Error(`The server exited with code ${serverProcess.exitCode}`)));
@@ -28,7 +30,7 @@ export async function startProductionServer(environment: Record<string, string>)
       if (entry.msg === 'Server is listening') {
         resolve(entry.port);
       } else {
-        console.error(line);
+        logLines.push(line);
       }
     });
   });
@@ -36,6 +38,7 @@ export async function startProductionServer(environment: Record<string, string>)
   return {
     url: `http://127.0.0.1:${port}`,
     process: serverProcess,
+    logLines,
     async stop(signal = 'SIGTERM') {
       serverProcess.kill(signal);
       await exit;

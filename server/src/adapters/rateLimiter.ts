@@ -1,7 +1,8 @@
 import { ApiError } from '@tern/protocol';
 import { mapValues } from 'es-toolkit';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
+import type { RedisConnections } from './redis';
 import { DEFAULT_RATE_LIMITS, type Config, type RateLimitName } from '../config';
 
 export interface RateLimiter {
@@ -10,10 +11,15 @@ export interface RateLimiter {
   refundPoint: (name: RateLimitName, key: string) => Promise<void>;
 }
 
-export function createRateLimiter(config: Config): RateLimiter {
+export function createRateLimiter(config: Config, redis: RedisConnections | null): RateLimiter {
   const limiters = mapValues(DEFAULT_RATE_LIMITS, (defaultLimit, name) => {
     const { count, seconds } = config.rateLimits.findLast((override) => override.name === name) ?? defaultLimit;
-    return new RateLimiterMemory({ keyPrefix: name, points: count, duration: seconds });
+    const options = { keyPrefix: name, points: count, duration: seconds };
+    const memoryLimiter = new RateLimiterMemory(options);
+    // While Redis is down, each process counts by itself.
+    return redis
+      ? new RateLimiterRedis({ ...options, storeClient: redis.commands, insuranceLimiter: memoryLimiter })
+      : memoryLimiter;
   });
 
   return {

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 
+const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The pool or a transaction. */
@@ -16,6 +17,8 @@ export function connectDatabase(config: Config, logger: Logger): DatabasePool {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes longer than any of this server's queries.
     options: '-c jit=off',
   });
@@ -27,5 +30,20 @@ export function connectDatabase(config: Config, logger: Logger): DatabasePool {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: createTransactionRunner(pool) });
+}
+
+/** Replaces Drizzle's own, which never releases a client whose `begin` fails, so that an outage would empty the pool. */
+function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (operation, options) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+      databasesByClient.set(client, database);
+      return await database.transaction(operation, options);
+    } finally {
+      client.release();
+    }
+  };
 }

@@ -9,6 +9,11 @@ export function createEventPublisher(io: SocketServer): EventPublisher {
         io.to(userIds.map(getUserRoom)).emit(eventName, ...payload);
       }
     },
+    publishToDevices(deviceIds, eventName, ...payload) {
+      if (deviceIds.length > 0) {
+        io.to(deviceIds.map(getDeviceRoom)).emit(eventName, ...payload);
+      }
+    },
     publishToOtherDevices({ userIds, excludedDeviceId }, eventName, ...payload) {
       if (userIds.length > 0) {
         io.to(userIds.map(getUserRoom))
@@ -18,7 +23,10 @@ export function createEventPublisher(io: SocketServer): EventPublisher {
     },
     disconnectDevices(deviceIds) {
       if (deviceIds.length > 0) {
-        io.in(deviceIds.map(getDeviceRoom)).disconnectSockets(true);
+        const sockets = io.in(deviceIds.map(getDeviceRoom));
+        // The Redis adapter sends even a local disconnect through Redis, which may be down.
+        sockets.local.disconnectSockets(true);
+        sockets.disconnectSockets(true);
       }
     },
     getLocalDeviceIds: () => Array.from(io.sockets.sockets.values(), (socket) => socket.data.deviceId),
