@@ -22,7 +22,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'cluster/**'] },
+    { name: 'cluster', testDir: './cluster' },
     { name: 'screenshots-light', testDir: './screenshots', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
     { name: 'screenshots-dark', testDir: './screenshots', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
   ],

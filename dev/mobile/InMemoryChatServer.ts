@@ -96,10 +96,13 @@ export class InMemoryChatServer {
       next();
     });
     app.use(express.json(), this.router);
-    app.get('/capabilities', (_request, response) => response.json({ sms: true }));
+    app.get('/capabilities', (_request, response) => response.json({ sms: true, translation: true }));
     app.post('/auth/codes', (_request, response) => response.sendStatus(204));
     app.post('/auth/*method', (_request, response) => response.json(this.grant));
     app.delete('/session', (_request, response) => response.sendStatus(204));
+    app.get(['/categories', '/blocks', '/devices', '/device-transfers'], (_request, response) => response.json([]));
+    app.post('/users/profiles', (_request, response) => response.json([this.grant.account, this.peer]));
+    app.get('/moments/status', (_request, response) => response.json({ newestUnreadAt: null, unreadActivityCount: 0 }));
     app.get('/account', (_request, response) => response.json(this.grant.account));
     app.get(['/contacts', '/friend-requests', '/presence'], (_request, response) => response.json([]));
     app.get('/conversations', (_request, response) =>
@@ -136,6 +139,7 @@ export class InMemoryChatServer {
       this.io.emit('conversation:changed', { conversationId: this.conversation.id });
       acknowledge({ data: null });
     });
+    socket.on('call:sync', (_payload: unknown, acknowledge: Acknowledge) => acknowledge({ data: [] }));
     for (const eventName of ['presence:update', 'conversation:typing']) {
       socket.on(eventName, (_payload: unknown, acknowledge: Acknowledge) => acknowledge({ data: null }));
     }

@@ -9,6 +9,12 @@ import type { DeviceAdapters, SecureStorage } from '@/adapters/DeviceAdapters';
 
 import { createListenerSet } from './createListenerSet';
 import { createMemoryDatabaseFile, createSqlJsSqlite } from './createSqlJsSqlite';
+import { createFakeAddressBook } from './createFakeAddressBook';
+import { createFakeNotifications, type FakeNotifications } from './createFakeNotifications';
+import { createFakeCalls, type FakeCalls } from './createFakeCalls';
+import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createFakeAudio, type FakeAudio } from './createFakeAudio';
+import { createFakeFiles, type FakeFiles } from './createFakeFiles';
 
 export interface TestAdapters extends DeviceAdapters {
   /** Moves the phone's clock, which otherwise stands still, and fires the timers that fall due. */
@@ -16,6 +22,10 @@ export interface TestAdapters extends DeviceAdapters {
   setForeground: (isForeground: boolean) => void;
   notifyConnectivityChange: () => void;
   receiveUrl: (url: string) => void;
+  notifications: FakeNotifications;
+  calls: FakeCalls;
+  files: FakeFiles;
+  audio: FakeAudio;
   copiedTexts: string[];
   openedUrls: string[];
   reportedErrors: unknown[];
@@ -39,6 +49,7 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
   const copiedTexts: string[] = [];
   const openedUrls: string[] = [];
   const reportedErrors: unknown[] = [];
+  const files = createFakeFiles();
   let isForeground = true;
 
   return {
@@ -62,8 +73,12 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
       openUrl: async (url) => void openedUrls.push(url),
       openSettings: async () => void openedUrls.push('app-settings:'),
     },
+    addressBook: createFakeAddressBook(),
+    qrScanner: { hasPermission: async () => true, requestPermission: async () => true, Camera: () => null },
+    photoPicker: createFakePhotoPicker(),
     createSocket: io,
     copyText: async (text) => void copiedTexts.push(text),
+    shareText: async () => undefined,
     playHaptic: noop,
     clearImageCache: async () => undefined,
     hideSplashScreen: noop,
@@ -77,6 +92,10 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
     },
     notifyConnectivityChange: connectivityListeners.notifyListeners,
     receiveUrl: urlListeners.notifyListeners,
+    calls: createFakeCalls(),
+    notifications: createFakeNotifications(),
+    files,
+    audio: createFakeAudio(files),
     copiedTexts,
     openedUrls,
     reportedErrors,

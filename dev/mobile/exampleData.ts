@@ -51,6 +51,7 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     type: 'direct',
     createdAt: 0,
     peer: buildProfile(),
+    group: null,
     canSend: true,
     lastSeq: 0,
     changeVersion: 0,
@@ -61,6 +62,10 @@ export function buildConversation(fields: Partial<Conversation> = {}): Conversat
     lastMessage: null,
     mode: 'notify',
     isHidden: false,
+    isPinned: false,
+    isMarkedUnread: false,
+    autoTranslates: false,
+    lastClearedMessageAt: null,
     ...fields,
   };
 }

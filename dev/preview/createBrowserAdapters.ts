@@ -8,6 +8,13 @@ import type { DeviceAdapters, Unsubscribe } from '@/adapters/DeviceAdapters';
 import { systemClock } from '@/adapters/systemClock';
 
 import { createSqlJsSqlite } from '../mobile/createSqlJsSqlite';
+import { createBrowserAddressBook } from './createBrowserAddressBook';
+import { createBrowserQrScanner } from './createBrowserQrScanner';
+import { createBrowserNotifications } from './createBrowserNotifications';
+import { browserCalls } from './browserCalls';
+import { browserPhotoPicker } from './browserPhotoPicker';
+import { browserAudio } from './browserAudio';
+import { createBrowserFiles } from './createBrowserFiles';
 
 function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
   eventNames.forEach((eventName) => window.addEventListener(eventName, listener));
@@ -62,8 +69,16 @@ export function createBrowserAdapters(deviceKey: string): DeviceAdapters {
         ),
       openSettings: async () => alert('On a phone, this opens the system settings for Tern.'),
     },
+    addressBook: createBrowserAddressBook(),
+    qrScanner: createBrowserQrScanner(),
+    notifications: createBrowserNotifications(),
+    calls: browserCalls,
+    photoPicker: browserPhotoPicker,
+    files: createBrowserFiles(deviceKey),
+    audio: browserAudio,
     createSocket: io,
     copyText: (text) => navigator.clipboard.writeText(text),
+    shareText: async (text) => alert(`On a phone, this opens the share sheet with:\n${text}`),
     playHaptic: noop,
     clearImageCache: async () => undefined,
     hideSplashScreen: noop,

@@ -9,13 +9,17 @@ import createPrettyStream from 'pino-pretty';
 
 import { BASE_ENVIRONMENT } from './environment';
 import { createFakeCodeSender, type FakeCodeSender } from './fakes/fakeCodeSender';
+import { createFakeTranslator, type FakeTranslator } from './fakes/fakeTranslator';
 import { createOffsetClock, type OffsetClock } from './fakes/offsetClock';
+import { createFakePushSender, type FakePushSender } from './fakes/fakePushSender';
 
 export interface ServerWithFakes {
   url: string;
   context: ServiceContext;
   clock: OffsetClock;
   codeSender: FakeCodeSender;
+  pushSender: FakePushSender;
+  translator: FakeTranslator;
   runWorkers: () => Promise<void>;
   close: () => Promise<void>;
 }
@@ -34,14 +38,19 @@ export async function startServerWithFakes({ environment, dependencies }: Server
   await migrateDatabase(database);
 
   const clock = createOffsetClock();
+  const translator = createFakeTranslator();
   const codeSender = createFakeCodeSender(logger);
+  const pushSender = createFakePushSender(logger);
   const server = createServer({
     config,
     logger,
     database,
+    redis: null,
     clock,
     mailer: codeSender,
     smsSender: codeSender,
+    pushSender,
+    translator,
     fileStorage: createDiskFileStorage(config.storageDirectory),
     ...dependencies,
   });
@@ -51,6 +60,8 @@ export async function startServerWithFakes({ environment, dependencies }: Server
     context: server.context,
     clock,
     codeSender,
+    translator,
+    pushSender,
     runWorkers: server.runWorkers,
     async close() {
       await server.close();

@@ -1,12 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startTestServer, type TestServer } from '@tern/dev/server/startTestServer';
-import express from 'express';
 
 import { signIn } from './actions';
-import { EXPORT_DIRECTORY } from './exportPreview';
+import { servePreview } from './servePreview';
 
 // Chromium logs these itself for a refused or offline request; they do not come from the app.
 const BROWSER_NETWORK_LOG =
@@ -14,6 +10,7 @@ const BROWSER_NETWORK_LOG =
 
 interface WorkerFixtures {
   previewUrl: string;
+  serverEnvironment: Record<string, string>;
   server: TestServer;
 }
 
@@ -26,17 +23,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   previewUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
-      const staticServer = express().use(express.static(EXPORT_DIRECTORY)).listen(0, '127.0.0.1');
-      await once(staticServer, 'listening');
-      await provide(`http://127.0.0.1:${(staticServer.address() as AddressInfo).port}`);
-      staticServer.close();
+      const preview = await servePreview();
+      await provide(preview.url);
+      preview.close();
     },
     { scope: 'worker' },
   ],
 
+  serverEnvironment: [{}, { scope: 'worker' }],
+
   server: [
-    async ({ previewUrl }, provide) => {
-      const server = await startTestServer({ environment: { ALLOWED_ORIGINS: previewUrl } });
+    async ({ previewUrl, serverEnvironment }, provide) => {
+      const server = await startTestServer({ environment: { ALLOWED_ORIGINS: previewUrl, ...serverEnvironment } });
       await provide(server);
       await server.close();
     },

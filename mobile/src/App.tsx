@@ -25,6 +25,7 @@ export function App({ apiUrl, adapters }: AppProps): ReactNode {
     void appServices.sessionManager.restoreSession();
     return () => void appServices.sessionManager.closeSession();
   }, [appServices]);
+  useEffect(() => appServices.profileLinks.listenForLinks(), [appServices]);
 
   return (
     <GestureHandlerRootView>

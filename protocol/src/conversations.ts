@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { messageSchema } from './messages';
 import { counterSchema, idSchema, timestampSchema } from './primitives';
 import { userProfileSchema } from './users';
+import { groupSummarySchema } from './groups';
 
 export const CONVERSATION_TYPES = ['direct', 'group', 'self'] as const;
 
@@ -16,6 +17,7 @@ export const conversationSchema = z.object({
   createdAt: timestampSchema,
   /** The other member of a direct conversation. */
   peer: userProfileSchema.nullable(),
+  group: groupSummarySchema.nullable(),
   canSend: z.boolean(),
   lastSeq: counterSchema,
   changeVersion: counterSchema,
@@ -28,6 +30,11 @@ export const conversationSchema = z.object({
   mode: z.enum(MEMBERSHIP_MODES),
   /** A hidden conversation appears in Chats only while it has a message. */
   isHidden: z.boolean(),
+  isPinned: z.boolean(),
+  isMarkedUnread: z.boolean(),
+  autoTranslates: z.boolean(),
+  /** Keeps a cleared conversation at its position in the chat list. */
+  lastClearedMessageAt: timestampSchema.nullable(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
@@ -43,6 +50,8 @@ export type SyncVersions = z.infer<typeof syncVersionsSchema>;
 export const catchUpRequestSchema = z.object({
   /** Null on a device that has cached nothing of the conversation. */
   versions: syncVersionsSchema.nullable(),
+  /** Messages to delete for the caller before the snapshot is taken. */
+  deletedSeqs: z.array(counterSchema).min(1).max(100).optional(),
 });
 export type CatchUpRequest = z.infer<typeof catchUpRequestSchema>;
 

@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { MESSAGE_MAX_LENGTH } from './limits';
 import { counterSchema, idSchema, timestampSchema } from './primitives';
 import { createTextSchema } from './text';
+import { contentDetailsSchema } from './messageContent';
+import { attachmentContentSchema, attachmentDetailsSchema } from './attachmentContent';
+import { callRecordSchema } from './calls';
+import { groupNoticeSchema } from './groups';
 
 export const MESSAGE_KINDS = ['text', 'richtext', 'photo', 'voice', 'file', 'call', 'system'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
@@ -10,7 +14,14 @@ export type MessageKind = (typeof MESSAGE_KINDS)[number];
 export const messageBodySchema = createTextSchema(MESSAGE_MAX_LENGTH).min(1);
 
 /** Content other than the body. A recall removes it together with the body. */
-export const messageDetailsSchema = z.object({ replyToSeq: counterSchema }).partial();
+export const messageDetailsSchema = z
+  .object({
+    ...contentDetailsSchema.shape,
+    ...attachmentDetailsSchema.shape,
+    notice: groupNoticeSchema,
+    call: callRecordSchema,
+  })
+  .partial();
 export type MessageDetails = z.infer<typeof messageDetailsSchema>;
 
 export const reactionSchema = z.object({ userId: z.string(), emoji: z.string() });
@@ -33,7 +44,10 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageContentSchema = z.object({ kind: z.literal('text'), body: messageBodySchema });
+export const messageContentSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['text', 'richtext']), body: messageBodySchema, details: contentDetailsSchema.optional() }),
+  attachmentContentSchema,
+]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
 export const sendRequestSchema = z.object({ id: idSchema, conversationId: idSchema, content: messageContentSchema });

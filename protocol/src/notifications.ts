@@ -33,6 +33,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
     callId: z.string().optional(),
   }),
   z.object({ type: z.literal('friendRequest'), userId: z.string() }),
+  z.object({ type: z.literal('deviceTransfer'), transferId: z.string() }),
   z.object({ type: z.literal('call'), callId: z.string(), conversationId: z.string() }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
@@ -59,6 +60,8 @@ export function getNotificationId(target: NotificationTarget): string {
   switch (target.type) {
     case 'message':
       return target.callId ? `call:${target.callId}` : `message:${target.conversationId}:${target.seq}`;
+    case 'deviceTransfer':
+      return `deviceTransfer:${target.transferId}`;
     case 'friendRequest':
       return `friendRequest:${target.userId}`;
     case 'call':

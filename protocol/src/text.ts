@@ -35,6 +35,23 @@ export function normalizeDigits(text: string): string {
     });
 }
 
+// Unicode does not decompose these, but people type them either way.
+const SEARCH_EQUIVALENTS: Record<string, string> = {
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const SEARCH_VARIANTS = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g');
+
 /** Returns the form in which two texts are compared by search: lower case, without accents. */
 export function foldForSearch(text: string): string {
   return text
@@ -42,7 +59,7 @@ export function foldForSearch(text: string): string {
     .replace(/[\u0300-\u036F]|[\u064B-\u065F]/g, '')
     .normalize('NFC')
     .toLowerCase()
-    .replaceAll('đ', 'd');
+    .replace(SEARCH_VARIANTS, (character) => SEARCH_EQUIVALENTS[character] ?? character);
 }
 
 export function truncateGraphemes(text: string, maxLength: number): string {

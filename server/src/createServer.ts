@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { createMetrics } from './adapters/metrics';
+import { createMetricsApp } from './routes/createMetricsApp';
+import { shareEventsThroughRedis } from './socket/shareEventsThroughRedis';
 import { createRateLimiter } from './adapters/rateLimiter';
 import { createHttpApp } from './routes/createHttpApp';
 import { createBackgroundTasks } from './services/backgroundTasks';
@@ -11,6 +14,12 @@ import { createEventPublisher } from './socket/createEventPublisher';
 import { registerSocketHandlers } from './socket/registerSocketHandlers';
 import { createSocketServer } from './socket/socketServer';
 import { runWorkers, WORKER_INTERVAL_MS } from './workers/runWorkers';
+import { createMessagePushQueue } from './services/notifications/messagePushQueue';
+import { CALL_SWEEP_INTERVAL_MS, sweepCalls } from './services/calls/sweepCalls';
+
+// Room for the devices of a failed process, which all reconnect within seconds.
+const CONNECTION_BACKLOG = 4096;
+const DRAIN_TIMEOUT_MS = 10_000;
 
 export interface TernServer {
   context: ServiceContext;
@@ -22,34 +31,56 @@ export interface TernServer {
 }
 
 export function createServer(dependencies: ServerDependencies): TernServer {
-  const { config, logger } = dependencies;
+  const { config, logger, database, redis } = dependencies;
   const io = createSocketServer();
+  if (redis) {
+    shareEventsThroughRedis(io, redis);
+  }
+  const metrics = config.metricsPort
+    ? createMetrics({
+        getSocketCount: () => io.sockets.sockets.size,
+        getWaitingQueryCount: () => database.$client.waitingCount,
+      })
+    : null;
+  const backgroundTasks = createBackgroundTasks(logger);
   const baseContext = {
     ...dependencies,
     events: createEventPublisher(io),
-    rateLimiter: createRateLimiter(config),
-    backgroundTasks: createBackgroundTasks(logger),
+    rateLimiter: createRateLimiter(config, redis),
+    metrics,
+    backgroundTasks,
+    messagePushQueue: createMessagePushQueue(dependencies, backgroundTasks),
   };
   const context: ServiceContext = { ...baseContext, messageWriter: createMessageWriter(baseContext) };
 
   const httpServer = createHttpServer(createHttpApp(context));
+  const metricsServer = metrics && createHttpServer(createMetricsApp(metrics));
   registerSocketHandlers(context, io);
   io.attach(httpServer);
 
   const workerTimer = setInterval(() => {
     context.backgroundTasks.start(runWorkers(context));
   }, WORKER_INTERVAL_MS);
+  const callSweepTimer = setInterval(() => {
+    context.backgroundTasks.start(sweepCalls(context));
+  }, CALL_SWEEP_INTERVAL_MS);
 
   return {
     context,
     async listen() {
-      await once(httpServer.listen(config.port, config.listenHost), 'listening');
+      metricsServer?.listen(config.metricsPort, config.metricsHost);
+      await once(httpServer.listen(config.port, config.listenHost, CONNECTION_BACKLOG), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
     runWorkers: () => runWorkers(context),
     async close() {
       clearInterval(workerTimer);
+      clearInterval(callSweepTimer);
+      metricsServer?.close();
+      // A transfer that is cut here resumes on another process.
+      const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
       await io.close();
+      clearTimeout(drainTimer);
       await context.backgroundTasks.waitUntilIdle();
     },
   };

@@ -1,13 +1,20 @@
+import { withTimeout } from 'es-toolkit';
 import { pino } from 'pino';
 
 import { systemClock } from './adapters/clock';
 import { createDiskFileStorage } from './adapters/diskFileStorage';
 import { createSmtpMailer } from './adapters/mailer';
+import { createS3FileStorage } from './adapters/s3FileStorage';
+import { connectRedis } from './adapters/redis';
 import { createGatewaySmsSender } from './adapters/smsSender';
+import { createLibreTranslator } from './adapters/translator';
 import { ConfigError, parseConfig } from './config';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './migrateDatabase';
+import { createGatewayPushSender } from './adapters/pushSender';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
@@ -19,10 +26,15 @@ async function main(): Promise<void> {
     config,
     logger,
     database,
+    redis: config.redisUrl ? await connectRedis(config.redisUrl, logger) : null,
     clock: systemClock,
     mailer: createSmtpMailer(config),
+    pushSender: config.pushGatewayUrl ? createGatewayPushSender(config.pushGatewayUrl, config.pushIosTopic) : null,
+    translator: config.translatorUrl ? createLibreTranslator(config.translatorUrl, config.translatorApiKey) : null,
     smsSender: config.smsGatewayUrl ? createGatewaySmsSender(config.smsGatewayUrl, config.smsGatewayToken) : null,
-    fileStorage: createDiskFileStorage(config.storageDirectory),
+    fileStorage: config.s3Bucket
+      ? createS3FileStorage(config.s3Bucket, config)
+      : createDiskFileStorage(config.storageDirectory),
   });
   const port = await server.listen();
   logger.info({ host: config.listenHost, port }, 'Server is listening');
@@ -30,8 +42,8 @@ async function main(): Promise<void> {
   await new Promise((resolve) => {
     process.once('SIGTERM', resolve).once('SIGINT', resolve);
   });
-  await server.close();
-  await database.$client.end();
+  await withTimeout(server.close, SHUTDOWN_TIMEOUT_MS);
+  process.exit(0);
 }
 
 main().catch((error: unknown) => {

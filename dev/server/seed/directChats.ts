@@ -1,11 +1,12 @@
 import type { PersonKey } from './people';
 import { DAY_MINUTES, HOUR_MINUTES } from './SeedContext';
+import type { LandscapeName } from './drawLandscape';
 
 /** Messages a minute apart. They are unread from the other person's last line on, unless `isRead` is set. */
 export interface Exchange {
   members: [PersonKey, PersonKey];
   minutesAgo: number;
-  lines: [sender: PersonKey, text: string][];
+  lines: [sender: PersonKey, text: string, precedingAlbum?: LandscapeName[]][];
   isRead?: boolean;
 }
 
@@ -26,8 +27,9 @@ export const EXCHANGES: Exchange[] = [
     members: ['maya', 'lucia'],
     minutesAgo: 8,
     lines: [
+      ['lucia', 'Sierra Nevada 😍', ['sunset', 'morning', 'night']],
       ['maya', 'At the gate now'],
-      ['maya', 'I land at six, so I’m free all evening'],
+      ['maya', 'I land at **six**, so I’m free _all evening_'],
       ['lucia', 'Conozco un sitio de tapas buenísimo 😍'],
       ['lucia', '¿Nos vemos a las ocho en la plaza?'],
     ],
@@ -68,8 +70,8 @@ export const EXCHANGES: Exchange[] = [
     minutesAgo: DAY_MINUTES + 90,
     isRead: true,
     lines: [
-      ['jonas', 'Das Wetter am Samstag sieht gut aus ☀️'],
-      ['maya', 'Then let’s do the lake route'],
+      ['jonas', 'Das Wetter am Samstag sieht gut aus ☀️', ['morning', 'sunset', 'spring', 'night', 'desert']],
+      ['maya', 'Then let’s do the lake route', ['winter']],
       ['jonas', 'Wer bringt das Zelt mit?'],
     ],
   },

@@ -93,6 +93,13 @@ export const PEOPLE = {
     preferredLanguage: 'fr',
     avatar: { backgroundColor: 'bae6fd', hair: 'variant23' },
   },
+  nadia: {
+    displayName: 'Nadia Rahman',
+    address: '+442079460789',
+    preferredLanguage: 'en',
+    avatar: { backgroundColor: 'fbcfe8', hair: 'variant45' },
+  },
+  kofi: { displayName: 'Kofi Mensah', address: '+442079460321', preferredLanguage: 'en' },
 } satisfies Record<string, SeedPerson>;
 
 export type PersonKey = keyof typeof PEOPLE;

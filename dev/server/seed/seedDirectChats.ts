@@ -1,6 +1,8 @@
 import { EXCHANGES, type Exchange } from './directChats';
 import type { SeedContext } from './SeedContext';
 import { openDirectConversation } from '../testing/fixtures';
+import { createTextContent } from '@tern/protocol';
+import { sendLandscapeAlbum } from './landscapePhotos';
 
 async function seedExchange(
   { clients, setMinutesAgo }: SeedContext,
@@ -9,9 +11,10 @@ async function seedExchange(
   setMinutesAgo(minutesAgo);
   const conversationId = await openDirectConversation(clients[members[0]], clients[members[1]]);
   let lastSeq = 0;
-  for (const [index, [sender, text]] of lines.entries()) {
+  for (const [index, [sender, text, precedingAlbum = []]] of lines.entries()) {
     setMinutesAgo(minutesAgo - index);
-    lastSeq = (await clients[sender].sendText(conversationId, text)).seq;
+    await sendLandscapeAlbum(clients[sender], conversationId, precedingAlbum);
+    lastSeq = (await clients[sender].sendMessage(conversationId, createTextContent(text))).seq;
   }
   if (isRead) {
     await Promise.all(

@@ -1,8 +1,15 @@
 import type { ServerWithFakes } from '../startServerWithFakes';
 import { DAY_MINUTES, type SeedContext } from './SeedContext';
+import { seedDevices } from './seedDevices';
 import { seedDirectChats } from './seedDirectChats';
 import { seedFriends } from './seedFriends';
 import { seedPeople } from './seedPeople';
+import { seedMessageActions } from './seedMessageActions';
+import { seedFiles } from './seedFiles';
+import { seedGroups } from './seedGroups';
+import { seedTranslations } from './seedTranslations';
+import { seedCalls } from './seedCalls';
+import { seedMoments } from './seedMoments';
 
 /** Spreads "last seen" from minutes to days ago. */
 async function seedLastSeenTimes({ clients, setMinutesAgo }: SeedContext): Promise<void> {
@@ -24,6 +31,13 @@ export async function seedServer(server: ServerWithFakes): Promise<SeedContext['
   const seedContext: SeedContext = { server, clients: await seedPeople(server), setMinutesAgo };
   await seedFriends(seedContext);
   await seedDirectChats(seedContext);
+  await seedGroups(seedContext);
+  await seedFiles(seedContext);
+  await seedMessageActions(seedContext);
+  await seedTranslations(seedContext);
+  await seedCalls(seedContext);
+  await seedDevices(seedContext);
+  await seedMoments(seedContext);
   await seedLastSeenTimes(seedContext);
 
   server.clock.setTime(new Date());

@@ -2,6 +2,13 @@ import type { DeviceDescription } from '@tern/protocol';
 import type { ManagerOptions, Socket, SocketOptions } from 'socket.io-client';
 
 import type { Sqlite } from './Sqlite';
+import type { AddressBook } from './AddressBook';
+import type { QrScanner } from './QrScanner';
+import type { Notifications } from './Notifications';
+import type { CallAdapter } from './CallAdapter';
+import type { PhotoPicker } from './PhotoPicker';
+import type { Audio } from './Audio';
+import type { Files } from './Files';
 
 export type Unsubscribe = () => void;
 export type CancelTimer = () => void;
@@ -55,12 +62,21 @@ export interface DeviceAdapters {
   clock: Clock;
   secureStorage: SecureStorage;
   sqlite: Sqlite;
+  files: Files;
+  audio: Audio;
   appState: AppState;
   connectivity: Connectivity;
   crypto: Crypto;
   links: Links;
+  photoPicker: PhotoPicker;
+  calls: CallAdapter;
+  notifications: Notifications;
+  addressBook: AddressBook;
+  qrScanner: QrScanner;
   createSocket: (url: string, options: Partial<ManagerOptions & SocketOptions>) => Socket;
   copyText: (text: string) => Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
   playHaptic: () => void;
   clearImageCache: () => Promise<void>;
   hideSplashScreen: () => void;

@@ -10,6 +10,7 @@ export interface TimeFormatter {
   formatDay: (timestamp: number, now: number) => string;
   /** The time, "Yesterday", the short weekday, then the short date. */
   formatListTime: (timestamp: number, now: number) => string;
+  formatMonth: (timestamp: number) => string;
   formatLastSeen: (timestamp: number, now: number) => string;
 }
 
@@ -37,6 +38,7 @@ export function createTimeFormatter(t: TFunction, uses24HourClock: boolean): Tim
     formatDay,
     formatListTime: (timestamp, now) =>
       differenceInCalendarDays(now, timestamp) <= 0 ? formatTime(timestamp) : formatDay(timestamp, now, 'short'),
+    formatMonth: (timestamp) => format(timestamp, t('time.patterns.month')),
     formatLastSeen(timestamp, now) {
       const minuteCount = differenceInMinutes(now, timestamp);
       const dayCount = differenceInCalendarDays(now, timestamp);

@@ -12,6 +12,7 @@ import { useTheme } from '@/theme/theme';
 
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
+import { CallLayer } from '@/components/calls/CallLayer';
 
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +34,11 @@ export function RootNavigator(): ReactNode {
   }
 
   const session = state.status === 'signedIn' ? state.session : null;
+  const screens = (
+    <BottomSheetModalProvider>
+      {state.status === 'signedIn' ? <SignedInStack isNewAccount={state.isNewAccount} /> : <SignedOutStack />}
+    </BottomSheetModalProvider>
+  );
   const navigationTheme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -43,9 +49,7 @@ export function RootNavigator(): ReactNode {
     <SessionContext key={session?.credentials.deviceId} value={session}>
       <QueryClientProvider client={session?.queryClient ?? signedOutQueryClient}>
         <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-          <BottomSheetModalProvider>
-            {state.status === 'signedIn' ? <SignedInStack isNewAccount={state.isNewAccount} /> : <SignedOutStack />}
-          </BottomSheetModalProvider>
+          {session ? <CallLayer>{screens}</CallLayer> : screens}
         </NavigationContainer>
       </QueryClientProvider>
     </SessionContext>

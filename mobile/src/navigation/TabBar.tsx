@@ -10,6 +10,7 @@ import { useBadgeCount } from '@/hooks/chats/useChatList';
 import { usePendingRequestCount } from '@/hooks/contacts/useFriendRequests';
 
 import type { TabParams } from './routes';
+import { MomentsTabBadge } from '@/components/moments/MomentsBadges';
 
 interface TabDescription {
   name: keyof TabParams;
@@ -35,6 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       label: t('contacts.title'),
       badge: <Badge count={requestCount} label={t('contacts.requests.pendingCount', { count: requestCount })} />,
     },
+    { name: 'Moments', icon: 'camera', label: t('moments.title'), badge: <MomentsTabBadge /> },
     { name: 'Me', icon: 'person', label: t('me.title') },
   ];
 

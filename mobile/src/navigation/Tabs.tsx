@@ -7,14 +7,20 @@ import { MeScreen } from '@/screens/me/MeScreen';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useOpenProfileLinks } from '@/hooks/contacts/useOpenProfileLinks';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { MomentsScreen } from '@/screens/moments/MomentsScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactNode {
+  useOpenProfileLinks();
+  useNotifications();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />
+      <Tab.Screen name="Moments" component={MomentsScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

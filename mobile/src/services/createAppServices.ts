@@ -4,14 +4,18 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
 import { createToastStore, type ToastState } from '@/stores/toastStore';
 
+import { createAppearanceStore, type AppearanceState } from './appearance';
 import { createAuthService, type AuthService } from './session/createAuthService';
 import { createSessionManager, type SessionManager } from './session/createSessionManager';
+import { createProfileLinks, type ProfileLinks } from './friends/createProfileLinks';
 
 /** What exists whether or not anyone is signed in. */
 export interface AppServices {
   adapters: DeviceAdapters;
   sessionManager: SessionManager;
   auth: AuthService;
+  profileLinks: ProfileLinks;
+  appearanceStore: StoreApi<AppearanceState>;
   toastStore: StoreApi<ToastState>;
   signedOutQueryClient: QueryClient;
 }
@@ -22,6 +26,8 @@ export function createAppServices(adapters: DeviceAdapters, apiUrl: string): App
     adapters,
     sessionManager,
     auth: createAuthService(adapters, apiUrl, sessionManager),
+    appearanceStore: createAppearanceStore(adapters),
+    profileLinks: createProfileLinks(adapters),
     toastStore: createToastStore(),
     signedOutQueryClient: new QueryClient({
       defaultOptions: {

@@ -3,10 +3,13 @@ import { openLocalDatabase } from '@/database/openLocalDatabase';
 import { loadChatStore } from '@/stores/chatStore';
 
 import { createHttpClient } from './api/createHttpClient';
+import { createConversationSettings, type ConversationSettings } from './chat/createConversationSettings';
 import { createReadPositions, type ReadPositions } from './chat/createReadPositions';
 import { createTimelines, type Timelines } from './chat/createTimelines';
 import { createTyping, type Typing } from './chat/createTyping';
 import { createConnection } from './connection';
+import { createDeviceTransfers, type DeviceTransfers } from './devices/createDeviceTransfers';
+import { loadUserDirectory } from './friends/loadUserDirectory';
 import { createOutbox, type Outbox } from './outbox/createOutbox';
 import { createPresenceStore, type PresenceStore } from './presence';
 import { invalidateQueriesOnEvents } from './queries/invalidateQueriesOnEvents';
@@ -15,16 +18,34 @@ import type { Credentials, SessionCore } from './session/SessionCore';
 import { createSessionScope } from './session/sessionScope';
 import { createConversationSync, type ConversationSync } from './sync/createConversationSync';
 import { createListSync, type ListSync } from './sync/createListSync';
+import { createNotificationService, type NotificationService } from './notifications/createNotificationService';
+import { createMessageActions, type MessageActions } from './chat/createMessageActions';
+import { loadTransfers, type Transfers } from './transfers/loadTransfers';
+import { loadVoice, type Voice } from './voice/loadVoice';
+import { createTranslations, type Translations } from './translations/createTranslations';
+import { createCalls, type Calls } from './calls/createCalls';
+import { watchGroupEvents } from './groups/watchGroupEvents';
+import { loadMomentComposer, type MomentComposer } from './moments/loadMomentComposer';
+import { watchMoments } from './moments/watchMoments';
 
 /** One signed-in device. */
 export interface Session extends SessionCore {
   sync: ConversationSync;
   listSync: ListSync;
   outbox: Outbox;
+  transfers: Transfers;
+  deviceTransfers: DeviceTransfers;
+  voice: Voice;
+  calls: Calls;
   timelines: Timelines;
+  messageActions: MessageActions;
   readPositions: ReadPositions;
+  conversationSettings: ConversationSettings;
   typing: Typing;
+  translations: Translations;
+  notifications: NotificationService;
   presenceStore: PresenceStore;
+  momentComposer: MomentComposer;
   /** Stops all work and closes the database, leaving its data. */
   dispose: () => Promise<void>;
 }
@@ -37,21 +58,36 @@ export async function createSession(
 ): Promise<Session> {
   const core = await createSessionCore(adapters, credentials, onSessionRevoked);
   const sync = createConversationSync(core);
+  const transfers = await loadTransfers(core);
+  const outbox = createOutbox(core, sync, transfers);
+  const voice = await loadVoice(core, outbox, transfers);
+  const notifications = createNotificationService(core);
   const session: Session = {
     ...core,
     sync,
     listSync: createListSync(core, sync),
-    outbox: createOutbox(core, sync),
+    outbox,
+    conversationSettings: createConversationSettings(core, sync, outbox),
+    transfers,
+    voice,
+    calls: createCalls(core, voice),
+    deviceTransfers: createDeviceTransfers(core, transfers),
     timelines: createTimelines(core, sync),
+    messageActions: createMessageActions(core, sync),
     readPositions: createReadPositions(core),
     typing: createTyping(core),
+    translations: createTranslations(core),
+    notifications,
     presenceStore: createPresenceStore(core),
+    momentComposer: await loadMomentComposer(core, transfers),
     async dispose() {
       await core.scope.dispose();
       await core.database.close();
     },
   };
   invalidateQueriesOnEvents(core);
+  watchMoments(core);
+  watchGroupEvents(core, sync);
   core.connection.open();
   return session;
 }
@@ -65,6 +101,12 @@ async function createSessionCore(
   const database = await openLocalDatabase(adapters.sqlite);
   const chatStore = await loadChatStore(database);
   const connection = createConnection({ adapters, credentials, scope }, onSessionRevoked);
+  const http = createHttpClient(credentials.apiUrl, {
+    token: credentials.token,
+    signal: scope.signal,
+    onSessionRevoked,
+  });
+  const queryClient = await loadQueryClient({ database, scope, connection });
   return {
     adapters,
     credentials,
@@ -72,8 +114,9 @@ async function createSessionCore(
     database,
     chatStore,
     connection,
-    http: createHttpClient(credentials.apiUrl, { token: credentials.token, signal: scope.signal, onSessionRevoked }),
-    queryClient: await loadQueryClient({ database, scope, connection }),
+    http,
+    queryClient,
+    userDirectory: await loadUserDirectory({ adapters, connection, database, http, queryClient, scope }),
     getServerTime: () => adapters.clock.now() + (chatStore.getState().serverClockOffsetMs ?? 0),
   };
 }

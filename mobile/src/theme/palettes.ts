@@ -17,3 +17,15 @@ export const COVER_PALETTES = [
   { sky: ['#2B7BC4', '#BAE6FD'], sun: '#FFFFFF', ridges: ['#6FA3CC', '#34797B', '#14532D'] },
   { sky: ['#178A80', '#D9F99D'], sun: '#FFFFFF', ridges: ['#5CBFA0', '#23857A', '#134E4A'] },
 ] as const;
+
+/** Each has a contrast of at least 4.5:1 with an incoming bubble and with the message list's background. */
+export const SENDER_NAME_COLORS = [
+  { light: '#1D4ED8', dark: '#93C5FD' },
+  { light: '#6D28D9', dark: '#C4B5FD' },
+  { light: '#0F766E', dark: '#5EEAD4' },
+  { light: '#BE185D', dark: '#F9A8D4' },
+  { light: '#9A3412', dark: '#FDBA74' },
+  { light: '#166534', dark: '#86EFAC' },
+  { light: '#155E75', dark: '#67E8F9' },
+  { light: '#4338CA', dark: '#A5B4FC' },
+] as const;

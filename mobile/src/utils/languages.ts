@@ -1,3 +1,5 @@
+import { normalizeLanguageTag } from '@tern/protocol';
+
 /** The languages that messages can be translated into, each under its own name. */
 export const NATIVE_LANGUAGE_NAMES = {
   en: 'English',
@@ -30,9 +32,5 @@ export const LANGUAGE_TAGS = Object.keys(NATIVE_LANGUAGE_NAMES) as LanguageTag[]
 
 /** Maps any BCP 47 tag to a listed language, or to English. */
 export function findClosestLanguage(languageTag: string): LanguageTag {
-  const [languageCode] = languageTag.split('-');
-  if (languageCode === 'zh') {
-    return /^zh-(Hant|TW|HK|MO)/.test(languageTag) ? 'zh-Hant' : 'zh-Hans';
-  }
-  return LANGUAGE_TAGS.find((tag) => tag === languageCode) ?? 'en';
+  return LANGUAGE_TAGS.find((tag) => tag === normalizeLanguageTag(languageTag)) ?? 'en';
 }

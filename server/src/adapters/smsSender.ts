@@ -1,4 +1,4 @@
-const GATEWAY_TIMEOUT_MS = 10_000;
+import { postToGateway } from './postToGateway';
 
 export interface Sms {
   /** An E.164 phone number. */
@@ -12,23 +12,5 @@ export interface SmsSender {
 
 /** Posts `{ to, text }` as JSON to the operator's gateway. Any 2xx status means accepted. */
 export function createGatewaySmsSender(gatewayUrl: string, token?: string): SmsSender {
-  const headers = new Headers({ 'Content-Type': 'application/json' });
-  if (token) {
-    headers.set('Authorization', `Bearer ${token}`);
-  }
-  return {
-    async sendSms(sms) {
-      const response = await fetch(gatewayUrl, {
-        method: 'POST',
-        headers,
-        body: JSON.stringify(sms),
-        redirect: 'error',
-        signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
-      });
-      await response.body?.cancel();
-      if (!response.ok) {
-        throw new Error(`SMS gateway responded with status ${response.status}`);
-      }
-    },
-  };
+  return { sendSms: (sms) => postToGateway({ name: 'SMS', url: gatewayUrl, token }, sms) };
 }

@@ -11,6 +11,7 @@ export const en = {
   file: 'File',
   messageRecalled: 'Message recalled',
   friendRequest: 'Sent you a friend request',
+  deviceTransferQueued: 'Open Tern to receive a file from your other device',
   newFriendRequest: 'New friend request',
   incomingVoiceCall: 'Incoming voice call',
   incomingVideoCall: 'Incoming video call',

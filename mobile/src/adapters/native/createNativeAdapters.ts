@@ -1,12 +1,12 @@
 import { DEVICE_NAME_MAX_LENGTH, truncateGraphemes } from '@tern/protocol';
 import { setStringAsync } from 'expo-clipboard';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { modelName } from 'expo-device';
+import { deviceType, DeviceType, modelName } from 'expo-device';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { io } from 'socket.io-client';
 
 import type { DeviceAdapters } from '../DeviceAdapters';
@@ -16,6 +16,13 @@ import { nativeConnectivity } from './nativeConnectivity';
 import { nativeLinks } from './nativeLinks';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSqlite } from './nativeSqlite';
+import { nativeAddressBook } from './nativeAddressBook';
+import { nativeQrScanner } from './nativeQrScanner';
+import { createNativeNotifications } from './createNativeNotifications';
+import { createNativeCalls } from './nativeCalls';
+import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeAudio } from './nativeAudio';
+import { nativeFiles } from './nativeFiles';
 
 function reportError(error: unknown): void {
   console.error(error);
@@ -28,18 +35,29 @@ export function createNativeAdapters(): DeviceAdapters {
     description: {
       name: truncateGraphemes(modelName ?? Platform.OS, DEVICE_NAME_MAX_LENGTH),
       platform: Platform.OS === 'ios' ? 'ios' : 'android',
+      isTablet: deviceType === DeviceType.TABLET,
     },
     locale: { languageTag, regionCode, uses24HourClock: uses24hourClock ?? true },
     clock: systemClock,
     secureStorage: nativeSecureStorage,
     sqlite: nativeSqlite,
+    files: nativeFiles,
+    audio: nativeAudio,
     appState: nativeAppState,
     connectivity: nativeConnectivity,
     crypto: { createUuid: randomUUID, computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
     links: nativeLinks,
+    calls: createNativeCalls(reportError),
+    notifications: createNativeNotifications(),
+    addressBook: nativeAddressBook,
+    qrScanner: nativeQrScanner,
+    photoPicker: nativePhotoPicker,
     createSocket: io,
     async copyText(text) {
       await setStringAsync(text);
+    },
+    async shareText(text) {
+      await Share.share({ message: text });
     },
     playHaptic() {
       impactAsync(ImpactFeedbackStyle.Medium).catch(reportError);

@@ -1,13 +1,13 @@
 import type { Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { JumpToMentionButton } from '@/components/groups/JumpToMentionButton';
 import { useUnreadCount } from '@/hooks/conversation/useConversation';
+import { JumpButton } from './JumpButton';
 
 interface JumpToLatestButtonProps {
   conversation: Conversation;
@@ -20,19 +20,12 @@ export function JumpToLatestButton({ conversation, onPress }: JumpToLatestButton
   return (
     <KeyboardStickyView
       offset={{ opened: useSafeAreaInsets().bottom }}
-      style={{ position: 'absolute', bottom: 12, end: 12 }}
+      style={{ position: 'absolute', bottom: 12, end: 12, gap: 18 }}
     >
-      <Pressable
-        role="button"
-        aria-label={t('conversation.jumpToLatest')}
-        onPress={onPress}
-        className="size-11 items-center justify-center rounded-full border border-border bg-card shadow active:opacity-70"
-      >
-        <Icon name="keyboard-arrow-down" size={26} />
-        <View className="absolute -top-3">
-          <Badge count={unreadCount} label={t('chats.unreadCount', { count: unreadCount })} />
-        </View>
-      </Pressable>
+      <JumpToMentionButton conversation={conversation} />
+      <JumpButton icon="keyboard-arrow-down" label={t('conversation.jumpToLatest')} onPress={onPress}>
+        <Badge count={unreadCount} label={t('chats.unreadCount', { count: unreadCount })} />
+      </JumpButton>
     </KeyboardStickyView>
   );
 }

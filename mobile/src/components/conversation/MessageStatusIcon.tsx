@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import type { MessageStatus } from '@/stores/chatSelectors';
+import type { ColorName } from '@/theme/theme';
 
 const ICON_BY_STATUS = {
   sending: { name: 'schedule', color: 'icon' },
@@ -12,11 +13,19 @@ const ICON_BY_STATUS = {
   failed: { name: 'error', color: 'danger' },
 } as const;
 
-export function MessageStatusIcon({ status, size }: { status: MessageStatus; size: number }): ReactNode {
+export function MessageStatusIcon({
+  status,
+  size,
+  color,
+}: {
+  status: MessageStatus;
+  size: number;
+  color?: ColorName;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="img" aria-label={t(`conversation.status.${status}`)}>
-      <Icon {...ICON_BY_STATUS[status]} size={size} />
+      <Icon name={ICON_BY_STATUS[status].name} color={color ?? ICON_BY_STATUS[status].color} size={size} />
     </View>
   );
 }

@@ -15,11 +15,19 @@ interface HeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
   hasBackButton?: boolean;
+  backIcon?: 'arrow-back' | 'close';
   actions?: ReactNode;
 }
 
 /** `children` replace the title. */
-export function Header({ title, subtitle, hasBackButton = true, actions, children }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  hasBackButton = true,
+  backIcon = 'arrow-back',
+  actions,
+  children,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -32,9 +40,7 @@ export function Header({ title, subtitle, hasBackButton = true, actions, childre
         <View
           className={`min-h-14 w-full max-w-content flex-row items-center self-center pe-1.5 ${hasBackButton ? 'ps-1.5' : 'ps-2.5'}`}
         >
-          {hasBackButton && (
-            <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-          )}
+          {hasBackButton && <IconButton icon={backIcon} label={t('common.back')} onPress={() => navigation.goBack()} />}
           <View className="flex-1 px-1.5">
             {children}
             {title && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
+import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
 
 interface OverlayProps extends PropsWithChildren {
   /** The distance from the top of the screen that stays undimmed. */
@@ -17,6 +18,8 @@ export function Overlay({ scrimTop = 0, className = '', onClose, children }: Ove
   const { t } = useTranslation();
   return (
     <Modal
+      // A modal would otherwise be drawn above a ringing call.
+      visible={!useIsCallScreenOpen()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -15,6 +15,8 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** In points, or a percentage of the screen. A sheet with a text field needs the default, to clear the keyboard. */
   height?: number | `${number}%`;
+  /** False for content that scrolls without one of the sheet library's own lists. */
+  isContentDraggable?: boolean;
   onClose: () => void;
 }
 
@@ -23,7 +25,7 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** Opens when mounted. Unmount it in `onClose`. */
-export function Sheet({ title, height = '90%', onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, height = '90%', isContentDraggable = true, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -45,6 +47,7 @@ export function Sheet({ title, height = '90%', onClose, children }: SheetProps):
       ref={sheetRef}
       snapPoints={[height]}
       enableDynamicSizing={false}
+      enableContentPanningGesture={isContentDraggable}
       topInset={insets.top}
       onDismiss={onClose}
       accessible={false}

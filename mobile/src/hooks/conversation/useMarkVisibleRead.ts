@@ -6,13 +6,15 @@ import { useSession } from '@/context/SessionContext';
 import { useIsForeground } from '@/hooks/app/useIsForeground';
 
 import type { TimelineItem } from './buildTimelineItems';
+import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
 
 type ViewableItemsHandler = (change: { viewableItems: ViewToken<TimelineItem | undefined>[] }) => void;
 
 /** Returns the list's viewability handler. Messages count as read only on the focused screen of a foreground app. */
 export function useMarkVisibleRead(conversationId: string): ViewableItemsHandler {
   const { readPositions } = useSession();
-  const isFocused = useIsFocused();
+  const isCovered = useIsCallScreenOpen();
+  const isFocused = useIsFocused() && !isCovered;
   const isForeground = useIsForeground();
   const [highestVisibleSeq, setHighestVisibleSeq] = useState(0);
 

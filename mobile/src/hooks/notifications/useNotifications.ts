@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useTransferNotifications } from '@/hooks/devices/useTransferNotifications';
 import { watchFriendRequests } from '@/services/notifications/watchFriendRequests';
 
 import { useMessageNotifications } from './useMessageNotifications';
@@ -15,6 +16,7 @@ export function useNotifications(): void {
   const { notifications } = session;
 
   useMessageNotifications();
+  useTransferNotifications();
 
   useEffect(() => {
     notifications.setLocale(i18n.language, t('notifications.channels', { returnObjects: true }));

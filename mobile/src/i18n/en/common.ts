@@ -11,6 +11,7 @@ export const common = {
   loading: 'Loading',
   offline: 'Offline',
   loadFailed: 'Couldn’t load this',
+  loadMoreFailed: 'Couldn’t load more. Tap to retry',
   noResults: 'No results',
   noResultsFor: 'Nothing matches “{{query}}”.',
   userId: 'ID {{numericId}}',

@@ -15,6 +15,7 @@ export const time = {
   patterns: {
     time24: 'H:mm',
     time12: 'h:mm a',
+    month: 'LLLL yyyy',
     short: { weekday: 'EEE', date: 'd MMM', dateWithYear: 'd MMM yyyy' },
     long: { weekday: 'EEEE', date: 'd MMMM', dateWithYear: 'd MMMM yyyy' },
   },

@@ -10,11 +10,14 @@ import { HeaderMenu } from '@/components/ui/HeaderMenu';
 import type { MenuItem } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useCapabilities } from '@/hooks/app/useCapabilities';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // Cached now, so that a conversation that is first opened offline knows what the server offers.
+  useCapabilities();
   const menuItems: MenuItem[] = [
     { icon: 'group-add', label: t('groups.create.title'), onPress: () => navigation.navigate('NewGroup') },
     { icon: 'person-add', label: t('contacts.addFriend'), onPress: () => navigation.navigate('AddFriend') },

@@ -7,6 +7,7 @@ import type { ChatStore } from '@/stores/chatStore';
 import type { HttpClient } from '../api/createHttpClient';
 import type { Connection } from '../connection';
 import type { SessionScope } from './sessionScope';
+import type { UserDirectory } from '../friends/loadUserDirectory';
 
 export interface Credentials {
   apiUrl: string;
@@ -25,6 +26,7 @@ export interface SessionCore {
   connection: Connection;
   queryClient: QueryClient;
   chatStore: ChatStore;
+  userDirectory: UserDirectory;
   /** The phone's clock, corrected to the server's. */
   getServerTime: () => number;
 }

@@ -52,7 +52,9 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
   async function deleteLocalData(): Promise<void> {
     await secureStorage.deleteItem(CREDENTIALS_KEY);
     if (await hasLocalDatabase(sqlite)) {
+      await adapters.files.deleteAllFiles();
       await adapters.clearImageCache();
+      await adapters.notifications.clearNotifications();
       // Deleted last: its presence makes the next start repeat a wipe that was interrupted.
       await sqlite.deleteDatabase();
     }

@@ -43,6 +43,7 @@ export const devices = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
+    isTablet: boolean().notNull().default(false),
     /** Null once the device is signed out. A device is active while it has a token. */
     tokenHash: text().unique('devices_token_hash_unique'),
     lastSeenAt: timestamp(TIMESTAMP_OPTIONS).notNull(),

@@ -1,8 +1,9 @@
 import { CONVERSATION_TYPES, MEMBERSHIP_MODES } from '@tern/protocol';
-import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { TIMESTAMP_OPTIONS } from '../columns';
 import { users } from './accounts';
+import { isNotNull } from 'drizzle-orm';
 
 export const conversations = pgTable('conversations', {
   id: uuid().primaryKey().defaultRandom(),
@@ -36,8 +37,24 @@ export const memberships = pgTable(
     historyEndSeq: integer(),
     historyVersion: integer().notNull().default(0),
     isHidden: boolean().notNull().default(false),
+    isPinned: boolean().notNull().default(false),
+    isMarkedUnread: boolean().notNull().default(false),
+    autoTranslates: boolean().notNull().default(false),
+    lastClearedMessageAt: timestamp(TIMESTAMP_OPTIONS),
     joinedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    /** The conversation's last seq when the member joined. */
+    joinSeq: integer().notNull().default(0),
+    /** Orders the members who joined a group together; null in other conversations. */
+    joinIndex: integer(),
+    /** The group as an ex-member last saw it. */
+    groupSnapshot: jsonb().$type<{ name: string; memberCount: number; earliestMemberIds: string[] }>(),
   },
-  (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.conversationId, table.userId] }),
+    index().on(table.userId),
+    index('memberships_join_order_index')
+      .on(table.conversationId, table.joinSeq, table.joinIndex)
+      .where(isNotNull(table.joinIndex)),
+  ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

@@ -1,11 +1,17 @@
 import { MESSAGE_KINDS, type MessageDetails, type Reaction } from '@tern/protocol';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { TIMESTAMP_OPTIONS } from '../columns';
 import { users } from './accounts';
 import { attachments } from './attachments';
 import { conversations } from './conversations';
+
+/** True for every message with a web link. A query must repeat it to use the partial index. */
+export const containsLinkPrefix = sql`body ~* 'https?://|www[.]'`;
+
+/** True for every message with a mention. A query must repeat it to use the partial index. */
+export const hasMention = sql`kind = 'richtext' and body like '%tern://users/%'`;
 
 export const messages = pgTable(
   'messages',
@@ -29,7 +35,10 @@ export const messages = pgTable(
   (table) => [
     primaryKey({ columns: [table.conversationId, table.seq] }),
     index().on(table.conversationId, table.changeVersion),
+    index('messages_mentions_index').on(table.conversationId, table.seq).where(hasMention),
     index().on(table.attachmentId).where(isNotNull(table.attachmentId)),
+    index('messages_media_index').on(table.conversationId, table.kind, table.seq).where(isNotNull(table.attachmentId)),
+    index('messages_links_index').on(table.conversationId, table.seq).where(containsLinkPrefix),
   ],
 );
 export type MessageRow = typeof messages.$inferSelect;

@@ -1,13 +1,13 @@
 import { formatMention } from '@tern/protocol';
-import { and, eq, gte, like, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../database/connectDatabase';
 import { conversations } from '../../database/schema/conversations';
 import { hasMention, messages } from '../../database/schema/messages';
-import { searchSegments } from '../../database/schema/search';
 import type { ServiceContext } from '../context';
 import type { StoredMessage } from '../messages/findStoredMessage';
 import { updateMessage } from '../messages/updateMessage';
+import { deleteSegmentsFrom } from '../search/segmentWrites';
 import { deleteMessageTranslations } from '../translations/deleteTranslations';
 
 // The app shows a mention under its own text for a deleted user. This label is only what is stored.
@@ -55,10 +55,7 @@ async function rewriteMentions(
   for (const { id, seq, body } of rows) {
     changes.push(await updateMessage(transaction, { id, conversationId }, { body }));
     await deleteMessageTranslations(transaction, { conversationId, seq });
-    // The indexer continues after the last remaining segment.
-    await transaction
-      .delete(searchSegments)
-      .where(and(eq(searchSegments.conversationId, conversationId), gte(searchSegments.lastSeq, seq)));
+    await deleteSegmentsFrom(transaction, conversationId, seq);
   }
   return changes;
 }

@@ -1,6 +1,7 @@
-import type { SendAck, SendRequest } from '@tern/protocol';
+import { isAttachmentContent, type SendAck, type SendRequest } from '@tern/protocol';
 
 import type { Caller, ServiceContext } from '../context';
+import { resolveMessageAttachment } from '../attachments/resolveMessageAttachment';
 
 export async function sendMessage(
   context: ServiceContext,
@@ -8,5 +9,9 @@ export async function sendMessage(
   { id, conversationId, content }: SendRequest,
 ): Promise<SendAck> {
   await context.rateLimiter.consumePoints('sends', deviceId);
-  return context.messageWriter.writeMessage({ id, conversationId, senderId: userId, ...content }, deviceId);
+  const requestedMessage = { id, conversationId, senderId: userId, ...content };
+  const newMessage = isAttachmentContent(content)
+    ? await resolveMessageAttachment(context.database, requestedMessage, content.details.attachment.id)
+    : requestedMessage;
+  return context.messageWriter.writeMessage(newMessage, deviceId);
 }

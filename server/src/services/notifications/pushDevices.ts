@@ -8,6 +8,7 @@ import { pushTokens } from '../../database/schema/pushTokens';
 
 export type PushDevice = {
   userId: string;
+  deviceId: string;
   token: string;
   language: string;
   platform: DeviceDescription['platform'];
@@ -18,7 +19,8 @@ export type PushDevice = {
 /** A query for the PushDevice rows of the signed-in devices of those `userIds` who have notifications on. */
 export function buildPushDevicesQuery(userIds: string[]): SQL {
   return sql`
-    select ${devices.userId} as "userId", ${pushTokens.token}, ${pushTokens.language}, ${devices.platform},
+    select ${devices.userId} as "userId", ${devices.id} as "deviceId",
+      ${pushTokens.token}, ${pushTokens.language}, ${devices.platform},
       ${users.showsNotificationPreviews} as "showsPreviews", ${users.playsNotificationSound} as "playsSound"
     from ${pushTokens}
     join ${devices} on ${devices.id} = ${pushTokens.deviceId}

@@ -4,8 +4,8 @@ import { getTranslate, type Translate } from '../../i18n/getTranslate';
 import type { BaseContext } from '../context';
 import { buildPush, buildPushDevicesQuery, type PushDevice } from './pushDevices';
 
-/** Without `device.showsPreviews`, the content must hold no name and no user's text. */
-type BuildContent = (t: Translate, device: PushDevice) => NotificationContent;
+/** Without `device.showsPreviews`, the content must hold no name and no user's text. Null skips the device. */
+type BuildContent = (t: Translate, device: PushDevice) => NotificationContent | null;
 
 /** Pushes to every device of `userIds` in the background, according to each user's notification settings. */
 export function pushToUsers(context: BaseContext, userIds: string[], buildContent: BuildContent): void {
@@ -22,6 +22,9 @@ async function sendToDevices(
   }
   const { rows } = await database.execute<PushDevice>(buildPushDevicesQuery(userIds));
   await pushSender.sendPushes(
-    rows.map((device) => buildPush(device, buildContent(getTranslate(device.language), device))),
+    rows.flatMap((device) => {
+      const content = buildContent(getTranslate(device.language), device);
+      return content ? buildPush(device, content) : [];
+    }),
   );
 }

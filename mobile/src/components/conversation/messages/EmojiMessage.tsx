@@ -5,10 +5,12 @@ import { Text } from '@/components/ui/Text';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { MessageMeta } from '../MessageMeta';
+import { SenderName } from '@/components/groups/SenderName';
 
 export function EmojiMessage({ item }: { item: MessageItem }): ReactNode {
   return (
     <View className="items-end px-1">
+      <SenderName item={item} />
       <Text variant="inherit" maxFontSizeMultiplier={1.3} className="text-[44px] leading-[56px]">
         {item.message.body}
       </Text>

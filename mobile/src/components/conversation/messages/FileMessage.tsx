@@ -6,15 +6,18 @@ import { FileRow } from '@/components/media/FileRow';
 import { VideoPreview } from '@/components/media/VideoPreview';
 import { Text } from '@/components/ui/Text';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
+import { useAutoTranslation } from '@/hooks/translation/useMessageTranslation';
 
 import { Bubble } from '../Bubble';
 import { MessageMeta } from '../MessageMeta';
+import { MessageTranslation } from '../MessageTranslation';
 import { RichText } from '../RichText';
 
 /** A video that the sender's phone could not decode has no preview, and shows like a document. */
 export function FileMessage({ item, attachment }: { item: MessageItem; attachment: Attachment }): ReactNode {
   const hasPreview = isVideo(attachment) && attachment.placeholder !== undefined;
   const hasCaption = item.message.body !== undefined;
+  const { translation, isVisible: hasTranslation } = useAutoTranslation(item.message);
   const meta = <MessageMeta item={item} />;
   return (
     <Bubble item={item}>
@@ -38,6 +41,7 @@ export function FileMessage({ item, attachment }: { item: MessageItem; attachmen
             {meta}
           </View>
         )}
+        {hasTranslation && <MessageTranslation kind="file" translation={translation} />}
       </View>
     </Bubble>
   );
