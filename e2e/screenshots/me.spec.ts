@@ -55,7 +55,7 @@ test('storage', async ({ openPhone, people }) => {
   await getButton(page, 'Back').tap();
 
   await openMeRow(page, 'Storage');
-  await expect(getVisibleText(page, /files from you/)).toBeVisible();
+  await expect(getVisibleText(page, /^\d+ files from you/)).toBeVisible();
   await captureScreen(page, 'me-storage');
 
   await getButton(page, /^Clear cache/).tap();

@@ -44,6 +44,8 @@ export const devices = {
     cancel: 'Cancel transfer',
     deleteTitle: 'Delete this transfer?',
     deleteDescription: '{{fileName}} will be removed from Tern on this device.',
+    received: 'File received',
+    receivedFrom: 'Received from {{name}}',
     emptyTitle: 'No transfers yet',
     emptyDescription: 'Tap Transfer beside a device to send it a file or photo.',
     singleDeviceTitle: 'Add a second device',

@@ -2,6 +2,7 @@ import { QueryObserver, type QueryObserverOptions } from '@tanstack/query-core';
 import type { DeviceTransfer, NewDeviceTransfer } from '@tern/protocol';
 import { once } from 'es-toolkit';
 
+import type { Unsubscribe } from '@/adapters/DeviceAdapters';
 import type { LocalFile } from '@/adapters/Files';
 
 import { createTransferProgress, type TransferProgress } from './createTransferProgress';
@@ -16,12 +17,14 @@ import {
 import type { SessionCore } from '../session/SessionCore';
 import type { Transfers } from '../transfers/loadTransfers';
 
-export type DeviceTransferKind = NewDeviceTransfer['attachment']['kind'];
+type DeviceTransferKind = NewDeviceTransfer['attachment']['kind'];
 
 /** Sends files to the user's other devices, and receives theirs whichever screen is open. */
 export interface DeviceTransfers {
   listQuery: QueryObserverOptions<DeviceTransfer[]>;
   progressStore: TransferProgress['store'];
+  /** Calls `listener` each time that this device has received a whole file. */
+  onReceive: (listener: (transfer: DeviceTransfer) => void) => Unsubscribe;
   /** Resolves once the transfer is listed. The upload continues in the background. */
   sendFile: (toDeviceId: string, file: LocalFile, kind: DeviceTransferKind) => Promise<void>;
   cancelTransfer: (transfer: DeviceTransfer) => Promise<void>;
@@ -35,7 +38,12 @@ export function createDeviceTransfers(core: SessionCore, transfers: Transfers): 
   const { connection, http, queryClient, scope } = core;
   const listQuery = { queryKey: DEVICE_TRANSFERS_QUERY_KEY, queryFn: () => fetchDeviceTransfers(http) };
   const progress = createTransferProgress(core, transfers.store);
-  const handleTransfer = createTransferWorker(core, transfers, progress);
+  const receiveListeners = new Set<(transfer: DeviceTransfer) => void>();
+  const handleTransfer = createTransferWorker(core, {
+    transfers,
+    progress,
+    onReceive: (transfer) => receiveListeners.forEach((listener) => listener(transfer)),
+  });
 
   function observeList(): void {
     const unsubscribe = new QueryObserver(queryClient, listQuery).subscribe((list) => {
@@ -55,6 +63,10 @@ export function createDeviceTransfers(core: SessionCore, transfers: Transfers): 
   return {
     listQuery,
     progressStore: progress.store,
+    onReceive(listener) {
+      receiveListeners.add(listener);
+      return () => receiveListeners.delete(listener);
+    },
     async sendFile(toDeviceId, file, kind) {
       const attachment = await transfers.importFile(file, kind);
       try {

@@ -9,18 +9,23 @@ import { TransferCancelledError } from '../transfers/TransferCancelledError';
 /** Resolves with the status to report, or with null if the server's status should stay. */
 type TransferStep = (transfer: DeviceTransfer) => Promise<DeviceTransferUpdate | null>;
 
+interface WorkerOptions {
+  transfers: Transfers;
+  progress: TransferProgress;
+  onReceive: (transfer: DeviceTransfer) => void;
+}
+
 /**
  * Returns the function that starts or stops this device's part in a transfer. The server's list is the only state,
  * so calling it for each fetched entry also resumes transfers after a restart or a reconnect.
  */
 export function createTransferWorker(
   { credentials, http, scope }: SessionCore,
-  transfers: Transfers,
-  progress: TransferProgress,
+  { transfers, progress, onReceive }: WorkerOptions,
 ): (transfer: DeviceTransfer) => void {
   const runningTransferIds = new Set<string>();
 
-  const uploadFile: TransferStep = async ({ attachment }) => {
+  async function uploadFile({ attachment }: DeviceTransfer): ReturnType<TransferStep> {
     try {
       await transfers.uploadAttachment(attachment);
       return { status: 'queued' };
@@ -31,9 +36,9 @@ export function createTransferWorker(
       const upload = transfers.store.getState().transfers[getAttachmentPath(attachment.id)];
       return { status: 'failed', failureReason: 'upload_failed', failedAtBytes: upload?.transferredBytes };
     }
-  };
+  }
 
-  const downloadFile: TransferStep = async ({ attachment }) => {
+  async function downloadFile({ attachment }: DeviceTransfer): ReturnType<TransferStep> {
     try {
       await transfers.downloadAttachment(attachment, { isKept: true });
       return { status: 'delivered' };
@@ -41,7 +46,7 @@ export function createTransferWorker(
       // The file stays queued on the server. Its row shows the failure from the file store, with Retry.
       return null;
     }
-  };
+  }
 
   async function runStep(transfer: DeviceTransfer, step: TransferStep): Promise<void> {
     if (runningTransferIds.has(transfer.id)) {
@@ -53,6 +58,9 @@ export function createTransferWorker(
       const update = await step(transfer);
       if (update) {
         await updateDeviceTransfer(http, transfer.id, update);
+      }
+      if (update?.status === 'delivered') {
+        onReceive(transfer);
       }
     } catch (error) {
       // The transfer was cancelled or deleted during the step; the next list has its status.

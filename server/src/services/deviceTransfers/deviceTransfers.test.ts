@@ -13,6 +13,7 @@ import {
   updateTransfer,
 } from '@tern/dev/server/testing/devices';
 import { createUser } from '@tern/dev/server/testing/fixtures';
+import { recordPushes } from '@tern/dev/server/testing/pushes';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { FILE_MAX_BYTES } from '@tern/protocol';
 import { difference } from 'es-toolkit';
@@ -55,6 +56,15 @@ describe('starting', () => {
 
     await expect(start).rejects.toThrow('file_too_large');
   });
+});
+
+it('pushes a queued transfer to its target only', async () => {
+  const { phone, tablet } = await createDevicePair(server);
+  const [getSourcePushes, getTargetPushes] = [await recordPushes(server, phone), await recordPushes(server, tablet)];
+
+  const { transferId } = await queueTransfer(phone, tablet.grant.deviceId);
+
+  expect([await getSourcePushes(), await getTargetPushes()]).toMatchObject([[], [{ target: { transferId } }]]);
 });
 
 describe('access', () => {

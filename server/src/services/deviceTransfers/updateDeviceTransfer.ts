@@ -14,6 +14,7 @@ import { serializeAttachment } from '../attachments/serializeAttachment';
 import type { Caller, ServiceContext } from '../context';
 import { getTransferExpiry } from './expireDeviceTransfers';
 import { failPendingTransfers } from './failPendingTransfers';
+import { pushQueuedTransfer } from './pushQueuedTransfer';
 import { lockListedTransfer } from './transferAccess';
 import { lockActiveDevice } from '../devices/activeDevices';
 
@@ -26,23 +27,28 @@ const ALLOWED_STATUSES: Record<DeviceTransferRole, Record<DeviceTransferStatus, 
 
 /** Setting the current status again changes nothing, so a request whose response was lost can be repeated. */
 export async function updateDeviceTransfer(
-  { database, clock, events }: ServiceContext,
+  context: ServiceContext,
   { userId, deviceId }: Caller,
   { transferId, update }: { transferId: string; update: DeviceTransferUpdate },
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  const { database, clock, events } = context;
+  const changedTransfer = await database.transaction(async (transaction) => {
     const transfer = await lockListedTransfer(transaction, { userId, deviceId }, transferId);
     if (update.status === transfer.status) {
-      return;
+      return null;
     }
     const role = getTransferRole(transfer, deviceId);
     if (!ALLOWED_STATUSES[role][transfer.status].includes(update.status)) {
       throw new ApiError('transfer_changed', `The ${role} cannot change status ${transfer.status} to ${update.status}`);
     }
     await writeStatus(transaction, { transfer, update, now: clock.now() });
+    return transfer;
   });
 
   events.publishToUsers([userId], 'device-transfers:changed');
+  if (changedTransfer && update.status === 'queued') {
+    pushQueuedTransfer(context, changedTransfer);
+  }
 }
 
 async function writeStatus(
