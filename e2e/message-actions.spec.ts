@@ -5,7 +5,13 @@ import type { TestClient } from '@tern/dev/server/testing/TestClient';
 
 import { getButton, getField, getMessage, openChat, sendText } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { chooseMessageAction, openMessageMenu, selectComposerText, swipeMessage } from './support/messageActions';
+import {
+  chooseMessageAction,
+  openMessageMenu,
+  selectComposerText,
+  swipeMessage,
+  tapEmojiKey,
+} from './support/messageActions';
 
 const QUESTION = 'When do you land?';
 
@@ -39,8 +45,8 @@ test('the emoji panel inserts at the selection', async () => {
   await selectComposerText(page, 'happy');
 
   await getButton(page, 'Emoji').tap();
-  await page.getByText('😀').tap();
-  await page.getByText('😃').tap();
+  await tapEmojiKey(page, '😀');
+  await tapEmojiKey(page, '😃');
 
   await expect(getField(page, 'Message')).toHaveValue('So 😀😃 today');
 });
@@ -68,7 +74,7 @@ test('an edited message shows "edited"', async () => {
 test('a reaction is listed under the name of its author', async ({ openPhone }) => {
   await openMessageMenu(getMessage(page, QUESTION));
   await getButton(page, 'More reactions').tap();
-  await page.getByText('😃').tap();
+  await tapEmojiKey(page, '😃');
 
   const friendPage = await openPhone(chat.sender);
   await openChat(friendPage, 'Bob');

@@ -37,3 +37,8 @@ export async function selectComposerText(page: Page, text: string): Promise<void
 export function getHighlightedMessage(page: Page): Locator {
   return page.getByTestId('message').filter({ has: page.getByTestId('message-highlight') });
 }
+
+/** The emoji keyboard's keys have no role, and their text takes no touches. */
+export async function tapEmojiKey(page: Page, emoji: string): Promise<void> {
+  await page.locator('[tabindex="0"]', { hasText: new RegExp(`^${emoji}$`) }).tap();
+}

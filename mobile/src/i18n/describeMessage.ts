@@ -5,8 +5,8 @@ import type { IconName } from '@/components/ui/Icon';
 import type { DisplayedMessage } from '@/database/outbox';
 import type { ColorName } from '@/theme/theme';
 
-import { summarizeCallRecord } from './describeCallRecord';
 import { describeAttachmentMessage } from './describeAttachmentMessage';
+import { summarizeCallRecord } from './describeCallRecord';
 
 const MAX_DESCRIPTION_LENGTH = 160;
 

@@ -1,6 +1,5 @@
 import {
   canPrecedeItalic,
-  formatLink,
   isOpenableUrl,
   isWordCharacter,
   ITALIC_MARKER,

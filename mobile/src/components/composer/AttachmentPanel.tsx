@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { AttachmentTileProps } from './PanelTile';
-import { AutoTranslateTile } from '../translation/AutoTranslateTile';
 import { CallPanelTiles } from '../calls/CallPanelTiles';
 import { DocumentTile } from '../media/DocumentTile';
 import { PhotoTiles } from '../photos/ComposerPhotoControls';
+import { AutoTranslateTile } from '../translation/AutoTranslateTile';
 
 export function AttachmentPanel(props: AttachmentTileProps): ReactNode {
   return (

@@ -5,8 +5,10 @@ import { View, type TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MentionPicker } from '@/components/groups/MentionPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
+import { RecordButton } from '@/components/voice/RecordButton';
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import { useComposer } from '@/hooks/conversation/useComposer';
 import { useComposerPanel, useOpenPanelHeight } from '@/hooks/conversation/useComposerPanel';
@@ -17,8 +19,6 @@ import { ComposerField } from './ComposerField';
 import { EmojiPanel } from './EmojiPanel';
 import { FormattingBar } from './FormattingBar';
 import { PanelAvoidingView } from './PanelAvoidingView';
-import { MentionPicker } from '@/components/groups/MentionPicker';
-import { RecordButton } from '@/components/voice/RecordButton';
 import { PhotoButton } from '../photos/ComposerPhotoControls';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {

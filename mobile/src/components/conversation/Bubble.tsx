@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SenderName } from '@/components/groups/SenderName';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { MessageOrigin } from './MessageOrigin';
-import { SenderName } from '@/components/groups/SenderName';
 
 const OUTGOING_CLASSES = 'border-bubble-outgoing-border bg-bubble-outgoing';
 const INCOMING_CLASSES = 'border-bubble-incoming-border bg-bubble-incoming';

@@ -6,13 +6,13 @@ import { isLargeEmojiText } from '@/utils/text';
 
 import { Bubble } from './Bubble';
 import { findMessageWithOrigin } from './MessageOrigin';
+import { CallMessage } from './messages/CallMessage';
 import { EmojiMessage } from './messages/EmojiMessage';
+import { FileMessage } from './messages/FileMessage';
+import { PhotoMessage } from './messages/PhotoMessage';
 import { RecalledMessage } from './messages/RecalledMessage';
 import { TextMessage } from './messages/TextMessage';
-import { CallMessage } from './messages/CallMessage';
-import { FileMessage } from './messages/FileMessage';
 import { VoiceMessage } from './messages/VoiceMessage';
-import { PhotoMessage } from './messages/PhotoMessage';
 
 function renderKind(item: MessageItem): ReactNode {
   const { kind, body = '' } = item.message;

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Conversation, HistoryPage } from '@tern/protocol';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NoticePill } from '@/components/groups/NoticePill';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
 import type { TimelineItem } from '@/hooks/conversation/buildTimelineItems';
@@ -23,7 +24,6 @@ import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { Pill } from './Pill';
 import { TypingIndicator } from './TypingIndicator';
 import { UnreadDivider } from './UnreadDivider';
-import { NoticePill } from '@/components/groups/NoticePill';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
 // FlashList learns its offset only from scroll events, so even a short list must overflow to report what is visible.
@@ -58,9 +58,8 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   const { history, anchorSeq, isJumpPending, hasNewerMessages, hasFailed, loadOlderMessages } = displayedHistory;
   const { items, openingIndex } = useTimelineItems(conversation, displayedHistory);
   // The list opens again for a history window, and if its unread messages arrive from a catch-up after the cached ones.
-  const listKey = anchorSeq ?? (openingIndex === undefined ? 'latest' : 'unread');
-  const [loadedListKey, setLoadedListKey] = useState<typeof listKey>();
-  const jumpIndex = useJumpToMessage(listRef, items, loadedListKey === listKey && !isJumpPending);
+  const sourceKey = anchorSeq ?? (openingIndex === undefined ? 'latest' : 'unread');
+  const { listKey, jumpIndex, handleLoad } = useJumpToMessage(listRef, { items, sourceKey, isJumpPending });
   const { isScrolledUp, handleScroll, handleLayout, followEnd, scrollToLatest } = useScrollToLatest(
     listRef,
     conversation.id,
@@ -87,7 +86,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         contentContainerStyle={CONTENT_STYLE}
         initialScrollIndex={jumpIndex ?? openingIndex}
         maintainVisibleContentPosition={anchorSeq === undefined ? SCROLL_ANCHORING : undefined}
-        onLoad={() => setLoadedListKey(listKey)}
+        onLoad={handleLoad}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={displayedHistory.loadNewerMessages}

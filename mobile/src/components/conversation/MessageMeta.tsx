@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTimeFormatter } from '@/hooks/app/useTime';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
+import type { ColorName } from '@/theme/theme';
 
 import { MessageStatusIcon } from './MessageStatusIcon';
-import type { ColorName } from '@/theme/theme';
 
 // A no-break space keeps its width at the end of a line. Two are about as wide as a digit.
 const DIGIT_WIDE_SPACE = '\u00A0\u00A0';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { SenderAvatar } from '@/components/groups/SenderAvatar';
 import { containsSeq, isSameItem, type MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import { useMessageGestures } from '@/hooks/conversation/useMessageGestures';
@@ -11,7 +12,6 @@ import { FailedMessageFrame } from './FailedMessageFrame';
 import { MessageContent } from './MessageContent';
 import { ReactionSummary } from './ReactionSummary';
 import { SwipeToReply } from './SwipeToReply';
-import { SenderAvatar } from '@/components/groups/SenderAvatar';
 
 function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 import { AstRenderer, type RenderRules } from 'react-native-markdown-display';
 
+import { SearchableText } from '@/components/search/SearchableText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
@@ -52,7 +53,7 @@ function Mention({ userId, label }: { userId: string; label: string }): ReactNod
 function createRenderRules(onLinkPress: (url: string, label: string) => void): RenderRules {
   return {
     body: (_node, children) => children,
-    text: ({ content }) => content,
+    text: ({ key, content }) => <SearchableText key={key} text={content} />,
     strong: ({ key }, children) => (
       <NativeText key={key} className="font-bold">
         {children}

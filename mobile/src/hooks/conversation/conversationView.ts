@@ -32,6 +32,8 @@ export interface ConversationView {
   /** The message that the list jumped to. Each jump is a new object. */
   jump: { seq: number } | null;
   highlightedSeq: number | undefined;
+  /** Its terms are marked inside the messages. */
+  searchQuery: string;
 }
 
 export const ConversationViewContext = createContext<StoreApi<ConversationView> | null>(null);
@@ -56,6 +58,7 @@ export function useCreateConversationView(conversationId: string): StoreApi<Conv
       selectedItemTop: 0,
       jump: null,
       highlightedSeq: undefined,
+      searchQuery: '',
     })),
   );
   return store;

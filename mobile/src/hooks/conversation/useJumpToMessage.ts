@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/AppContext';
@@ -12,38 +12,65 @@ const HIGHLIGHT_DURATION_MS = 2000;
 // For 100 ms after its first layout, FlashList keeps returning to its initial index.
 const SCROLL_DELAY_MS = 150;
 
-/** Centres and highlights the target of each jump once `isListReady`. Returns the target's index in `items`. */
+interface JumpSource {
+  items: TimelineItem[];
+  /** Changes whenever the list must open again for another reason than a jump. */
+  sourceKey: string | number;
+  isJumpPending: boolean;
+}
+
+interface JumpState {
+  listKey: string;
+  /** The index of the jump's target in `items`. */
+  jumpIndex: number | undefined;
+  handleLoad: () => void;
+}
+
+/**
+ * Centres and highlights the target of each jump. For a target off screen the list opens again at its index, because
+ * FlashList returns to the end when the rows that a long `scrollToIndex` measures change the content's height.
+ */
 export function useJumpToMessage(
   listRef: RefObject<FlashListRef<TimelineItem> | null>,
-  items: TimelineItem[],
-  isListReady: boolean,
-): number | undefined {
+  { items, sourceKey, isJumpPending }: JumpSource,
+): JumpState {
   const { t } = useTranslation();
   const { clock } = useAdapters();
   const showToast = useShowToast();
   const viewStore = useConversationViewStore();
   const jump = useConversationView((view) => view.jump);
+  const [reopenCount, setReopenCount] = useState(0);
+  const [loadedList, setLoadedList] = useState<{ key: string; openingJump: typeof jump }>();
+  const listKey = `${sourceKey}:${reopenCount}`;
+  const isListReady = loadedList?.key === listKey && !isJumpPending;
   const index = jump ? items.findIndex((item) => containsSeq(item, jump.seq)) : -1;
 
-  const scrollToTarget = useEffectEvent(() => {
+  const revealTarget = useEffectEvent(() => {
+    const { startIndex = 0, endIndex = 0 } = listRef.current?.computeVisibleIndices() ?? {};
     if (index === -1) {
       showToast(t('messages.unavailable'));
-    } else {
+    } else if (loadedList?.openingJump === jump || (index > startIndex && index <= endIndex)) {
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    } else {
+      setReopenCount(reopenCount + 1);
     }
   });
 
   useEffect(() => {
-    viewStore.setState({ highlightedSeq: isListReady ? jump?.seq : undefined });
+    viewStore.setState({ highlightedSeq: jump?.seq });
     if (!jump || !isListReady) {
       return undefined;
     }
     const cancelTimers = [
-      clock.setTimeout(() => scrollToTarget(), SCROLL_DELAY_MS),
+      clock.setTimeout(() => revealTarget(), SCROLL_DELAY_MS),
       clock.setTimeout(() => viewStore.setState({ highlightedSeq: undefined }), HIGHLIGHT_DURATION_MS),
     ];
     return () => cancelTimers.forEach((cancelTimer) => cancelTimer());
   }, [clock, isListReady, jump, viewStore]);
 
-  return index === -1 ? undefined : index;
+  return {
+    listKey,
+    jumpIndex: index === -1 ? undefined : index,
+    handleLoad: () => setLoadedList({ key: listKey, openingJump: index === -1 ? null : jump }),
+  };
 }

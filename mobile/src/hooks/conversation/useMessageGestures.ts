@@ -41,6 +41,7 @@ export function useMessageGestures(item: MessageItem, bubbleRef: RefObject<View 
     Keyboard.dismiss();
   }
 
+  // eslint-disable-next-line react-hooks/refs -- `onStart` only stores the handler that reads `bubbleRef`.
   const longPress = Gesture.LongPress().minDuration(LONG_PRESS_DURATION_MS).runOnJS(true).onStart(openMenu);
   const swipe = Gesture.Pan()
     .enabled(canReply)

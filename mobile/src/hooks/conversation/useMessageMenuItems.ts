@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuItem } from '@/components/ui/Menu';
 import { useSession } from '@/context/SessionContext';
+import { useReadersMenuItem } from '@/hooks/groups/useReadersMenuItem';
 import { useTranslationMenuItems } from '@/hooks/translation/useTranslationMenuItems';
 
 import type { MessageItem } from './buildTimelineItems';
 import { useConversationViewStore, type MessageLayerName } from './conversationView';
 import { isStoredMessage, useMessageActions } from './useMessageActions';
 import { useCanRespond, useStartReply } from './useReply';
-import { useReadersMenuItem } from '@/hooks/groups/useReadersMenuItem';
 import { useFileMenuItems } from '../files/useFileMenuItems';
 
 /** The entries of the long-press menu that apply to `item`. */

@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SavedMessagesIntro } from '@/components/account/SavedMessagesIntro';
+import { GroupCallBanner } from '@/components/calls/GroupCallBanner';
 import { Composer } from '@/components/composer/Composer';
 import { PanelAvoidingView } from '@/components/composer/PanelAvoidingView';
+import { DirectChatGate } from '@/components/contacts/DirectChatGate';
 import { MessageLayers } from '@/components/conversation/actions/MessageLayers';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
 import { MessageList } from '@/components/conversation/MessageList';
 import { TimelineFallback } from '@/components/conversation/TimelineFallback';
+import { GroupChatGate } from '@/components/groups/GroupChatGate';
 import { ConversationSearchHeader } from '@/components/search/ConversationSearchHeader';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -17,11 +20,8 @@ import { ConversationViewContext, useCreateConversationView } from '@/hooks/conv
 import { useConversation } from '@/hooks/conversation/useConversation';
 import { useTimeline } from '@/hooks/conversation/useTimeline';
 import { useCachedTranslations } from '@/hooks/translation/useCachedTranslations';
-import type { ScreenProps } from '@/navigation/routes';
-import { DirectChatGate } from '@/components/contacts/DirectChatGate';
-import { GroupCallBanner } from '@/components/calls/GroupCallBanner';
-import { GroupChatGate } from '@/components/groups/GroupChatGate';
 import { useInterruptVoiceOnBlur } from '@/hooks/voice/useInterruptVoiceOnBlur';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function ConversationScreen({ navigation, route }: ScreenProps<'Conversation'>): ReactNode {
   const { conversationId, focusSeq, isSearching } = route.params;
