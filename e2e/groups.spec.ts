@@ -47,12 +47,13 @@ test('shows a notice for each change by the owner', async () => {
   await page.getByRole('checkbox', { name: 'Dávid' }).tap();
   await getButton(page, 'Add').tap();
   await getButton(page, 'Carol').tap();
-  await getButton(page, 'Remove from group').tap();
+  await page.getByRole('menuitem', { name: 'Remove from group' }).tap();
   await getButton(page, 'Remove').tap();
   await expect(getButton(page, 'Carol')).toBeHidden();
   await getButton(page, 'Dávid').tap();
-  await getButton(page, 'Transfer ownership').tap();
+  await page.getByRole('menuitem', { name: 'Transfer ownership' }).tap();
   await getButton(page, 'Transfer').tap();
+  await expect(getButton(page, 'Dissolve group')).toBeHidden();
   await getButton(page, 'Leave group').tap();
   await getButton(page, 'Leave').tap();
 

@@ -2,9 +2,9 @@ import type { TestClient } from '@tern/dev/server/testing/TestClient';
 
 import { selectConversation } from '@/stores/chatSelectors';
 
+import { MESSAGE_SYNC_ACTIONS } from './messageSyncActions';
 import { SETTINGS_SYNC_ACTIONS } from './settingsSyncActions';
 import type { SimulatedDevice } from './SimulatedDevice';
-import { MESSAGE_SYNC_ACTIONS } from './messageSyncActions';
 
 export interface ActionContext {
   device: SimulatedDevice;

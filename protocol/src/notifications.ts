@@ -70,6 +70,9 @@ export function getNotificationId(target: NotificationTarget): string {
 }
 
 export function truncateNotificationBody(body: string): string {
+  if (body.length <= BODY_MAX_LENGTH) {
+    return body;
+  }
   let maxLength = BODY_MAX_LENGTH;
   let truncatedBody = truncateGraphemes(body, maxLength);
   while (truncatedBody.length > BODY_MAX_CODE_UNITS) {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
+import { formatMention } from './links';
 import type { Message } from './messages';
-import { formatMention } from './richTextTokens';
 import { shouldNotify } from './shouldNotify';
 
 const userId = '11111111-1111-4111-8111-111111111111';

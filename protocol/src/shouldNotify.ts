@@ -15,7 +15,8 @@ export function shouldNotify(message: Message, { userId, mode, hasBlockedSender 
     return false;
   }
   if (mode === 'assistant') {
-    return getMentionedUserIds(message).includes(userId);
+    // The substring test spares the server from parsing the body once for each of 500 members.
+    return Boolean(message.body?.includes(userId)) && getMentionedUserIds(message).includes(userId);
   }
   if (message.kind === 'system') {
     const notice = message.details?.notice;

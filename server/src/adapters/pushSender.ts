@@ -24,24 +24,26 @@ export interface PushSender {
 
 /** Posts to the `/api/push` URL of the operator's gorush. `iosTopic` is the app's bundle identifier. */
 export function createGatewayPushSender(gatewayUrl: string, iosTopic: string): PushSender {
+  function postPushes(pushes: Push[]): Promise<void> {
+    const notifications = pushes.map((push) =>
+      push.platform === 'ios' ? buildIosNotification(push, iosTopic) : buildAndroidNotification(push),
+    );
+    return postToGateway({ name: 'Push', url: gatewayUrl }, { notifications });
+  }
+
   return {
     async sendPushes(pushes) {
-      for (const batch of chunk(pushes, MAX_PUSHES_PER_REQUEST)) {
-        const notifications = batch.map((push) => ({
-          platform: GORUSH_PLATFORMS[push.platform],
-          tokens: [push.token],
-          priority: 'high',
-          ...(push.platform === 'ios' ? buildIosFields(push, iosTopic) : buildAndroidFields(push)),
-        }));
-        await postToGateway({ name: 'Push', url: gatewayUrl }, { notifications });
-      }
+      await Promise.all(chunk(pushes, MAX_PUSHES_PER_REQUEST).map(postPushes));
     },
   };
 }
 
 // expo-notifications hands the app the payload's `body` field as the notification's data.
-function buildIosFields({ title, body, target, isSilent, badgeCount }: Push, topic: string): object {
+function buildIosNotification({ token, title, body, target, isSilent, badgeCount }: Push, topic: string): object {
   return {
+    platform: GORUSH_PLATFORMS.ios,
+    tokens: [token],
+    priority: 'high',
     topic,
     title,
     message: body,
@@ -55,10 +57,13 @@ function buildIosFields({ title, body, target, isSilent, badgeCount }: Push, top
 }
 
 // A data-only message is displayed by expo-notifications instead of Firebase, which keeps its actions and target.
-function buildAndroidFields(push: Push): object {
+function buildAndroidNotification(push: Push): object {
   const { title, body, target } = push;
   return {
     // A phone that was offline gets only a call's last push, so an ended call does not ring.
+    platform: GORUSH_PLATFORMS.android,
+    tokens: [push.token],
+    priority: 'high',
     android: { priority: 'high', collapse_key: 'callId' in target ? target.callId : undefined },
     data: {
       title,

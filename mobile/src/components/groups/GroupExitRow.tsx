@@ -4,17 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { DestructiveRow } from '@/components/contacts/DestructiveRow';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useShowError } from '@/hooks/app/useToast';
-import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
-import { dissolveGroup, leaveGroup } from '@/services/api/groups';
-
-const ACTIONS = {
-  leave: { icon: 'logout', sendRequest: leaveGroup },
-  dissolve: { icon: 'group-off', sendRequest: dissolveGroup },
-} as const;
+import { useExitGroup } from '@/hooks/groups/useGroupMutations';
 
 interface GroupExitRowProps {
   conversationId: string;
-  action: keyof typeof ACTIONS;
+  action: 'leave' | 'dissolve';
   /** Names the consequence in the confirmation. */
   description: string;
 }
@@ -23,8 +17,7 @@ export function GroupExitRow({ conversationId, action, description }: GroupExitR
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showError = useShowError();
-  const { icon, sendRequest } = ACTIONS[action];
-  const mutation = useGroupMutation(conversationId, sendRequest);
+  const mutation = useExitGroup(conversationId, action);
 
   function closeScreen(): void {
     if (navigation.isFocused()) {
@@ -34,7 +27,7 @@ export function GroupExitRow({ conversationId, action, description }: GroupExitR
 
   return (
     <DestructiveRow
-      icon={icon}
+      icon={action === 'leave' ? 'logout' : 'group-off'}
       label={t(`groups.${action}.action`)}
       dialog={{ title: t(`groups.${action}.title`), description, confirmLabel: t(`groups.${action}.confirm`) }}
       // Success unmounts this row, after which the callbacks of `mutate` would not run.

@@ -8,8 +8,7 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useShowError } from '@/hooks/app/useToast';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
-import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
-import { removeGroupMember, transferGroupOwnership } from '@/services/api/groups';
+import { useRemoveGroupMember, useTransferGroupOwnership } from '@/hooks/groups/useGroupMutations';
 
 interface MemberActionsProps {
   conversationId: string;
@@ -26,8 +25,8 @@ export function MemberActions({ conversationId, selectedMember, onMenuClose }: M
   const getUserName = useGetUserName();
   const [choice, setChoice] = useState<{ action: 'transfer' | 'remove'; member: UserProfile }>();
   const mutations = {
-    transfer: useGroupMutation(conversationId, transferGroupOwnership),
-    remove: useGroupMutation(conversationId, removeGroupMember),
+    transfer: useTransferGroupOwnership(conversationId),
+    remove: useRemoveGroupMember(conversationId),
   };
 
   function buildMenuItems(member: UserProfile): MenuItem[] {

@@ -25,15 +25,20 @@ export function MentionPicker({ conversationId, composer }: MentionPickerProps):
   const { data: members = [] } = useGroupMembers(conversationId);
   const range = findMentionQuery(composer.text, composer.selection.end);
   const matchesName = useNameFilter(range?.query ?? '');
+  const matches = range ? members.filter((member) => member.id !== ownUserId && matchesName(member)) : [];
 
-  if (!range || composer.mentions.some(({ start, end }) => start <= range.start && range.start < end)) {
+  if (
+    !range ||
+    matches.length === 0 ||
+    composer.mentions.some(({ start, end }) => start <= range.start && range.start < end)
+  ) {
     return null;
   }
   return (
     <FlatList
       role="list"
       aria-label={t('groups.mentions.picker')}
-      data={members.filter((member) => member.id !== ownUserId && matchesName(member))}
+      data={matches}
       keyExtractor={(member) => member.id}
       renderItem={({ item }) => (
         // The message must carry the member's own name, since a nickname is private.
@@ -43,6 +48,8 @@ export function MentionPicker({ conversationId, composer }: MentionPickerProps):
         />
       )}
       keyboardShouldPersistTaps="always"
+      className="border-b border-border"
+      contentContainerClassName="-mb-px"
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
     />
   );

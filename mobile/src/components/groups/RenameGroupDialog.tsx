@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameDialog } from '@/components/contacts/NameDialog';
-import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
-import { renameGroup } from '@/services/api/groups';
+import { useRenameGroup } from '@/hooks/groups/useGroupMutations';
 
 interface RenameGroupDialogProps {
   conversationId: string;
@@ -14,7 +13,7 @@ interface RenameGroupDialogProps {
 
 export function RenameGroupDialog({ conversationId, currentName, onClose }: RenameGroupDialogProps): ReactNode {
   const { t } = useTranslation();
-  const mutation = useGroupMutation(conversationId, renameGroup);
+  const mutation = useRenameGroup(conversationId);
   return (
     <NameDialog
       title={t('groups.rename.title')}

@@ -24,7 +24,7 @@ export function SenderName({ item }: { item: MessageItem }): ReactNode {
       weight="medium"
       numberOfLines={1}
       className="mb-0.5 max-w-full self-start"
-      style={{ color: pickByKey(SENDER_NAME_COLORS, senderId)[scheme] }}
+      style={{ color: pickByKey<Record<typeof scheme, string>>(SENDER_NAME_COLORS, senderId)[scheme] }}
     >
       {name ?? t('groups.unknownMember')}
     </Text>

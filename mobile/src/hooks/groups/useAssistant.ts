@@ -7,7 +7,7 @@ import { useShowError } from '@/hooks/app/useToast';
 import { useChatState } from '@/hooks/chats/useChatState';
 import { routeGroupsToAssistant } from '@/services/api/groups';
 import { selectUnreadCount } from '@/stores/chatSelectors';
-import { selectAssistantGroups, selectHasUnreadMention } from '@/stores/groupSelectors';
+import { selectAssistantGroups, selectHasUnreadMention, selectUnroutedGroups } from '@/stores/groupSelectors';
 
 interface AssistantSummary {
   /** The first unread group, or else the first group. */
@@ -17,6 +17,14 @@ interface AssistantSummary {
   hasMention: boolean;
   /** The time of the newest message in any of the groups, or 0. */
   lastMessageAt: number;
+}
+
+export function useAssistantGroups(): Conversation[] {
+  return useChatState(selectAssistantGroups);
+}
+
+export function useUnroutedGroups(): Conversation[] {
+  return useChatState(selectUnroutedGroups);
 }
 
 export function useAssistantSummary(): AssistantSummary {

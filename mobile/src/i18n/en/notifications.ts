@@ -8,7 +8,7 @@ export const notifications = {
   permission: {
     undetermined: {
       title: 'Don’t miss a reply',
-      description: 'Get notified of messages and calls.',
+      description: 'Let Tern notify you.',
       action: 'Turn on',
     },
     denied: {

@@ -15,17 +15,15 @@ import { NoResults } from '@/components/ui/NoResults';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TextButton } from '@/components/ui/TextButton';
-import { useChatState } from '@/hooks/chats/useChatState';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
-import { useRouteGroups } from '@/hooks/groups/useAssistant';
+import { useRouteGroups, useUnroutedGroups } from '@/hooks/groups/useAssistant';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectUnroutedGroups } from '@/stores/groupSelectors';
 import { matchesQuery } from '@/utils/text';
 
 export function AddAssistantGroupsScreen({ navigation }: ScreenProps<'AddAssistantGroups'>): ReactNode {
   const { t } = useTranslation();
   const getConversationTitle = useGetConversationTitle();
-  const candidates = useChatState(selectUnroutedGroups);
+  const candidates = useUnroutedGroups();
   const routing = useRouteGroups();
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);

@@ -8,16 +8,15 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { useShowError } from '@/hooks/app/useToast';
 import { useGroupMembers } from '@/hooks/groups/useGroupMembers';
-import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
+import { useAddGroupMembers } from '@/hooks/groups/useGroupMutations';
 import type { ScreenProps } from '@/navigation/routes';
-import { addGroupMembers } from '@/services/api/groups';
 
 export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGroupMembers'>): ReactNode {
   const { t } = useTranslation();
   const { conversationId } = route.params;
   const showError = useShowError();
   const membersQuery = useGroupMembers(conversationId);
-  const addition = useGroupMutation(conversationId, addGroupMembers);
+  const addition = useAddGroupMembers(conversationId);
   const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
   const subtitle = t('groups.selectedCount', { count: selectedUsers.length });
 

@@ -11,14 +11,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useChatState } from '@/hooks/chats/useChatState';
-import { useAssistantSummary, useMarkAssistantRead } from '@/hooks/groups/useAssistant';
+import { useAssistantGroups, useAssistantSummary, useMarkAssistantRead } from '@/hooks/groups/useAssistant';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectAssistantGroups } from '@/stores/groupSelectors';
 
 export function GroupAssistantScreen({ navigation }: ScreenProps<'GroupAssistant'>): ReactNode {
   const { t } = useTranslation();
-  const groups = useChatState(selectAssistantGroups);
+  const groups = useAssistantGroups();
   const { unreadCount } = useAssistantSummary();
   const markAllRead = useMarkAssistantRead();
   const addAction = {

@@ -11,14 +11,13 @@ import { ModeCard } from '@/components/groups/ModeCard';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnUserId } from '@/hooks/account/useAccount';
-import { useChatState } from '@/hooks/chats/useChatState';
+import { useConversation } from '@/hooks/conversation/useConversation';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectConversation } from '@/stores/chatSelectors';
 
 export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactNode {
   const { t } = useTranslation();
   const { conversationId } = route.params;
-  const conversation = useChatState((state) => selectConversation(state, conversationId));
+  const conversation = useConversation(conversationId);
   const group = conversation?.group;
   const isMember = group?.status === 'active';
   const isOwner = group?.ownerId === useOwnUserId();

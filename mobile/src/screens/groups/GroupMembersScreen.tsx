@@ -10,8 +10,8 @@ import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useNameFilter } from '@/hooks/groups/useNameFilter';
 import { useMemberList } from '@/hooks/groups/useMemberList';
+import { useNameFilter } from '@/hooks/groups/useNameFilter';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function GroupMembersScreen({ route }: ScreenProps<'GroupMembers'>): ReactNode {

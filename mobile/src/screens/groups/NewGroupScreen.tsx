@@ -13,21 +13,17 @@ import { InviteePicker } from '@/components/groups/InviteePicker';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { useAdapters } from '@/context/AppContext';
 import { useShowError } from '@/hooks/app/useToast';
-import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
+import { useCreateGroup } from '@/hooks/groups/useGroupMutations';
 import type { ScreenProps } from '@/navigation/routes';
-import { createGroup } from '@/services/api/groups';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNode {
   const { t } = useTranslation();
   const showError = useShowError();
-  // One id for all attempts, so that trying again after a lost response creates no second group.
-  const [conversationId] = useState(useAdapters().crypto.createUuid);
   const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
   const [name, setName] = useState('');
   const isNameValid = groupNameSchema.safeParse(name).success;
-  const creation = useGroupMutation(conversationId, createGroup);
+  const creation = useCreateGroup();
   const hasEnoughUsers = selectedUsers.length >= GROUP_MIN_INVITEE_COUNT;
   const subtitle = hasEnoughUsers
     ? t('groups.selectedCount', { count: selectedUsers.length })
@@ -36,7 +32,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
   function submitGroup(): void {
     creation.mutate(
       { name, userIds: selectedUsers.map((user) => user.id) },
-      { onSuccess: () => navigation.replace('Conversation', { conversationId }), onError: showError },
+      { onSuccess: (conversationId) => navigation.replace('Conversation', { conversationId }), onError: showError },
     );
   }
 

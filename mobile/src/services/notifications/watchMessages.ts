@@ -10,6 +10,8 @@ import { fetchBlockedUsers } from '../api/blocks';
 import type { Session } from '../createSession';
 import { BLOCKED_USERS_QUERY_KEY } from '../friends/contactQueries';
 
+const UNREAD_STATE_KEYS = ['syncedConversations', 'listEntries', 'pendingReadSeqs', 'conversationOverrides'] as const;
+
 export interface NotifiableMessage {
   message: Message;
   conversation: Conversation;
@@ -77,7 +79,11 @@ export function watchMessages(
     connection.onEvent('messages:changed', (messages) => {
       scope.runInBackground(queue.addAll(messages.filter(isCandidate).map((message) => () => handleMessage(message))));
     }),
-    chatStore.subscribe(enqueueCleanup),
+    chatStore.subscribe((state, previousState) => {
+      if (UNREAD_STATE_KEYS.some((key) => state[key] !== previousState[key])) {
+        enqueueCleanup();
+      }
+    }),
     adapters.appState.subscribe(enqueueCleanup),
   ];
   enqueueCleanup();

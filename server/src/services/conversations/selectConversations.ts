@@ -2,15 +2,15 @@ import type { Conversation } from '@tern/protocol';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { canMemberSend, isMessageVisible } from './conversationAccess';
+import { peerReadSeq } from './peerReadSeq';
 import { settingsColumns } from './settingsColumns';
 import type { Database } from '../../database/connectDatabase';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { hiddenMessages, messages } from '../../database/schema/messages';
+import { groupSummaryJson, serializeGroupSummary } from '../groups/groupSummary';
 import { messageJson } from '../messages/messageJson';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
-import { groupSummaryJson, serializeGroupSummary } from '../groups/groupSummary';
-import { peerReadSeq } from './peerReadSeq';
 
 const lastSeq = sql<number>`coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})`;
 

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { updateGroupRow, type GroupChange } from './changeGroup';
+import { currentGroupSnapshot } from './currentGroupSnapshot';
 import { matchAnyId } from '../../database/columns';
 import { requireRow } from '../../database/requireRow';
 import { conversations, memberships } from '../../database/schema/conversations';
@@ -33,13 +34,13 @@ export async function startMemberships(change: GroupChange, userIds: string[]): 
 
 /** The history of `userIds` ends with the latest message, so insert the notice first. */
 export async function endMemberships(change: GroupChange, userIds: string[]): Promise<void> {
-  const { conversationId, name, memberCount } = change.group;
+  const { conversationId } = change.group;
   await change.transaction
     .update(memberships)
     .set({
       historyEndSeq: await getLastSeq(change),
       historyVersion: sql`${memberships.historyVersion} + 1`,
-      groupSnapshot: { name, memberCount },
+      groupSnapshot: currentGroupSnapshot,
     })
     .where(and(matchCurrentMembers(conversationId), matchAnyId(memberships.userId, userIds)));
   await updateMemberCount(change);

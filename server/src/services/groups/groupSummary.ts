@@ -2,6 +2,7 @@ import { getMentionedUserIds, type GroupSummary, type Message } from '@tern/prot
 import { desc, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
+import { currentGroupSnapshot, MAX_PREVIEW_MEMBER_COUNT } from './currentGroupSnapshot';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { groups } from '../../database/schema/groups';
@@ -12,7 +13,6 @@ import { messageJson } from '../messages/messageJson';
 import { profileColumns, serializeProfile, type ProfileRow } from '../users/serializeProfile';
 
 const MIN_PREVIEW_MEMBER_COUNT = 3;
-const MAX_PREVIEW_MEMBER_COUNT = 4;
 const MAX_UNREAD_MENTION_COUNT = 100;
 
 interface GroupSummaryRow extends Pick<GroupSummary, 'name' | 'status' | 'ownerId' | 'memberCount'> {
@@ -32,16 +32,9 @@ const profileJson = sql`json_build_object(${sql.join(
   sql`, `,
 )})`;
 
-// For an ex-member, the members at the time of their leaving. The viewer may be among them, hence one more.
 const earliestMembers = sql`array(
-  select (select ${profileJson} from ${users} where ${users.id} = member.user_id)
-  from ${memberships} member
-  where member.conversation_id = ${memberships.conversationId}
-    and member.join_index is not null
-    and member.join_seq < coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})
-    and (member.history_end_seq is null or member.history_end_seq >= ${memberships.historyEndSeq})
-  order by member.join_seq, member.join_index
-  limit ${MAX_PREVIEW_MEMBER_COUNT + 1}
+  select (select ${profileJson} from ${users} where ${users.id} = member_id::uuid)
+  from jsonb_array_elements_text(snapshot -> 'earliestMemberIds') member_id
 )`;
 
 const mentionCandidates = sql`array(
@@ -58,15 +51,16 @@ const mentionCandidates = sql`array(
 /** The group of the query's `conversations` row as its `memberships` row sees it; null for other conversations. */
 export const groupSummaryJson = sql<GroupSummaryRow | null>`case when ${conversations.type} = 'group' then (
   select json_build_object(
-    'name', coalesce(${memberships.groupSnapshot} ->> 'name', ${groups.name}),
-    'memberCount', coalesce((${memberships.groupSnapshot} ->> 'memberCount')::int, ${groups.memberCount}),
+    'name', snapshot -> 'name',
+    'memberCount', snapshot -> 'memberCount',
     'status', ${status},
     'ownerId', case when ${memberships.historyEndSeq} is null then ${groups.ownerId} end,
     'viewerId', ${memberships.userId},
     'earliestMembers', ${earliestMembers},
     'mentionCandidates', ${mentionCandidates}
   )
-  from ${groups} where ${groups.conversationId} = ${conversations.id}
+  from ${groups}, coalesce(${memberships.groupSnapshot}, ${currentGroupSnapshot}) snapshot
+  where ${groups.conversationId} = ${conversations.id}
 ) end`;
 
 export function serializeGroupSummary(row: GroupSummaryRow): GroupSummary {

@@ -34,7 +34,7 @@ export interface PushAudience {
 type AudienceRow = Omit<PushAudience, 'devicesByConversationId'> & { memberDevices: MemberDevice[] };
 
 const badgeCount = sql`(
-  select coalesce(sum(${unreadCount}), 0)
+  select coalesce(sum(greatest(${unreadCount}, ${memberships.isMarkedUnread}::int)), 0)
   from ${memberships} join ${conversations} on ${conversations.id} = ${memberships.conversationId}
   where ${memberships.userId} = ios_user.id and ${memberships.mode} = 'notify'
 )`;

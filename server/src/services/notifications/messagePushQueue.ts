@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Message } from '@tern/protocol';
 
+import type { Push } from '../../adapters/pushSender';
 import type { BackgroundTasks } from '../backgroundTasks';
 import type { ServerDependencies } from '../context';
 import { logUnexpectedError } from '../logUnexpectedError';
@@ -10,6 +11,7 @@ import { loadPushAudience } from './loadPushAudience';
 import type { Delivery } from '../messages/insertMessages';
 
 const BATCH_INTERVAL_MS = 50;
+const PUSH_SLICE_SIZE = 1000;
 export const MAX_BACKLOG_MESSAGE_COUNT = 10_000;
 const MAX_BACKLOG_RECIPIENT_COUNT = 100_000;
 
@@ -59,6 +61,19 @@ export function createMessagePushQueue(
     }
   }
 
+  /** Builds and sends in slices, so that a busy group does not block the event loop. */
+  async function pushMessages(batch: QueuedMessage[]): Promise<void> {
+    const audience = await loadPushAudience(database, batch);
+    const pushes: Push[] = [];
+    for (const entry of batch) {
+      pushes.push(...buildMessagePushes(entry, audience));
+      if (pushes.length >= PUSH_SLICE_SIZE) {
+        await pushSender?.sendPushes(pushes.splice(0));
+      }
+    }
+    await pushSender?.sendPushes(pushes);
+  }
+
   async function sendBatch(): Promise<void> {
     const { entries, droppedCount } = backlog;
     backlog = createBacklog();
@@ -66,9 +81,7 @@ export function createMessagePushQueue(
       logger.warn({ droppedCount }, 'Push backlog was full; these messages raised no push');
     }
     try {
-      const batch = Array.from(entries.values());
-      const audience = await loadPushAudience(database, batch);
-      await pushSender?.sendPushes(batch.flatMap((entry) => buildMessagePushes(entry, audience)));
+      await pushMessages(Array.from(entries.values()));
     } catch (error) {
       logUnexpectedError(logger, error, `Pushes for ${entries.size} messages failed`);
     }
