@@ -69,18 +69,20 @@ export async function answerWithPortrait(
   });
 
   const { peerId, signal: offer } = await offerEvent;
-  const sdp = await page.evaluate(
+  const { sdp, candidate } = await page.evaluate(
     async (options) => {
       const connection = new RTCPeerConnection();
       const stream = await window.openPortraitStream(options.imageUrl, options.isSpeaking);
       stream.getTracks().forEach((track) => connection.addTrack(track, stream));
-      const firstCandidate = new Promise((resolve) => connection.addEventListener('icecandidate', resolve));
+      const udpCandidate = new Promise<RTCIceCandidate>((resolve) => {
+        connection.onicecandidate = (event) => event.candidate?.protocol === 'udp' && resolve(event.candidate);
+      });
       await connection.setRemoteDescription(options.offer as RTCSessionDescriptionInit);
       await connection.setLocalDescription();
-      await firstCandidate;
-      return connection.localDescription?.sdp;
+      return { sdp: connection.localDescription?.sdp, candidate: (await udpCandidate).toJSON() };
     },
     { offer, imageUrl, isSpeaking },
   );
   await client.callEvent('call:signal', { callId, peerId, signal: { type: 'answer', offerId: 1, sdp } });
+  await client.callEvent('call:signal', { callId, peerId, signal: { type: 'candidate', ...candidate } });
 }

@@ -21,9 +21,10 @@ const withAudioBackgroundMode: ConfigPlugin = (config) =>
     return plistConfig;
   });
 
-/** Declares what a call needs to continue while the app is in the background. */
+/** Declares what a call needs to continue in the background, also over a Bluetooth headset. */
 const withBackgroundCalls: ConfigPlugin = (config) =>
   AndroidConfig.Permissions.withPermissions(withAudioBackgroundMode(withMicrophoneService(config)), [
+    'android.permission.BLUETOOTH_CONNECT',
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_MICROPHONE',
   ]);

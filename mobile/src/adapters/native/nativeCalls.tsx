@@ -2,17 +2,18 @@ import { CALL_RING_TIMEOUT_MS } from '@tern/protocol';
 import { noop } from 'es-toolkit';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Vibration } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, permissions, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 
 import colors from '@/theme/colors.json';
 
-import type { CallAdapter, CallVideoProps } from '../CallAdapter';
+import type { CallAdapter, CallPermission, CallVideoProps } from '../CallAdapter';
 import { createWebRtcEngine } from '../webrtc/createWebRtcEngine';
 import type { WebRtcApi } from '../webrtc/WebRtcApi';
 
+const ANDROID_12_API_LEVEL = 31;
 const KEEP_AWAKE_TAG = 'call';
 const RING_SECONDS = CALL_RING_TIMEOUT_MS / 1000;
 // The library plays a pattern once, so this one lasts as long as the ringing.
@@ -23,6 +24,15 @@ const nativeWebRtc: WebRtcApi = {
   getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
   releaseStream: (stream: MediaStream) => stream.release(),
 };
+
+async function requestPermission(name: CallPermission): Promise<boolean> {
+  const isGranted = (await permissions.request({ name })) === true;
+  if (isGranted && name === 'microphone' && Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    // Only Bluetooth headsets need it, so a call proceeds whatever the answer.
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+  return isGranted;
+}
 
 function NativeVideoView({ stream, isMirrored = false, isOnTop = false }: CallVideoProps): ReactNode {
   return (
@@ -39,7 +49,7 @@ function NativeVideoView({ stream, isMirrored = false, isOnTop = false }: CallVi
 
 export function createNativeCalls(reportError: (error: unknown) => void): CallAdapter {
   return {
-    requestPermission: async (name) => (await permissions.request({ name })) === true,
+    requestPermission,
     createEngine: (listeners) => createWebRtcEngine(nativeWebRtc, listeners),
     VideoView: NativeVideoView,
     startRingtone() {

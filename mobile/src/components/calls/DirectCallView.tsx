@@ -60,7 +60,7 @@ export function DirectCallView({ current }: { current: CurrentCall }): ReactNode
         )}
         {peerTile && <PeerNotices tile={peerTile} name={title} isVideoCall={current.media === 'video'} />}
       </View>
-      <CallControlPanel current={current} className={mainTile.videoStream ? 'bg-call-panel/95' : 'bg-call-panel/30'} />
+      <CallControlPanel current={current} className={mainTile.videoStream ? 'bg-call-panel' : 'bg-call-panel/30'} />
     </CallFrame>
   );
 }

@@ -27,12 +27,12 @@ export function GroupCallView({ current }: { current: CurrentCall }): ReactNode 
     <CallFrame className="bg-call-grid">
       <CallTopBar title={useCallTitle(current.conversationId)} />
       {/* One wrapping parent, so that a video stays mounted when its tile changes row. */}
-      <View className="flex-1 flex-row flex-wrap p-[5px]">
+      <View className="flex-1 flex-row flex-wrap justify-center p-[5px]">
         {tiles.map((tile) => (
           <View
             key={tile.userId}
-            className="grow p-[3px]"
-            style={{ width: `${Math.floor(99 / columnCount)}%`, height: `${100 / rowCount}%` }}
+            className={`p-[3px] ${tiles.length <= 3 ? 'grow' : ''}`}
+            style={{ width: `${99.9 / columnCount}%`, height: `${100 / rowCount}%` }}
           >
             <ParticipantTile
               tile={tile}

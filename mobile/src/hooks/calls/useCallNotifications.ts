@@ -6,7 +6,6 @@ import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 import { watchCallNotifications, type DescribeCall } from '@/services/calls/watchCallNotifications';
-import { waitUntilCallsSynced } from '@/services/calls/watchServerCalls';
 import { isCallRinging, selectOngoingCall } from '@/stores/callStore';
 
 import { useCallState } from './useCallState';
@@ -35,7 +34,7 @@ export function useCallNotifications(): void {
       calls.declineCall(target.callId);
       return;
     }
-    const state = await waitUntilCallsSynced(calls.store);
+    const state = await calls.refreshCalls();
     const call = state.callsById[target.callId];
     if (!isCallRinging(state, call)) {
       navigation.navigate('Conversation', { conversationId: target.conversationId }, { pop: true });

@@ -39,7 +39,7 @@ function buildRemoteTile(
     user,
     isOwn: false,
     status: status === 'ringing' ? 'ringing' : connectionStatus,
-    videoStream: isCameraOn ? (media?.stream ?? null) : null,
+    videoStream: isCameraOn && media?.isConnected ? media.stream : null,
     isMirrored: false,
     isMuted,
     isCameraOn,

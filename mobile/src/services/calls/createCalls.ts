@@ -9,6 +9,7 @@ import {
   selectIsEndedCallClosing,
   selectOngoingCall,
   updateCurrentCall,
+  type CallState,
   type CallStore,
 } from '@/stores/callStore';
 
@@ -27,6 +28,8 @@ const PERMISSIONS_BY_MEDIA: Record<CallMedia, CallPermission[]> = {
 
 export interface Calls {
   store: CallStore;
+  /** Resolves once the store has the server's present calls, which offline means after reconnecting. */
+  refreshCalls: () => Promise<CallState>;
   /** Without a permission, `startCall` and `joinCall` only set `deniedPermission`. */
   startCall: (request: CallStart) => Promise<void>;
   joinCall: (call: Call, media?: CallMedia) => Promise<void>;
@@ -86,7 +89,7 @@ export function createCalls(core: SessionCore, voice: VoiceAudio): Calls {
     return participation;
   }
 
-  watchServerCalls(core, store);
+  const refreshCalls = watchServerCalls(core, store);
   watchCallAudio(core, store, voice);
   scope.addCleanup(
     runWhile(store, selectIsEndedCallClosing, () => scope.setTimeout(closeEndedCall, ENDED_SCREEN_DURATION_MS)),
@@ -95,6 +98,7 @@ export function createCalls(core: SessionCore, voice: VoiceAudio): Calls {
 
   return {
     store,
+    refreshCalls,
     async startCall(request) {
       await (await prepareCall(request.conversationId, request.media, null))?.startCall(request);
     },

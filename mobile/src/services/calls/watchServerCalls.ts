@@ -21,7 +21,7 @@ export function saveCall(store: CallStore, call: Call): void {
   }
 }
 
-export async function waitUntilCallsSynced(store: CallStore): Promise<CallState> {
+async function waitUntilSynced(store: CallStore): Promise<CallState> {
   while (!store.getState().isSynced) {
     await new Promise((resolve) => {
       const unsubscribe = store.subscribe(() => resolve(unsubscribe()));
@@ -30,8 +30,11 @@ export async function waitUntilCallsSynced(store: CallStore): Promise<CallState>
   return store.getState();
 }
 
-/** Keeps `callsById` equal to the server's calls. */
-export function watchServerCalls({ adapters, connection, scope }: SessionCore, store: CallStore): void {
+/** Keeps `callsById` equal to the server's calls. The returned function resolves after checking it again. */
+export function watchServerCalls(
+  { adapters, connection, scope }: SessionCore,
+  store: CallStore,
+): () => Promise<CallState> {
   async function loadLiveCalls(): Promise<void> {
     const knownIds = Object.keys(store.getState().callsById);
     const joinedCallId = selectOngoingCall(store.getState())?.call?.id ?? null;
@@ -67,6 +70,15 @@ export function watchServerCalls({ adapters, connection, scope }: SessionCore, s
     scope.runInBackground(sync);
   }
 
+  /** A suspended app may have missed a call's start or end without its socket having closed yet. */
+  function refreshCalls(): Promise<CallState> {
+    if (!selectOngoingCall(store.getState())) {
+      store.setState({ isSynced: false });
+      syncCalls();
+    }
+    return waitUntilSynced(store);
+  }
+
   connection.onConnect(syncCalls);
   connection.onEvent('call:changed', (call) => saveCall(store, call));
   connection.store.subscribe(({ status }) => {
@@ -76,12 +88,11 @@ export function watchServerCalls({ adapters, connection, scope }: SessionCore, s
   });
   scope.addCleanup(
     adapters.appState.subscribe((isForeground) => {
-      // A suspended app may have missed the end of the call that was ringing.
       if (isForeground && !store.getState().isForeground && selectIncomingCall(store.getState())) {
-        store.setState({ isSynced: false });
-        syncCalls();
+        void refreshCalls();
       }
       store.setState({ isForeground });
     }),
   );
+  return refreshCalls;
 }
