@@ -11,7 +11,7 @@ export const DEFAULT_MIME_TYPE = 'application/octet-stream';
 export const PHOTO_MAX_BYTES = 30 * 1024 ** 2;
 export const PHOTO_MAX_PIXELS = 50_000_000;
 export const PHOTO_MAX_EDGE = 2560;
-export const PLACEHOLDER_MAX_LENGTH = 10_000;
+export const PLACEHOLDER_MAX_LENGTH = 20_000;
 
 export const VOICE_MIN_DURATION_MS = 1000;
 export const VOICE_MAX_DURATION_MS = 60_000;

@@ -5,8 +5,8 @@ export interface LocalFile extends Omit<Attachment, 'id' | 'kind'> {
   uri: string;
 }
 
-export const VIDEO_PLACEHOLDER_MAX_EDGE = 200;
-export const VIDEO_PLACEHOLDER_QUALITY = 0.3;
+export const VIDEO_PLACEHOLDER_MAX_EDGE = 280;
+export const VIDEO_PLACEHOLDER_QUALITY = 0.45;
 
 /** `width` and `height` are those of the placeholder, which has the video's aspect ratio. */
 export type VideoDescription = Pick<LocalFile, 'width' | 'height' | 'durationMs' | 'placeholder'>;

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 
 import type { DisplayedMessage } from '@/database/outbox';
 
-import type { MessageDescription } from './describeMessage';
 import { formatMediaTime } from './describeFile';
+import type { MessageDescription } from './describeMessage';
 
 /** Describes a message of kind voice or file. */
 export function describeAttachmentMessage(t: TFunction, { kind, body, details }: DisplayedMessage): MessageDescription {

@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,14 +21,16 @@ export function VideoPlayer({ uri, onShare }: VideoPlayerProps): ReactNode {
   const isInCall = useVoiceState((state) => state.isSuspended);
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const hasStarted = useRef(false);
 
   useEffect(() => {
     if (isInCall) {
       player.pause();
-    } else {
+    } else if (status === 'readyToPlay' && !hasStarted.current) {
+      hasStarted.current = true;
       player.play();
     }
-  }, [isInCall, player]);
+  }, [isInCall, player, status]);
 
   if (status === 'error') {
     return (

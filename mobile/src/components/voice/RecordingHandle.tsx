@@ -9,9 +9,9 @@ import { Text } from '../ui/Text';
 export function RecordingHandle({ isCancelling }: { isCancelling: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View aria-hidden pointerEvents="none" className="absolute -bottom-1 end-1 w-[88px] items-center">
+    <View aria-hidden pointerEvents="none" className="absolute bottom-0 end-1 w-[88px] items-center">
       <View
-        className={`mb-4 w-[76px] items-center rounded-2xl px-2 py-2.5 shadow-lg shadow-black/20 ${isCancelling ? 'bg-badge' : 'bg-card'}`}
+        className={`mb-4 w-[76px] items-center rounded-2xl border border-border px-1.5 py-2.5 shadow-lg shadow-black/20 ${isCancelling ? 'bg-badge' : 'bg-card'}`}
       >
         <Icon name={isCancelling ? 'delete' : 'delete-outline'} color={isCancelling ? 'white' : 'danger'} />
         {!isCancelling && <Icon name="keyboard-double-arrow-up" size={20} />}

@@ -29,7 +29,7 @@ function WaveformBars({ levels, activeBarCount, color = 'link' }: WaveformProps)
             width: `${BAR_WIDTH_PERCENTAGE / levels.length}%`,
             height: Math.max(MIN_BAR_HEIGHT, (level / WAVEFORM_MAX_LEVEL) * MAX_BAR_HEIGHT),
             backgroundColor: colors[color],
-            opacity: index < activeBarCount ? 1 : 0.32,
+            opacity: index < activeBarCount ? 1 : 0.42,
           }}
         />
       ))}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { DownloadProgress } from '@/components/media/DownloadProgress';
 import { GalleryDeniedDialog } from '@/components/media/GalleryDeniedDialog';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +27,7 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
   const transfer = useTransfer(attachment.id);
   const errorText = useErrorText(transfer?.error);
   const actions = useFileActions();
+  const isFocused = useIsFocused();
 
   function cancelDownload(): void {
     actions.cancelTransfer(attachment.id);
@@ -40,7 +43,7 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
   return (
     <ThemeContext value={THEMES.dark}>
       <View className="flex-1" style={THEMES.dark.variables}>
-        <StatusBar style="light" />
+        {isFocused && <StatusBar style="light" />}
         <Screen
           header={<Header title={attachment.fileName} subtitle={describeFile(t, attachment)} actions={buttons} />}
         >
@@ -50,6 +53,13 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
           )}
           {!file && !errorText && transfer && (
             <DownloadProgress attachment={attachment} transfer={transfer} onCancel={cancelDownload} />
+          )}
+          {!file && !transfer && isFocused && (
+            <EmptyState
+              icon="videocam-off"
+              title={t('files.unavailableTitle')}
+              description={t('files.unavailableDescription')}
+            />
           )}
         </Screen>
         {actions.isGalleryDenied && <GalleryDeniedDialog onClose={actions.closeGalleryDenied} />}

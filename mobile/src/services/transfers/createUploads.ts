@@ -15,6 +15,7 @@ import type { LocalFile, VideoDescription } from '@/adapters/Files';
 
 import { getAttachmentLocation, type FileCache } from './createFileCache';
 import type { TransferRunner } from './createTransferRunner';
+import { throwLocalStorageError } from './LocalStorageError';
 import { uploadContent } from './uploadContent';
 import type { SessionCore } from '../session/SessionCore';
 
@@ -43,7 +44,7 @@ export function createUploads(core: SessionCore, cache: FileCache, runner: Trans
       const attachment = attachmentSchema.parse({ ...file, id, kind, fileName });
       const location = getAttachmentLocation(attachment);
       try {
-        await files.moveFile(file.uri, location.name);
+        await files.moveFile(file.uri, location.name).catch(throwLocalStorageError);
         // Some document providers report no size, or a wrong one.
         const sizeBytes = files.getFileSize(location.name);
         assertUploadSize({ kind, sizeBytes });

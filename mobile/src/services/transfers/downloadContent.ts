@@ -3,6 +3,7 @@ import { hasErrorCode } from '@tern/protocol';
 import type { StoredFile } from '@/database/storedFiles';
 
 import type { TransferJob } from './createTransferJob';
+import { throwLocalStorageError } from './LocalStorageError';
 import { sendTransferRequest, throwNetworkError } from './sendTransferRequest';
 import { NetworkError } from '../api/NetworkError';
 import type { SessionCore } from '../session/SessionCore';
@@ -36,7 +37,7 @@ export async function downloadContent(
         return;
       }
       job.assertActive();
-      await files.appendBytes(name, value);
+      await files.appendBytes(name, value).catch(throwLocalStorageError);
       offset += value.length;
       job.reportProgress(offset, totalBytes);
     }

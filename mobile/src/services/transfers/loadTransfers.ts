@@ -34,7 +34,10 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
   watchReleasedAttachments(core, cache);
 
   function getStatus(attachmentId: string): StoredFile['status'] | undefined {
-    return store.getState().files[getAttachmentPath(attachmentId)]?.status;
+    const path = getAttachmentPath(attachmentId);
+    const { files, transfers } = store.getState();
+    // A retried message uploads its complete file again if the server's copy has expired.
+    return transfers[path]?.direction === 'upload' ? 'imported' : files[path]?.status;
   }
 
   async function deleteFile(attachmentId: string): Promise<void> {

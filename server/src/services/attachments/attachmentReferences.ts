@@ -6,8 +6,8 @@ import { attachments } from '../../database/schema/attachments';
 import { memberships } from '../../database/schema/conversations';
 import { deviceTransfers } from '../../database/schema/deviceTransfers';
 import { messages } from '../../database/schema/messages';
-import { isMessageVisible } from '../conversations/conversationAccess';
 import { momentPhotos } from '../../database/schema/moments';
+import { isMessageVisible } from '../conversations/conversationAccess';
 import { matchVisibleMomentPhoto } from '../moments/momentAccess';
 
 export interface AttachmentReference {

@@ -1,4 +1,5 @@
 import { ApiError, type Attachment } from '@tern/protocol';
+import { eq } from 'drizzle-orm';
 
 import { cancelUpload } from './cancelUpload';
 import { matchUnfinishedUpload, requireOwnUpload } from './ownUploads';
@@ -8,7 +9,6 @@ import { awaitStorage } from './storageErrors';
 import { storePhotoCopies } from './storePhotoCopies';
 import { attachments, fileDeletions, type AttachmentRow } from '../../database/schema/attachments';
 import type { ServiceContext } from '../context';
-import { eq } from 'drizzle-orm';
 
 async function finalizePhoto(context: ServiceContext, key: AttachmentKey, upload: AttachmentRow): Promise<void> {
   const { database, fileStorage, logger } = context;

@@ -21,7 +21,9 @@ export function FileMessage({ item, attachment }: { item: MessageItem; attachmen
   const meta = <MessageMeta item={item} />;
   return (
     <Bubble item={item}>
-      <View className={hasPreview ? 'w-[236px] max-w-full' : 'min-w-44 py-0.5'}>
+      <View className={hasPreview ? 'w-[236px] max-w-full' : 'py-0.5'}>
+        {/* A minimum width that yields on a narrow screen. It keeps the bubble still while the progress text changes. */}
+        <View className="w-56 max-w-full" />
         {hasPreview ? (
           <VideoPreview attachment={attachment} />
         ) : (
