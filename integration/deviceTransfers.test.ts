@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { createImage } from '@tern/dev/server/testing/attachments';
 import { listTransfers, queueTransfer } from '@tern/dev/server/testing/devices';
 import { createUser } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
@@ -90,6 +91,19 @@ it('delivers a failed upload after Retry', async () => {
 
   await waitForStatus(user, 'delivered');
   expect(readFiles(target)).toEqual(['hello']);
+});
+
+it('queues a cancelled photo again after Retry', async () => {
+  const { user, source } = await startDevices();
+  const { deviceTransfers } = source.session;
+  const photo = source.adapters.files.createLocalFile(await createImage());
+  await deviceTransfers.sendFile(user.grant.deviceId, photo, 'photo');
+  await deviceTransfers.cancelTransfer(await waitForStatus(user, 'queued'));
+
+  await deviceTransfers.retryTransfer(await waitForStatus(user, 'failed'));
+  await source.waitUntilSynced();
+
+  expect(await listTransfers(user)).toMatchObject([{ status: 'queued' }]);
 });
 
 it('stays queued while the target cannot store the file', async () => {

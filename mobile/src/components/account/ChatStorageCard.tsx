@@ -29,7 +29,7 @@ function ChatStorageRow({ conversationId, sizeBytes }: ChatStorageUsage): ReactN
       onPress={() => navigation.navigate('SharedMedia', { conversationId })}
       className="min-h-[52px] flex-row items-center gap-3 pe-3 ps-4 active:bg-input-background"
     >
-      <ConversationAvatar conversation={conversation} size={32} />
+      <ConversationAvatar conversation={conversation} size={32} showsPresence={false} />
       <Text numberOfLines={1} className="flex-1">
         {getConversationTitle(conversation)}
       </Text>

@@ -42,11 +42,12 @@ export function useTransferSummary(transfer: DeviceTransfer): TransferSummary {
     remoteProgress: useStore(deviceTransfers.progressStore, (state) => state[id]),
   });
   const fraction = Math.min(1, (transferredBytes ?? transfer.failedAtBytes) / attachment.sizeBytes);
+  const textKey = stage === 'upload_failed' && fraction === 0 ? 'uploadNotStarted' : stage;
   const canUploadAgain = role === 'source' && status === 'failed' && stage !== 'signed_out' && hasLocalFile;
 
   return {
     stage,
-    statusText: t(`devices.transfers.stages.${stage}`, {
+    statusText: t(`devices.transfers.stages.${textKey}`, {
       source: transfer.fromDeviceName,
       target: transfer.toDeviceName,
       size: formatFileSize(t, attachment.sizeBytes),

@@ -65,6 +65,7 @@ export const devices = {
       received: 'From {{source}} · {{size}}',
       cancelled: 'Cancelled',
       upload_failed: 'Failed at {{percentage}}%',
+      uploadNotStarted: 'Couldn’t send',
       expired: 'Failed: not received in 7 days',
       signed_out: 'Failed: the device was signed out',
     },

@@ -26,14 +26,17 @@ export function createTransferWorker(
   const runningTransferIds = new Set<string>();
 
   async function uploadFile({ attachment }: DeviceTransfer): ReturnType<TransferStep> {
+    const path = getAttachmentPath(attachment.id);
+    // On a retry, `attachment` may describe the server's re-encoded copy of a photo, whose size differs.
+    const { sizeBytes } = transfers.store.getState().files[path] ?? attachment;
     try {
-      await transfers.uploadAttachment(attachment);
+      await transfers.uploadAttachment({ ...attachment, sizeBytes });
       return { status: 'queued' };
     } catch (error) {
       if (error instanceof TransferCancelledError) {
         return null;
       }
-      const upload = transfers.store.getState().transfers[getAttachmentPath(attachment.id)];
+      const upload = transfers.store.getState().transfers[path];
       return { status: 'failed', failureReason: 'upload_failed', failedAtBytes: upload?.transferredBytes };
     }
   }
