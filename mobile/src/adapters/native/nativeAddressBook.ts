@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import {
   Contact,
   ContactField,
@@ -5,7 +6,6 @@ import {
   requestPermissionsAsync,
   type ContactsPermissionResponse,
 } from 'expo-contacts';
-import { PermissionStatus } from 'expo';
 
 import type { AddressBook, AddressBookAccess } from '../AddressBook';
 

@@ -5,7 +5,10 @@ export const contacts = {
   message: 'Message',
   save: 'Save',
   nameTooLong: 'Use up to {{max}} characters.',
-  empty: { title: 'Add your first friend', description: 'Find people by their ID, phone number or e-mail.' },
+  empty: {
+    title: 'Add your first friend',
+    description: 'Find people you know by their ID, their QR code or your phone book.',
+  },
   search: {
     label: 'ID, phone or e-mail',
     invalid: 'Enter an eight-digit ID, a full phone number or an e-mail address.',
@@ -38,7 +41,7 @@ export const contacts = {
       sent: { title: 'Nothing sent', description: 'Requests you send stay open for 7 days.' },
     },
   },
-  nickname: { title: 'Nickname', none: 'None', hint: 'Only you see it. Leave it empty to use their own name.' },
+  nickname: { title: 'Nickname', none: 'None', hint: 'Only you can see this name.' },
   removal: {
     action: 'Remove friend',
     title: 'Remove {{name}}?',
@@ -92,6 +95,7 @@ export const contacts = {
       'Tern looks for people you already know. Names stay on this phone, and numbers are hashed before they are sent.',
     matching: 'Checking your phone book…',
     checkAgain: 'Check again',
+    matchCount_zero: 'Phone book checked',
     matchCount_one: '{{count}} of your contacts is on Tern',
     matchCount_other: '{{count}} of your contacts are on Tern',
     profileName: '{{name}} on Tern',

@@ -39,7 +39,10 @@ export async function loadUserDirectory(
   const freshUserIds = new Set<string>();
 
   function indexContacts(): void {
+    const previousFriendIds = Object.keys(store.getState().contacts);
     store.setState({ contacts: keyBy(contactsObserver.getCurrentResult().data ?? [], ({ user }) => user.id) });
+    // A removed friend's profile no longer comes with the contacts.
+    requestProfiles(previousFriendIds);
   }
 
   function markFresh(userId: string): void {

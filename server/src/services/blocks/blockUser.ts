@@ -5,8 +5,8 @@ import { blocks } from '../../database/schema/blocks';
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
 import { publishBlockChange } from './publishBlockChange';
-import { lockRelation } from '../friends/lockRelation';
 import { matchRequestRow } from '../friends/friendConditions';
+import { lockRelation } from '../friends/lockRelation';
 import { getProfile } from '../users/getProfile';
 
 /** Keeps a friendship and the blocked user's own request, because ending either would reveal the block. */

@@ -3,9 +3,9 @@ import { and, eq } from 'drizzle-orm';
 
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
+import { matchReceivedRequests } from './friendConditions';
 import { getRequestStatus } from './friendRequestStatus';
 import { lockUserPair } from './lockUserPair';
-import { matchReceivedRequests } from './friendConditions';
 import { publishFriendshipChange } from './publishFriendshipChange';
 import { settleFriendRequest } from './settleFriendRequest';
 

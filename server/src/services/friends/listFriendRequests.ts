@@ -4,8 +4,8 @@ import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
 import { users } from '../../database/schema/accounts';
 import { friendRequests } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
-import { getRequestStatus } from './friendRequestStatus';
 import { matchReceivedRequests } from './friendConditions';
+import { getRequestStatus } from './friendRequestStatus';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
 
 const LISTED_PERIOD_MS = 30 * 24 * 60 * 60_000;

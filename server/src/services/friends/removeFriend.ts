@@ -2,8 +2,8 @@ import { or } from 'drizzle-orm';
 
 import { friendRequests, friendships } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
-import { lockRelation } from './lockRelation';
 import { matchFriendshipRow, matchRequestRow } from './friendConditions';
+import { lockRelation } from './lockRelation';
 import { publishFriendshipChange } from './publishFriendshipChange';
 
 /** Ends the friendship for both users, and keeps their messages and blocks. Does nothing if they are not friends. */
