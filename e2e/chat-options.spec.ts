@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { createFriend } from '@tern/dev/server/testing/groups';
 import {
   createDirectConversation,
   openDirectConversation,
   type DirectConversation,
 } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 
 import { getButton, getChatRow, getVisibleText, openChat } from './support/actions';
 import { chooseMenuItem } from './support/chatActions';

@@ -16,6 +16,7 @@ test('chat row menu', async ({ openPhone, people }) => {
   const page = await openPhone(people.maya);
   await chooseMenuItem(getChatRow(page, 'Chen Wei'), 'Pin');
   await chooseMenuItem(getChatRow(page, 'Omar Haddad'), 'Mark as unread');
+  await getChatRow(page, 'Group assistant').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chats-marks');
 
   await longPress(getChatRow(page, 'Chen Wei'), page.getByRole('menu'));

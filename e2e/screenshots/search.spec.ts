@@ -14,6 +14,10 @@ test('search', async ({ openPhone, people }) => {
   await expect(getVisibleText(page, 'Messages')).toBeVisible();
   await captureScreen(page, 'search');
 
+  await getField(page, 'Search').fill('review');
+  await expect(getVisibleText(page, 'Files')).toBeVisible();
+  await captureScreen(page, 'search-files');
+
   await getField(page, 'Search').fill('zeppelin');
   await expect(getVisibleText(page, 'No results')).toBeVisible();
   await captureScreen(page, 'search-empty');

@@ -1,4 +1,4 @@
-import { foldForSearch, normalizeName } from '@tern/protocol';
+import { foldForSearch } from '@tern/protocol';
 import { collectGraphemes } from 'unicode-segmenter/grapheme';
 
 const MAX_LEADING_LENGTH = 18;
@@ -8,10 +8,10 @@ export interface TextRun {
   isMatch: boolean;
 }
 
-/** Splits `text`, as one line, into runs that match one of the search `terms` and runs that do not. */
+/** Splits `text` into runs that match one of the search `terms` and runs that do not. */
 export function splitByTerms(text: string, terms: string[]): TextRun[] {
   // Folding changes lengths, so each visible character is folded separately to map a match back to the original.
-  const characters = collectGraphemes(normalizeName(text)).map((original) => ({
+  const characters = collectGraphemes(text).map((original) => ({
     original,
     folded: foldForSearch(original),
   }));

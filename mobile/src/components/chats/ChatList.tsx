@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AssistantRow } from '@/components/groups/AssistantRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useChatList } from '@/hooks/chats/useChatList';
 
 import { ChatRow } from './ChatRow';
-import { AssistantRow } from '@/components/groups/AssistantRow';
 
 export function ChatList(): ReactNode {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { DisplayedMessage } from '@/database/outbox';
+import { useOwnUserId } from '@/hooks/account/useAccount';
 import { useNoticeText } from '@/hooks/groups/useNoticeText';
 import { useTypingText } from '@/hooks/groups/useTypingText';
 import { describeMessage, toSingleLine } from '@/i18n/describeMessage';
 
 import { MessagePreviewLine } from './MessagePreviewLine';
-import { useOwnUserId } from '@/hooks/account/useAccount';
 
 interface ChatPreviewProps {
   conversation: Conversation;

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageStatusIcon } from '@/components/conversation/MessageStatusIcon';
+import { MentionMarker } from '@/components/groups/MentionMarker';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { usePlayHaptic } from '@/hooks/app/usePlayHaptic';
 import { useChatRow } from '@/hooks/chats/useChatRow';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
+import { useUnreadMentionSeqs } from '@/hooks/groups/useUnreadMentionSeqs';
 
 import { ChatPreview } from './ChatPreview';
 import { ChatRowLayout } from './ChatRowLayout';
 import { ChatRowMarks } from './ChatRowMarks';
 import { ChatRowMenu } from './ChatRowMenu';
 import { ConversationAvatar } from './ConversationAvatar';
-import { MentionMarker } from '@/components/groups/MentionMarker';
-import { useUnreadMentionSeqs } from '@/hooks/groups/useUnreadMentionSeqs';
 
 export const ChatRow = memo(function ChatRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 
 import { SavedMessagesAvatar } from '@/components/account/SavedMessagesAvatar';
+import { GroupAvatar } from '@/components/groups/GroupAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { usePresence } from '@/hooks/contacts/usePresence';
-import { GroupAvatar } from '@/components/groups/GroupAvatar';
 
 interface ConversationAvatarProps {
   conversation: Conversation;

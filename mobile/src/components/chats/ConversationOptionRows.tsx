@@ -26,7 +26,7 @@ export function ConversationOptionRows({
         {children}
         <CardRow
           icon="photo-library"
-          tileColor="tile-green"
+          tileColor="tile-teal"
           label={t('photos.shared.rowLabel')}
           onPress={() => navigation.navigate('SharedMedia', { conversationId })}
         />
@@ -40,6 +40,7 @@ export function ConversationOptionRows({
       <Card>
         <CardRow
           icon="push-pin"
+          tileColor="tile-cyan"
           label={t('chats.options.pin')}
           trailing={
             <Switch

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { ConversationCallButtons } from '@/components/calls/CallButtons';
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useConversationSubtitle } from '@/hooks/chats/useConversationSubtitle';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useTypingText } from '@/hooks/groups/useTypingText';
-import { ConversationCallButtons } from '@/components/calls/CallButtons';
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -15,12 +15,12 @@ import { useSearchInput } from '@/hooks/search/useSearchInput';
 
 import { CacheOnlyNotice } from './CacheOnlyNotice';
 
-/** Replaces the conversation's header, and moves the message list through the route's `focusSeq`. */
+/** Replaces the conversation's header while it is being searched. */
 export function ConversationSearchHeader({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { fieldProps, query } = useSearchInput();
-  const { search, hitIndex, hitSeq, selectHit } = useHitStepper(conversationId, query);
+  const { search, hitIndex, selectHit } = useHitStepper(conversationId, query);
   const hitCount = search.hits.length;
 
   function closeSearch(): void {
@@ -46,11 +46,6 @@ export function ConversationSearchHeader({ conversationId }: { conversationId: s
   }
 
   useBackButton(closeSearch, useIsFocused());
-  useEffect(() => {
-    if (hitSeq !== undefined) {
-      navigation.setParams({ focusSeq: hitSeq });
-    }
-  }, [hitSeq, navigation]);
 
   return (
     <View className="z-10">

@@ -1,4 +1,4 @@
-import { getSearchTerms } from '@tern/protocol';
+import { getSearchTerms, normalizeName } from '@tern/protocol';
 import { memo, type ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
@@ -14,13 +14,13 @@ interface HighlightedTextProps {
   isSnippet?: boolean;
 }
 
-/** Must be inside a Text. */
+/** `text` as one line, with the terms of `query` marked. Must be inside a Text. */
 export const HighlightedText = memo(function HighlightedText({
   text,
   query,
   isSnippet = false,
 }: HighlightedTextProps): ReactNode {
-  const runs = splitByTerms(text, getSearchTerms(query)).slice(0, MAX_RUN_COUNT);
+  const runs = splitByTerms(normalizeName(text), getSearchTerms(query)).slice(0, MAX_RUN_COUNT);
   return (isSnippet ? trimLeadingRun(runs) : runs).map((run, index) =>
     run.isMatch ? (
       <Text key={index} testID="search-match" variant="inherit" weight="medium" color="link">

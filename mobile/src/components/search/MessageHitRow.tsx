@@ -8,6 +8,7 @@ import { MessagePreviewLine } from '@/components/chats/MessagePreviewLine';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
 import { useConversation } from '@/hooks/conversation/useConversation';
+import { useShowHitTranslation } from '@/hooks/search/useShowHitTranslation';
 import { describeMessage } from '@/i18n/describeMessage';
 
 import { HighlightedText } from './HighlightedText';
@@ -16,6 +17,7 @@ export function MessageHitRow({ hit, query }: { hit: SearchHit; query: string })
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getConversationTitle = useGetConversationTitle();
+  const showHitTranslation = useShowHitTranslation();
   const { message, translatedText } = hit;
   const { conversationId, seq, senderId, kind, body } = message;
   const conversation = useConversation(conversationId);
@@ -24,13 +26,18 @@ export function MessageHitRow({ hit, query }: { hit: SearchHit; query: string })
     return null;
   }
 
+  function openHit(): void {
+    navigation.navigate('Conversation', { conversationId, focusSeq: seq });
+    showHitTranslation(hit);
+  }
+
   const showsSender = conversation.type !== 'self' && senderId !== conversation.peer?.id;
   return (
     <ChatRowLayout
       leading={<ConversationAvatar conversation={conversation} showsPresence={false} />}
       title={getConversationTitle(conversation)}
       timestamp={message.createdAt}
-      onPress={() => navigation.navigate('Conversation', { conversationId, focusSeq: seq })}
+      onPress={openHit}
     >
       <MessagePreviewLine
         senderId={showsSender ? senderId : undefined}

@@ -1,32 +1,46 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+
+import { usePublishSearchQuery } from './useConversationSearchQuery';
 import { useMessageSearch, type MessageSearch } from './useMessageSearch';
+import { useShowHitTranslation } from './useShowHitTranslation';
 
 interface HitStepper {
   search: MessageSearch;
   /** 0 is the newest hit. */
   hitIndex: number;
-  /** Undefined while there is no hit for the current query. */
-  hitSeq: number | undefined;
   selectHit: (index: number) => void;
 }
 
 // The next page is requested this many hits before it is needed.
 const PREFETCH_DISTANCE = 5;
 
-/** Searches one conversation. A new query starts at its newest hit. */
+/** Searches one conversation, and moves its message list to the selected hit. A new query starts at its newest hit. */
 export function useHitStepper(conversationId: string, query: string): HitStepper {
+  const navigation = useAppNavigation();
+  const showHitTranslation = useShowHitTranslation();
   const search = useMessageSearch({ query, scope: 'all', conversationId });
   const { hits } = search;
   // The selection is a seq, because a refetch can add or remove hits before it.
   const [selection, setSelection] = useState({ query, seq: Infinity });
   const selectedSeq = selection.query === query ? selection.seq : Infinity;
   const hitIndex = Math.min(hits.filter((hit) => hit.message.seq > selectedSeq).length, hits.length - 1);
+  const selectedHit = search.isLoading ? undefined : hits[hitIndex];
+  const selectedMessageId = selectedHit?.message.id;
+
+  const focusSelectedHit = useEffectEvent(() => {
+    if (selectedHit) {
+      navigation.setParams({ focusSeq: selectedHit.message.seq });
+      showHitTranslation(selectedHit);
+    }
+  });
+  useEffect(() => focusSelectedHit(), [selectedMessageId]);
+  usePublishSearchQuery(query);
 
   return {
     search,
     hitIndex,
-    hitSeq: search.isLoading ? undefined : hits[hitIndex]?.message.seq,
     selectHit(index) {
       setSelection({ query, seq: hits[index]?.message.seq ?? selectedSeq });
       if (search.hasMoreHits && index + PREFETCH_DISTANCE >= hits.length) {

@@ -5,8 +5,11 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import { useTargetLanguage } from '@/hooks/translation/useTargetLanguage';
+import { refetchQueries } from '@/services/queries/refetchQueries';
 import { searchMessages, type SearchResultPage } from '@/services/search/searchMessages';
 import { selectRevisionCount } from '@/stores/chatSelectors';
+
+const SEARCH_QUERY_KEY = ['search'];
 
 export interface MessageSearch {
   /** Those of the previous query, until the current one has an answer. */
@@ -30,7 +33,7 @@ export function useMessageSearch(request: Omit<SearchRequest, 'cursor'>): Messag
   const targetLanguage = useTargetLanguage();
   const hasTerms = getSearchTerms(request.query).length > 0;
   const search = useInfiniteQuery({
-    queryKey: ['search', request, targetLanguage],
+    queryKey: [...SEARCH_QUERY_KEY, request.scope, request, targetLanguage],
     queryFn: ({ pageParam: cursor }) => searchMessages(session, { ...request, cursor }, targetLanguage),
     initialPageParam: undefined as SearchCursor | undefined,
     getNextPageParam: getNextCursor,
@@ -40,15 +43,14 @@ export function useMessageSearch(request: Omit<SearchRequest, 'cursor'>): Messag
     gcTime: 0,
   });
 
-  const { refetch } = search;
   useEffect(
     () =>
       session.chatStore.subscribe((state, previousState) => {
         if (hasTerms && selectRevisionCount(state) !== selectRevisionCount(previousState)) {
-          void refetch();
+          session.scope.runInBackground(refetchQueries(session.queryClient, [...SEARCH_QUERY_KEY, request.scope]));
         }
       }),
-    [hasTerms, refetch, session],
+    [hasTerms, request.scope, session],
   );
 
   const pages = search.data?.pages ?? [];
@@ -60,6 +62,6 @@ export function useMessageSearch(request: Omit<SearchRequest, 'cursor'>): Messag
     isLoadingMore: search.isFetchingNextPage,
     error: search.error,
     loadMoreHits: () => void search.fetchNextPage({ cancelRefetch: false }),
-    refetch,
+    refetch: search.refetch,
   };
 }

@@ -7,11 +7,9 @@ import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { useMessageTranslation } from './useMessageTranslation';
 import { useTranslationToasts } from './useTranslationToasts';
 
-export function useTranslationMenuItems(item: MessageItem): MenuItem[] {
+export function useTranslationMenuItems({ message }: MessageItem): MenuItem[] {
   const { t } = useTranslation();
   const { translations } = useSession();
-  // An album's caption is the body of one of its photos.
-  const { message } = item.album?.find((photo) => photo.message.body) ?? item;
   const { targetLanguage, translation } = useMessageTranslation(message);
   const { onSuccess, onError } = useTranslationToasts();
 

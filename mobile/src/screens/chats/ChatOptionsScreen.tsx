@@ -40,7 +40,6 @@ export function ChatOptionsScreen({ route, navigation }: ScreenProps<'ChatOption
             {peer && (
               <CardRow
                 icon="person"
-                tileColor="tile-green"
                 label={t('chats.options.viewProfile')}
                 onPress={() => navigation.navigate('Profile', { userId: peer.id }, { pop: true })}
               />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatList } from '@/components/chats/ChatList';
 import { UnsentBanner } from '@/components/chats/UnsentBanner';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ScanQrButton } from '@/components/qr/ScanQrButton';
 import { SearchPill } from '@/components/search/SearchPill';
 import { Header } from '@/components/ui/Header';
@@ -11,7 +12,6 @@ import type { MenuItem } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useCapabilities } from '@/hooks/app/useCapabilities';
-import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
