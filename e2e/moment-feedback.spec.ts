@@ -1,4 +1,5 @@
-import { createFriend, createUser } from '@tern/dev/server/testing/fixtures';
+import { createUser } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 import { addComment, getMoment, postMoment } from '@tern/dev/server/testing/moments';
 
 import { getButton, getField, getVisibleText, openTab } from './support/actions';

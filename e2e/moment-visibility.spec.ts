@@ -1,6 +1,7 @@
 import { createImage } from '@tern/dev/server/testing/attachments';
 import { createCategory } from '@tern/dev/server/testing/contacts';
-import { createFriend, createUser } from '@tern/dev/server/testing/fixtures';
+import { createUser } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 import { postMoment } from '@tern/dev/server/testing/moments';
 
 import { getButton, getField, openTab } from './support/actions';
@@ -9,7 +10,10 @@ import { choosePhotos } from './support/photos';
 
 test('a moment limited to Work is seen in Work but not in Family', async ({ openPhone, server }) => {
   const author = await createUser(server);
-  const [colleague, relative] = await Promise.all([createFriend(server, author), createFriend(server, author)]);
+  const [colleague, relative] = await Promise.all([
+    createFriend(server, author, 'Bob'),
+    createFriend(server, author, 'Carol'),
+  ]);
   await createCategory(author, 'Work', [colleague]);
   await createCategory(author, 'Family', [relative]);
   await postMoment(author, { text: 'For all friends' });

@@ -1,4 +1,5 @@
 import { sendLandscapeAlbum } from '@tern/dev/server/seed/landscapePhotos';
+import type { TestServer } from '@tern/dev/server/startTestServer';
 import { createImage } from '@tern/dev/server/testing/attachments';
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import sharp from 'sharp';
@@ -6,6 +7,13 @@ import sharp from 'sharp';
 import { getButton, getField, getMessage, openChat } from './support/actions';
 import { expect, test as base } from './support/fixtures';
 import { choosePhotos, denyCamera, swipeScreen } from './support/photos';
+
+/** Chats lists a direct conversation only once it has a message. */
+async function createListedChat(server: TestServer) {
+  const chat = await createDirectConversation(server);
+  await chat.recipient.sendText(chat.conversationId, 'Any photos?');
+  return chat;
+}
 
 /** Bob's phone, with the first of three photos from Alice open in the viewer. */
 const test = base.extend({
@@ -22,7 +30,7 @@ const test = base.extend({
 });
 
 test('photos sent together arrive as one grid with their caption', async ({ openPhone, server }) => {
-  const { sender, recipient } = await createDirectConversation(server);
+  const { sender, recipient } = await createListedChat(server);
   const [senderPage, recipientPage] = await Promise.all([openPhone(sender), openPhone(recipient)]);
   await openChat(senderPage, 'Bob');
 
@@ -35,7 +43,7 @@ test('photos sent together arrive as one grid with their caption', async ({ open
 });
 
 test('a large rotated photo is saved upright at 2560 pixels without metadata', async ({ openPhone, server }) => {
-  const { sender } = await createDirectConversation(server);
+  const { sender } = await createListedChat(server);
   const original = await sharp(await createImage({ width: 4000, height: 3000 }))
     .withMetadata({ orientation: 6 })
     .toBuffer();
@@ -76,7 +84,7 @@ test('a recall closes the viewer of that photo', async ({ openedAlbum: { viewer,
 });
 
 test('a denied camera is explained with Open Settings', async ({ openPhone, server }) => {
-  const page = await openPhone((await createDirectConversation(server)).sender);
+  const page = await openPhone((await createListedChat(server)).sender);
   await denyCamera(page);
   await openChat(page, 'Bob');
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { drawLandscape } from '@tern/dev/server/seed/drawLandscape';
-import { createFriend, createUser } from '@tern/dev/server/testing/fixtures';
+import { createUser } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 import { postMoment } from '@tern/dev/server/testing/moments';
 
 import { captureScreen, expect, test } from './fixtures';

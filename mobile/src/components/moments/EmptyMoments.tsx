@@ -9,7 +9,7 @@ import { useUserName } from '@/hooks/contacts/useUserName';
 export function EmptyMoments({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const name = useUserName(userId);
+  const name = useUserName(userId) ?? '';
   if (userId !== useOwnUserId()) {
     return (
       <EmptyState

@@ -16,7 +16,7 @@ interface TranslateButtonProps {
 
 /** A text action under a paragraph. Its target keeps its height, although the line takes less. */
 export function InlineAction(props: { label: string; color?: ColorName; onPress: () => void }): ReactNode {
-  return <TextButton {...props} variant="subtitle" className="-my-[11px]" />;
+  return <TextButton {...props} variant="subtitle" className="-my-2.5 min-w-11" />;
 }
 
 /** Renders nothing for one's own text, or for one without words. */

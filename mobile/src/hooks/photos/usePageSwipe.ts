@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 /** A released swipe counts as if it had continued at its velocity for this long. */
 const PROJECTION_SECONDS = 0.25;
+const AXIS_LOCK_DISTANCE = 4;
 const OVERSCROLL_PAGES = 0.15;
 const DISMISS_DISTANCE = 140;
 const SETTLE_TIMING = { duration: 220 };
@@ -50,11 +51,11 @@ export function usePageSwipe({
 
   const gesture = Gesture.Pan()
     .maxPointers(1)
-    .onStart(({ velocityX, velocityY }) => {
-      const dominantAxis = Math.abs(velocityX) >= Math.abs(velocityY) ? 'horizontal' : 'vertical';
-      axis.set(zoomScale.get() === 1 ? dominantAxis : null);
-    })
-    .onChange(({ changeX, translationY }) => {
+    .onStart(() => axis.set(null))
+    .onChange(({ changeX, translationX, translationY }) => {
+      if (axis.get() === null && zoomScale.get() === 1 && Math.hypot(translationX, translationY) > AXIS_LOCK_DISTANCE) {
+        axis.set(Math.abs(translationX) > Math.abs(translationY) ? 'horizontal' : 'vertical');
+      }
       if (axis.get() === 'horizontal') {
         position.set((value) => clamp(value - changeX / pageStep, -OVERSCROLL_PAGES, pageCount - 1 + OVERSCROLL_PAGES));
       } else if (axis.get() === 'vertical' && onDismiss) {

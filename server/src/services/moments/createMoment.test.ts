@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { downloadAttachment, uploadAttachment, uploadPhoto } from '@tern/dev/server/testing/attachments';
 import { createCategory } from '@tern/dev/server/testing/contacts';
-import { createFriend, createUser } from '@tern/dev/server/testing/fixtures';
+import { createUser } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 import { getMoment, listFeed, postMoment } from '@tern/dev/server/testing/moments';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { MOMENT_PAGE_SIZE, type MomentPage } from '@tern/protocol';
@@ -64,7 +65,7 @@ describe('posting', () => {
 
   it('rejects a photo from the post of another user', async () => {
     const author = await createUser(server);
-    const friend = await createFriend(server, author);
+    const friend = await createFriend(server, author, 'Bob');
     const photoIds = [(await uploadPhoto(author)).id];
     await postMoment(author, { photoIds });
 
@@ -73,7 +74,10 @@ describe('posting', () => {
 
   it('announces a post to its audience only', async () => {
     const author = await createUser(server);
-    const [colleague, relative] = await Promise.all([createFriend(server, author), createFriend(server, author)]);
+    const [colleague, relative] = await Promise.all([
+      createFriend(server, author, 'Bob'),
+      createFriend(server, author, 'Carol'),
+    ]);
     const category = await createCategory(author, 'Work', [colleague]);
 
     await postMoment(author, { visibility: 'categories', categoryIds: [category.id] });
@@ -87,7 +91,7 @@ describe('posting', () => {
 describe('deleting', () => {
   it('is refused to a viewer', async () => {
     const author = await createUser(server);
-    const friend = await createFriend(server, author);
+    const friend = await createFriend(server, author, 'Bob');
 
     const response = await friend.sendRequest(`DELETE /moments/${await postMoment(author)}`);
 

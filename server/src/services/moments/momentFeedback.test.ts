@@ -1,4 +1,5 @@
-import { createFriend, createUser, makeFriends } from '@tern/dev/server/testing/fixtures';
+import { createUser, makeFriends } from '@tern/dev/server/testing/fixtures';
+import { createFriend } from '@tern/dev/server/testing/groups';
 import {
   addComment,
   getMoment,
@@ -19,7 +20,10 @@ const server = await startSuiteServer();
 /** `friend` and `otherFriend` are friends of the author, but not of each other. */
 async function createPost(text = 'Hello') {
   const author = await createUser(server);
-  const [friend, otherFriend] = await Promise.all([createFriend(server, author), createFriend(server, author)]);
+  const [friend, otherFriend] = await Promise.all([
+    createFriend(server, author, 'Bob'),
+    createFriend(server, author, 'Carol'),
+  ]);
   return { author, friend, otherFriend, momentId: await postMoment(author, { text }) };
 }
 
