@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { updateGroupRow, type GroupChange } from './changeGroup';
-import { currentGroupSnapshot } from './currentGroupSnapshot';
+import { buildCurrentSnapshotQuery } from './currentGroupSnapshot';
 import { matchAnyId } from '../../database/columns';
 import { requireRow } from '../../database/requireRow';
 import { conversations, memberships } from '../../database/schema/conversations';
@@ -40,7 +40,7 @@ export async function endMemberships(change: GroupChange, userIds: string[]): Pr
     .set({
       historyEndSeq: await getLastSeq(change),
       historyVersion: sql`${memberships.historyVersion} + 1`,
-      groupSnapshot: currentGroupSnapshot,
+      groupSnapshot: buildCurrentSnapshotQuery(conversationId),
     })
     .where(and(matchCurrentMembers(conversationId), matchAnyId(memberships.userId, userIds)));
   await updateMemberCount(change);
