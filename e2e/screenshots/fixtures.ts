@@ -29,6 +29,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       await new Promise(requestAnimationFrame);
     }
   }, SETTLING_FRAME_COUNT);
+  // A lazy image outside the viewport would never complete.
+  await page.locator('img').evaluateAll((images) => images.forEach((image) => image.setAttribute('loading', 'eager')));
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
   );

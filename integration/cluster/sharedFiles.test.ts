@@ -16,6 +16,7 @@ import {
 } from '@tern/dev/server/testing/attachments';
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { findFreePort, startLocalService } from '@tern/dev/startLocalService';
+import { WORKER_INTERVAL_MS } from '@tern/server/workers/runWorkers';
 import { noop, range, retry } from 'es-toolkit';
 import { afterAll, expect, it } from 'vitest';
 
@@ -115,5 +116,5 @@ it('deletes the objects of a recalled file', async () => {
 
   await secondClient.callEvent('message:recall', { conversationId, seq: message.seq });
 
-  await expect.poll(listObjectKeys).toEqual(expectedKeys);
+  await expect.poll(listObjectKeys, { timeout: 2 * WORKER_INTERVAL_MS, interval: 500 }).toEqual(expectedKeys);
 });

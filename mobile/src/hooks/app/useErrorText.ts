@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/services/api/NetworkError';
+import { LocalStorageError } from '@/services/transfers/LocalStorageError';
 
 function describeRetryDelay(t: TFunction, seconds: number): string {
   if (seconds < 60) {
@@ -20,6 +21,9 @@ export function describeError(t: TFunction, error: unknown): string {
     return code === 'rate_limited' && retryAfterSeconds
       ? describeRetryDelay(t, retryAfterSeconds)
       : t(`errors.codes.${code}`);
+  }
+  if (error instanceof LocalStorageError) {
+    return t('files.phoneFull');
   }
   return error instanceof NetworkError ? t('errors.network') : t('errors.unknown');
 }
