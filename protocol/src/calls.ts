@@ -64,7 +64,6 @@ export const callRecordSchema = z.object({
 export type CallRecord = z.infer<typeof callRecordSchema>;
 
 export const callReferenceSchema = z.object({ callId: idSchema });
-export type CallReference = z.infer<typeof callReferenceSchema>;
 
 export const callStartSchema = z.object({
   conversationId: idSchema,
