@@ -91,7 +91,8 @@ export const nativeAudio: Audio = {
       setRate: (rate) => player.setPlaybackRate(rate, 'high'),
       release() {
         subscription.remove();
-        player.pause();
+        // Releasing stops the playback. On iOS, `pause` would also deactivate the audio session 100 ms later, which
+        // stops a recording or a ringtone that has started meanwhile.
         player.remove();
         player.release();
       },

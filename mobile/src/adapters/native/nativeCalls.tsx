@@ -57,7 +57,8 @@ export function createNativeCalls(reportError: (error: unknown) => void): CallAd
       return () => InCallManager.stopRingtone();
     },
     startRingback() {
-      InCallManager.startRingback('_DTMF_');
+      // Plays assets/incallmanager_ringback.mp3. The library's default on iOS is the Marimba ringtone.
+      InCallManager.startRingback('_BUNDLE_');
       return () => InCallManager.stopRingback();
     },
     startAudioSession(media) {

@@ -1,6 +1,9 @@
-import { addEventListener, type NetInfoState } from '@react-native-community/netinfo';
+import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo';
 
 import type { Connectivity } from '../DeviceAdapters';
+
+// By default NetInfo polls a Google server on iOS to compute `isInternetReachable`, which Tern does not read.
+configure({ reachabilityShouldRun: () => false });
 
 export const nativeConnectivity: Connectivity = {
   subscribe(listener) {

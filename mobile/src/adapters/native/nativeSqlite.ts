@@ -6,9 +6,11 @@ const DATABASE_NAME = 'tern.db';
 
 export const nativeSqlite: Sqlite = {
   async openDatabase() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    // When Android recreates the activity, the old session closes while the new one opens. With the library's shared
+    // connection, garbage collection of the old handle would close the new session's database.
+    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     // `secure_delete` overwrites recalled and deleted content instead of leaving it in free pages.
-    await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+    await database.execAsync('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
     return {
       runScript: (script) => database.execAsync(script),
       async runStatement(statement, parameters) {

@@ -1,0 +1,42 @@
+import { File, Paths } from 'expo-file-system';
+
+import { nativeFileDirectory } from './nativeFileDirectory';
+
+function createPickedFile() {
+  const file = new File(Paths.cache, 'ImagePicker', 'picked.jpg');
+  file.create({ intermediates: true });
+  file.write(Uint8Array.of(1, 2, 3));
+  return file;
+}
+
+beforeEach(() => nativeFileDirectory.openDirectory());
+afterEach(() => nativeFileDirectory.deleteAllFiles());
+
+it('reads a range across appended chunks', async () => {
+  await nativeFileDirectory.appendBytes('download', Uint8Array.of(1, 2));
+  await nativeFileDirectory.appendBytes('download', Uint8Array.of(3, 4));
+
+  expect(await nativeFileDirectory.readBytes('download', 1, 2)).toEqual(Uint8Array.of(2, 3));
+});
+
+it('reports size 0 for a missing file', () => {
+  expect(nativeFileDirectory.getFileSize('missing')).toBe(0);
+});
+
+it('ignores the deletion of a missing file', async () => {
+  await expect(nativeFileDirectory.deleteFile('missing')).resolves.toBeUndefined();
+});
+
+it('moves a picked file into the directory', async () => {
+  await nativeFileDirectory.moveFile(createPickedFile().uri, 'photo.jpg');
+
+  expect(nativeFileDirectory.getFileSize('photo.jpg')).toBe(3);
+});
+
+it("deletes the pickers' temporary copies along with the directory", async () => {
+  const pickedFile = createPickedFile();
+
+  await nativeFileDirectory.deleteAllFiles();
+
+  expect(pickedFile.exists).toBe(false);
+});
