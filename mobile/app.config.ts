@@ -1,12 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishTexts from './locales/en.json';
 import colors from './src/theme/colors.json';
 
 const APPLICATION_ID = 'app.tern.messenger';
+const LANGUAGES = ['en', 'es', 'zh-Hans', 'ar', 'hi', 'vi'];
 
+// Both systems refuse plain HTTP in a release build.
 const buildProfile = process.env.EAS_BUILD_PROFILE;
-if (buildProfile && buildProfile !== 'development' && !process.env.EXPO_PUBLIC_API_URL) {
-  throw new Error(`EXPO_PUBLIC_API_URL is required for the build profile "${buildProfile}"`);
+if (buildProfile && buildProfile !== 'development' && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL for the build profile "${buildProfile}"`);
 }
 
 const config: ExpoConfig = {
@@ -17,13 +20,31 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}.json`])),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // The `audio` mode keeps a call running in the background.
+    infoPlist: { ...englishTexts.ios, UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A backup would copy the message cache to the user's cloud account.
     allowBackup: false,
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    // For calls in the background and over a Bluetooth headset. Plugins and libraries declare the others.
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    ],
+    // Libraries declare these for features that Tern does not use.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -31,34 +52,19 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    // Listed first so that it runs last: the audio and video plugins remove the `audio` background mode.
-    './plugins/withBackgroundCalls.ts',
-    ['expo-camera', { cameraPermission: 'Tern uses the camera for video calls, photos and QR codes.' }],
-    [
-      'expo-contacts',
-      {
-        contactsPermission:
-          'Tern looks for people you know. Names stay on this phone, and numbers are hashed before they are sent.',
-      },
-    ],
+    './plugins/withBackupExclusion.ts',
+    './plugins/withMicrophoneService.ts',
     '@config-plugins/react-native-webrtc',
-    [
-      'expo-audio',
-      {
-        microphonePermission: 'Tern uses the microphone for voice messages and calls.',
-        enableBackgroundPlayback: false,
-      },
-    ],
-    [
-      'expo-media-library',
-      { savePhotosPermission: 'Tern saves the photos and videos that you choose to keep.', granularPermissions: [] },
-    ],
-    'expo-video',
+    // react-native-incall-manager finds the ringback tone by this file name.
+    ['expo-asset', { assets: ['./assets/incallmanager_ringback.mp3'] }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-camera',
+    'expo-contacts',
     'expo-font',
     'expo-image',
-    ['expo-image-picker', { photosPermission: 'Tern lets you choose photos and videos to send or post.' }],
-    'expo-localization',
-    'expo-sqlite',
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-media-library', { granularPermissions: [] }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: colors.light.primary, defaultChannel: 'messages' },
@@ -73,6 +79,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: colors.dark.background },
       },
     ],
+    'expo-sqlite',
+    'expo-video',
   ],
 };
 
