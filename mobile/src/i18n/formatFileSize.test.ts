@@ -12,3 +12,7 @@ it.each([
 ])('formats %d bytes as %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(createI18n().t, sizeBytes)).toBe(expectedText);
 });
+
+it('uses the decimal separator of the language', () => {
+  expect(formatFileSize(createI18n('vi').t, 2_516_582)).toBe('2,4 MB');
+});

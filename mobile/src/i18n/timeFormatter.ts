@@ -1,7 +1,16 @@
 import { differenceInCalendarDays, differenceInHours, differenceInMinutes, format, isSameYear } from 'date-fns';
+import { ar } from 'date-fns/locale/ar';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { hi } from 'date-fns/locale/hi';
+import { vi } from 'date-fns/locale/vi';
+import { zhCN } from 'date-fns/locale/zh-CN';
 import type { TFunction } from 'i18next';
 
+import type { AppLanguage } from './appLanguages';
+
 const DAYS_PER_WEEK = 7;
+const DATE_LOCALES = { en: enUS, es, 'zh-Hans': zhCN, ar, hi, vi };
 
 /** Formats timestamps in the phone's time zone. */
 export interface TimeFormatter {
@@ -14,9 +23,13 @@ export interface TimeFormatter {
   formatLastSeen: (timestamp: number, now: number) => string;
 }
 
-export function createTimeFormatter(t: TFunction, uses24HourClock: boolean): TimeFormatter {
+export function createTimeFormatter(t: TFunction, uses24HourClock: boolean, language: AppLanguage): TimeFormatter {
+  function formatPattern(timestamp: number, pattern: string): string {
+    return format(timestamp, pattern, { locale: DATE_LOCALES[language] });
+  }
+
   function formatTime(timestamp: number): string {
-    return format(timestamp, t(uses24HourClock ? 'time.patterns.time24' : 'time.patterns.time12'));
+    return formatPattern(timestamp, t(uses24HourClock ? 'time.patterns.time24' : 'time.patterns.time12'));
   }
 
   function formatDay(timestamp: number, now: number, length: 'short' | 'long' = 'long'): string {
@@ -28,9 +41,12 @@ export function createTimeFormatter(t: TFunction, uses24HourClock: boolean): Tim
       return t('time.yesterday');
     }
     if (dayCount < DAYS_PER_WEEK) {
-      return format(timestamp, t(`time.patterns.${length}.weekday`));
+      return formatPattern(timestamp, t(`time.patterns.${length}.weekday`));
     }
-    return format(timestamp, t(`time.patterns.${length}.${isSameYear(now, timestamp) ? 'date' : 'dateWithYear'}`));
+    return formatPattern(
+      timestamp,
+      t(`time.patterns.${length}.${isSameYear(now, timestamp) ? 'date' : 'dateWithYear'}`),
+    );
   }
 
   return {
@@ -38,7 +54,7 @@ export function createTimeFormatter(t: TFunction, uses24HourClock: boolean): Tim
     formatDay,
     formatListTime: (timestamp, now) =>
       differenceInCalendarDays(now, timestamp) <= 0 ? formatTime(timestamp) : formatDay(timestamp, now, 'short'),
-    formatMonth: (timestamp) => format(timestamp, t('time.patterns.month')),
+    formatMonth: (timestamp) => formatPattern(timestamp, t('time.patterns.month')),
     formatLastSeen(timestamp, now) {
       const minuteCount = differenceInMinutes(now, timestamp);
       const dayCount = differenceInCalendarDays(now, timestamp);

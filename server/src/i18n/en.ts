@@ -1,4 +1,4 @@
-/** The texts of push notifications. */
+/** The texts of push notifications, e-mails and SMS. */
 export const en = {
   appName: 'Tern',
   deletedUser: 'Deleted user',
@@ -19,4 +19,6 @@ export const en = {
   missedVideoCall: 'Missed video call',
   callAnswered: 'Call answered',
   callDeclined: 'Call declined',
+  codeSubject: 'Your Tern code',
+  codeMessage: '{{code}} is your Tern code. It works for {{minuteCount}} minutes. Never share it with anyone.',
 };

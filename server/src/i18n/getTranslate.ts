@@ -1,5 +1,8 @@
+import { normalizeLanguageTag } from '@tern/protocol';
+import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
 
+import { CATALOGUES } from './catalogues';
 import { en } from './en';
 
 export type Translate = (key: keyof typeof en, values?: Record<string, string>) => string;
@@ -7,7 +10,7 @@ export type Translate = (key: keyof typeof en, values?: Record<string, string>) 
 const i18n = createInstance();
 void i18n.init({
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: mapValues(CATALOGUES, (translation) => ({ translation })),
   initAsync: false,
   // A notification is plain text, so escaping would show entities.
   interpolation: { escapeValue: false },
@@ -15,5 +18,5 @@ void i18n.init({
 
 /** `language` is a BCP 47 tag. One without a catalogue gets English. */
 export function getTranslate(language: string): Translate {
-  return (key, values) => i18n.t(key, { lng: language, defaultValue: en[key], replace: values });
+  return (key, values) => i18n.t(key, { lng: normalizeLanguageTag(language), defaultValue: en[key], replace: values });
 }

@@ -107,6 +107,7 @@ export const contacts = {
     selectMore: 'Select more',
     discoverable: 'Let others find me by phone',
     noPhoneNumber: 'Others can find you this way once your account has a phone number.',
+    incomplete: 'The daily limit for matching was reached, so some numbers weren’t checked.',
   },
   qr: {
     myCode: 'My QR code',

@@ -8,7 +8,16 @@ export const me = {
     emptyTitle: 'Your own space',
     emptyDescription: 'Keep notes, links and files here. They’re on all your devices, and only you can see them.',
   },
-  language: { title: 'Language', description: 'Tern translates messages and moments into this language.' },
+  appLanguage: {
+    title: 'Language',
+    description: 'Tern’s menus and notifications use this language on this phone.',
+    system: 'Same as phone',
+    restartTitle: 'Restart Tern?',
+    restartDescription:
+      'This language reads in the other direction, so Tern has to restart. A call in progress will end.',
+    restart: 'Restart',
+  },
+  language: { title: 'Translation', description: 'Tern translates messages and moments into this language.' },
   notifications: {
     title: 'Notifications',
     on: 'On',

@@ -1,0 +1,16 @@
+export const conversation = {
+  message: 'رسالة',
+  send: 'إرسال',
+  jumpToLatest: 'الانتقال إلى الأحدث',
+  newMessages_zero: '{{count}} رسالة جديدة',
+  newMessages_one: 'رسالة جديدة واحدة',
+  newMessages_two: 'رسالتان جديدتان',
+  newMessages_few: '{{count}} رسائل جديدة',
+  newMessages_many: '{{count}} رسالة جديدة',
+  newMessages_other: '{{count}} رسالة جديدة',
+  notSent: 'لم تُرسل. اضغط لإعادة المحاولة',
+  olderFailed: 'تعذّر تحميل الرسائل السابقة. أعد المحاولة',
+  tooLong: 'الحد الأقصى لعدد أحرف الرسالة هو {{max}}.',
+  status: { sending: 'جارٍ الإرسال', sent: 'أُرسلت', read: 'قُرئت', failed: 'لم تُرسل' },
+  empty: { title: 'لا رسائل بعد', description: 'ألقِ التحية على {{name}}.' },
+};

@@ -1,0 +1,25 @@
+import type { en } from './en';
+
+export const ar: typeof en = {
+  appName: 'Tern',
+  deletedUser: 'مستخدم محذوف',
+  unnamedGroup: 'محادثة جماعية',
+  newMessage: 'رسالة جديدة',
+  groupMessage: '{{name}}: {{text}}',
+  addedToGroup: 'أضافك {{name}} إلى المجموعة',
+  photo: 'صورة',
+  voiceMessage: 'رسالة صوتية',
+  file: 'ملف',
+  messageRecalled: 'تم سحب الرسالة',
+  friendRequest: 'أرسل إليك طلب صداقة',
+  deviceTransferQueued: 'افتح Tern لاستلام ملف من جهازك الآخر',
+  newFriendRequest: 'طلب صداقة جديد',
+  incomingVoiceCall: 'مكالمة صوتية واردة',
+  incomingVideoCall: 'مكالمة فيديو واردة',
+  missedVoiceCall: 'مكالمة صوتية فائتة',
+  missedVideoCall: 'مكالمة فيديو فائتة',
+  callAnswered: 'تم الرد على المكالمة',
+  callDeclined: 'رُفضت المكالمة',
+  codeSubject: 'رمزك في Tern',
+  codeMessage: 'رمزك في Tern هو {{code}}. صالح لمدة {{minuteCount}} دقائق. لا تشاركه مع أي أحد.',
+};

@@ -1,0 +1,25 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  appName: 'Tern',
+  deletedUser: 'Usuario eliminado',
+  unnamedGroup: 'Chat grupal',
+  newMessage: 'Nuevo mensaje',
+  groupMessage: '{{name}}: {{text}}',
+  addedToGroup: '{{name}} te añadió al grupo',
+  photo: 'Foto',
+  voiceMessage: 'Mensaje de voz',
+  file: 'Archivo',
+  messageRecalled: 'Mensaje anulado',
+  friendRequest: 'Te envió una solicitud de amistad',
+  deviceTransferQueued: 'Abre Tern para recibir un archivo de tu otro dispositivo',
+  newFriendRequest: 'Nueva solicitud de amistad',
+  incomingVoiceCall: 'Llamada de voz entrante',
+  incomingVideoCall: 'Videollamada entrante',
+  missedVoiceCall: 'Llamada de voz perdida',
+  missedVideoCall: 'Videollamada perdida',
+  callAnswered: 'Llamada contestada',
+  callDeclined: 'Llamada rechazada',
+  codeSubject: 'Tu código de Tern',
+  codeMessage: '{{code}} es tu código de Tern. Es válido durante {{minuteCount}} minutos. No lo compartas con nadie.',
+};

@@ -1,0 +1,25 @@
+import type { en } from './en';
+
+export const hi: typeof en = {
+  appName: 'Tern',
+  deletedUser: 'डिलीट किया गया यूज़र',
+  unnamedGroup: 'ग्रुप चैट',
+  newMessage: 'नया मैसेज',
+  groupMessage: '{{name}}: {{text}}',
+  addedToGroup: '{{name}} ने आपको ग्रुप में जोड़ा',
+  photo: 'फ़ोटो',
+  voiceMessage: 'वॉइस मैसेज',
+  file: 'फ़ाइल',
+  messageRecalled: 'मैसेज वापस लिया गया',
+  friendRequest: 'आपको फ़्रेंड रिक्वेस्ट भेजी',
+  deviceTransferQueued: 'अपने दूसरे डिवाइस से फ़ाइल पाने के लिए Tern खोलें',
+  newFriendRequest: 'नई फ़्रेंड रिक्वेस्ट',
+  incomingVoiceCall: 'इनकमिंग वॉइस कॉल',
+  incomingVideoCall: 'इनकमिंग वीडियो कॉल',
+  missedVoiceCall: 'मिस्ड वॉइस कॉल',
+  missedVideoCall: 'मिस्ड वीडियो कॉल',
+  callAnswered: 'कॉल उठा ली गई',
+  callDeclined: 'कॉल अस्वीकार की गई',
+  codeSubject: 'आपका Tern कोड',
+  codeMessage: '{{code}} आपका Tern कोड है। {{minuteCount}} मिनट तक मान्य। इसे किसी को न बताएँ।',
+};

@@ -1,0 +1,25 @@
+import type { en } from './en';
+
+export const vi: typeof en = {
+  appName: 'Tern',
+  deletedUser: 'Người dùng đã xóa',
+  unnamedGroup: 'Nhóm chat',
+  newMessage: 'Tin nhắn mới',
+  groupMessage: '{{name}}: {{text}}',
+  addedToGroup: '{{name}} đã thêm bạn vào nhóm',
+  photo: 'Ảnh',
+  voiceMessage: 'Tin nhắn thoại',
+  file: 'Tệp',
+  messageRecalled: 'Tin nhắn đã được thu hồi',
+  friendRequest: 'Đã gửi cho bạn lời mời kết bạn',
+  deviceTransferQueued: 'Mở Tern để nhận tệp từ thiết bị khác của bạn',
+  newFriendRequest: 'Lời mời kết bạn mới',
+  incomingVoiceCall: 'Cuộc gọi thoại đến',
+  incomingVideoCall: 'Cuộc gọi video đến',
+  missedVoiceCall: 'Cuộc gọi thoại nhỡ',
+  missedVideoCall: 'Cuộc gọi video nhỡ',
+  callAnswered: 'Đã trả lời cuộc gọi',
+  callDeclined: 'Cuộc gọi bị từ chối',
+  codeSubject: 'Mã Tern của bạn',
+  codeMessage: '{{code}} là mã Tern của bạn, hiệu lực {{minuteCount}} phút. Đừng chia sẻ với ai.',
+};

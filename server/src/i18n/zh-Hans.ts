@@ -1,0 +1,25 @@
+import type { en } from './en';
+
+export const zhHans: typeof en = {
+  appName: 'Tern',
+  deletedUser: '已注销用户',
+  unnamedGroup: '群聊',
+  newMessage: '新消息',
+  groupMessage: '{{name}}：{{text}}',
+  addedToGroup: '{{name}}邀请你加入了群聊',
+  photo: '照片',
+  voiceMessage: '语音消息',
+  file: '文件',
+  messageRecalled: '消息已撤回',
+  friendRequest: '请求添加你为好友',
+  deviceTransferQueued: '打开 Tern，接收你另一台设备发来的文件',
+  newFriendRequest: '新的好友申请',
+  incomingVoiceCall: '语音来电',
+  incomingVideoCall: '视频来电',
+  missedVoiceCall: '未接语音通话',
+  missedVideoCall: '未接视频通话',
+  callAnswered: '通话已接听',
+  callDeclined: '通话已拒绝',
+  codeSubject: '你的 Tern 验证码',
+  codeMessage: '你的 Tern 验证码是 {{code}}，{{minuteCount}} 分钟内有效。请勿告诉任何人。',
+};
