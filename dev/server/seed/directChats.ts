@@ -28,10 +28,18 @@ export const EXCHANGES: Exchange[] = [
     minutesAgo: 8,
     lines: [
       ['lucia', 'Sierra Nevada 😍', ['sunset', 'morning', 'night']],
-      ['maya', 'At the gate now'],
-      ['maya', 'I land at **six**, so I’m free _all evening_'],
-      ['lucia', 'Conozco un sitio de tapas buenísimo 😍'],
-      ['lucia', '¿Nos vemos a las ocho en la plaza?'],
+
+      ['maya', 'These are **unreal**. I land at six, so I’m free _all evening_'],
+    ],
+  },
+  {
+    members: ['maya', 'chen'],
+    minutesAgo: 2 * DAY_MINUTES + 200,
+    isRead: true,
+    lines: [
+      ['chen', 'The view from the factory roof', ['spring', 'morning']],
+      ['maya', 'I would never get any work done'],
+      ['chen', 'The moulds are finished. First samples this week'],
     ],
   },
   {
@@ -47,12 +55,35 @@ export const EXCHANGES: Exchange[] = [
   },
   {
     members: ['maya', 'priya'],
+    minutesAgo: 3 * DAY_MINUTES + 310,
+    isRead: true,
+    lines: [
+      ['priya', 'Your demo went down really well today'],
+      ['maya', 'Even the part where the Wi-Fi died?'],
+      ['priya', '_Especially_ that part. Nobody noticed'],
+      ['priya', 'Could you write up the pricing options?'],
+      ['maya', 'You’ll have them by **Thursday**'],
+    ],
+  },
+  {
+    members: ['maya', 'priya'],
     minutesAgo: 2 * HOUR_MINUTES,
     lines: [
       ['maya', 'Can we move our one-to-one to three?'],
       ['priya', 'हाँ, तीन बजे ठीक है।'],
       ['priya', 'I’ll book the small room'],
       ['priya', 'Bring the pricing notes too'],
+    ],
+  },
+  {
+    members: ['maya', 'omar'],
+    minutesAgo: 4 * DAY_MINUTES + 130,
+    isRead: true,
+    lines: [
+      ['omar', 'Legal has two small changes, both on page four'],
+      ['maya', 'Fine by me. Can they sign this week?'],
+      ['omar', 'I’m driving over to ask in person', ['desert']],
+      ['maya', '🤞'],
     ],
   },
   {
@@ -73,6 +104,15 @@ export const EXCHANGES: Exchange[] = [
       ['jonas', 'Das Wetter am Samstag sieht gut aus ☀️', ['morning', 'sunset', 'spring', 'night', 'desert']],
       ['maya', 'Then let’s do the lake route', ['winter']],
       ['jonas', 'Wer bringt das Zelt mit?'],
+    ],
+  },
+  {
+    members: ['maya', 'aiko'],
+    minutesAgo: 4 * DAY_MINUTES + 75,
+    isRead: true,
+    lines: [
+      ['aiko', 'I want this colour for my next glaze', ['night']],
+      ['maya', 'Ambitious! See you at the studio'],
     ],
   },
   {
@@ -101,6 +141,15 @@ export const EXCHANGES: Exchange[] = [
       ['sam', 'Do you still have my drill?'],
       ['maya', 'Define “still”'],
       ['sam', 'Bring it on Sunday, thief 😄'],
+    ],
+  },
+  {
+    members: ['maya', 'tomas'],
+    minutesAgo: 24 * DAY_MINUTES + 260,
+    isRead: true,
+    lines: [
+      ['tomas', 'Serra da Estrela, before the snow', ['desert', 'spring', 'sunset']],
+      ['maya', 'Adding it to the list for May'],
     ],
   },
   {

@@ -43,11 +43,7 @@ export const GROUP_CHATS: GroupChat[] = [
       ['omar', 'Great, I’ll tell the warehouse'],
       ['maya', 'Welcome, both! Review is on Thursday'],
     ],
-    unreadLines: [
-      ['linh', 'The new packaging is ready 🎨'],
-      ['priya', 'Looks lovely, thank you'],
-      ['priya', '@Maya final numbers are in the deck'],
-    ],
+    unreadLines: [['priya', '@Maya can you check page two?']],
   },
   {
     conversationId: GROUP_IDS.family,

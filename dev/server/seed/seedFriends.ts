@@ -38,4 +38,5 @@ export async function seedFriends({ clients, setMinutesAgo }: SeedContext): Prom
     const members = memberKeys.map((memberKey) => clients[memberKey]);
     await createCategory(clients.maya, name, members);
   }
+  await clients.maya.callRoute(`PATCH /contacts/${clients.ingrid.userId}`, { nickname: 'Mum' });
 }

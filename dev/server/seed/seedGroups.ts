@@ -1,9 +1,12 @@
 import { createTextContent, formatMention, type Contact } from '@tern/protocol';
 
+import { createSamplePdf } from './createSampleFiles';
 import { GROUP_CHATS, type GroupChat } from './groupChats';
 import { DAY_MINUTES, type SeedContext } from './SeedContext';
+import { sendAttachment, uploadAttachment } from '../testing/attachments';
 import { makeFriends } from '../testing/fixtures';
 import { addGroupMembers, createGroup, setMode } from '../testing/groups';
+import { setReaction } from '../testing/messages';
 import type { TestClient } from '../testing/TestClient';
 
 async function addMissingFriends(owner: TestClient, members: TestClient[]): Promise<void> {
@@ -43,8 +46,19 @@ async function seedGroup({ clients, setMinutesAgo }: SeedContext, chat: GroupCha
   );
 }
 
+async function seedLaunchPlan({ clients: { priya, chen, linh, omar }, setMinutesAgo }: SeedContext): Promise<void> {
+  setMinutesAgo(19);
+  const plan = createSamplePdf('Launch plan Q1', ['January: samples', 'February: packaging', 'March: launch']);
+  await sendAttachment(priya, GROUP_IDS.launchTeam, await uploadAttachment(priya, plan));
+  const message = await priya.sendText(GROUP_IDS.launchTeam, 'Final numbers are in');
+  await setReaction(chen, message, '👍');
+  await setReaction(omar, message, '👍');
+  await setReaction(linh, message, '🎉');
+}
+
 export async function seedGroups(seedContext: SeedContext): Promise<void> {
   for (const chat of GROUP_CHATS) {
     await seedGroup(seedContext, chat);
   }
+  await seedLaunchPlan(seedContext);
 }

@@ -1,12 +1,15 @@
 import { storeTranslation } from '@tern/server/services/translations/storeTranslation';
 
+import { GROUP_IDS } from './groupChats';
 import type { SeedContext } from './SeedContext';
+import { updateSettings } from '../testing/chats';
+import { openDirectConversation } from '../testing/fixtures';
 
 /** Machine-made English translations of the seed's messages. */
 const TRANSLATIONS: Record<string, [sourceLanguage: string, text: string]> = {
   '¡Qué alegría! Te preparo la habitación de invitados.': ['es', 'How lovely! I’ll get the guest room ready for you.'],
   'Sí, por la noche hace mucho frío.': ['es', 'Yes, it gets very cold at night.'],
-  'Conozco un sitio de tapas buenísimo 😍': ['es', 'I know a really good tapas place 😍'],
+
   '¿Nos vemos a las ocho en la plaza?': ['es', 'Shall we meet at eight in the square?'],
   '¡Yo llevo la tortilla!': ['es', 'I’ll bring the tortilla!'],
   '样品明天上午寄出。': ['zh-Hans', 'The samples ship tomorrow morning.'],
@@ -21,7 +24,11 @@ const TRANSLATIONS: Record<string, [sourceLanguage: string, text: string]> = {
 };
 
 /** Fills the server's cache, so that the sample chats show real sentences instead of the fake translator's output. */
-export async function seedTranslations({ server, clients: { maya } }: SeedContext): Promise<void> {
+export async function seedTranslations({ server, clients: { maya, lucia } }: SeedContext): Promise<void> {
+  for (const conversationId of [await openDirectConversation(maya, lucia), GROUP_IDS.launchTeam]) {
+    await updateSettings(maya, conversationId, { autoTranslates: true });
+  }
+
   const conversations = await maya.listConversations();
   const snapshots = await Promise.all(conversations.map((conversation) => maya.catchUp(conversation.id)));
   for (const message of snapshots.flatMap((snapshot) => snapshot.messages)) {

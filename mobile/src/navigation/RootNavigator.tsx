@@ -13,10 +13,12 @@ import { useTheme } from '@/theme/theme';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 import { CallLayer } from '@/components/calls/CallLayer';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
+  const direction = useLayoutDirection();
   const { adapters, sessionManager, signedOutQueryClient } = useAppServices();
   const state = useStore(sessionManager.store);
 
@@ -48,7 +50,7 @@ export function RootNavigator(): ReactNode {
     // The key discards every screen and sheet of the previous session.
     <SessionContext key={session?.credentials.deviceId} value={session}>
       <QueryClientProvider client={session?.queryClient ?? signedOutQueryClient}>
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <NavigationContainer theme={navigationTheme} direction={direction} documentTitle={{ enabled: false }}>
           {session ? <CallLayer>{screens}</CallLayer> : screens}
         </NavigationContainer>
       </QueryClientProvider>

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useBadgeCount } from '@/hooks/chats/useChatList';
 import { usePendingRequestCount } from '@/hooks/contacts/useFriendRequests';
 
@@ -59,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 weight={isSelected ? 'medium' : 'regular'}
                 color={isSelected ? 'link' : 'text-secondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {label}
               </Text>

@@ -12,6 +12,7 @@ import { PrivacyScreen } from '@/screens/me/PrivacyScreen';
 import { StorageScreen } from '@/screens/me/StorageScreen';
 
 import { Stack } from './Stack';
+import { AppLanguageScreen } from '@/screens/me/AppLanguageScreen';
 
 /** The screens behind the Me tab. A navigator accepts only Screen and Group elements, so this is not a component. */
 export const ME_SCREENS = (
@@ -21,6 +22,7 @@ export const ME_SCREENS = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="EnterAccountCode" component={EnterAccountCodeScreen} />
+    <Stack.Screen name="AppLanguage" component={AppLanguageScreen} />
     <Stack.Screen name="Language" component={LanguageScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -63,6 +63,7 @@ export type StackParams = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
   EnterAccountCode: { intent: AccountCodeIntent };
+  AppLanguage: undefined;
   Language: undefined;
   NotificationSettings: undefined;
   Privacy: undefined;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useAppearance } from '@/hooks/account/useAppearance';
 import type { AppearanceMode } from '@/services/appearance';
 
@@ -32,10 +32,16 @@ export function AppearanceOption({ mode }: { mode: AppearanceMode }): ReactNode 
           )}
         </View>
       </View>
-      <Text variant="preview" weight="medium" color={isSelected ? 'link' : 'text-primary'} className="text-center">
+      <Text
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        variant="preview"
+        weight="medium"
+        color={isSelected ? 'link' : 'text-primary'}
+        className="text-center"
+      >
         {t(`me.appearance.${mode}`)}
       </Text>
-      {isSelected ? <Icon name="check-circle" color="link" /> : <Icon name="radio-button-unchecked" />}
+      <SelectionMark type="radio" isSelected={isSelected} />
     </Pressable>
   );
 }

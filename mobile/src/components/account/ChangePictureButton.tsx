@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CameraDeniedDialog } from '@/components/photos/CameraDeniedDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/Menu';
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Spinner } from '@/components/ui/Spinner';
 import { useProfilePicture, type ProfilePictureKind } from '@/hooks/account/useProfileUpdate';
-import { useTheme } from '@/theme/theme';
 
 interface ChangePictureButtonProps {
   kind: ProfilePictureKind;
@@ -16,7 +16,6 @@ interface ChangePictureButtonProps {
 
 export function ChangePictureButton({ kind, hasPicture }: ChangePictureButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { picker, removePicture, isSaving } = useProfilePicture(kind);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const label = t(`account.picture.${kind}`);
@@ -26,14 +25,14 @@ export function ChangePictureButton({ kind, hasPicture }: ChangePictureButtonPro
     { icon: 'photo-camera', label: t('photos.takePhoto'), onPress: () => picker.pickPhotos('camera') },
   ];
   if (hasPicture) {
-    items.push({ icon: 'delete', label: t('photos.removePhoto'), isDestructive: true, onPress: removePicture });
+    items.push({ icon: 'delete-outline', label: t('photos.removePhoto'), isDestructive: true, onPress: removePicture });
   }
 
   return (
     <>
       {isSaving ? (
         <View className="m-0.5 size-10 items-center justify-center rounded-full bg-primary">
-          <ActivityIndicator aria-label={t('account.picture.saving')} color={colors.white} />
+          <Spinner aria-label={t('account.picture.saving')} color="white" />
         </View>
       ) : (
         <IconButton

@@ -2,8 +2,8 @@ import { DISPLAY_NAME_MAX_LENGTH } from '@tern/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog } from '@/components/contacts/NameDialog';
 import { CardRow } from '@/components/ui/CardRow';
+import { NameDialog } from '@/components/ui/NameDialog';
 import { useProfileUpdate } from '@/hooks/account/useProfileUpdate';
 
 export function DisplayNameRow({ displayName }: { displayName: string }): ReactNode {

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { LANGUAGE_TAGS, NATIVE_LANGUAGE_NAMES, type LanguageTag } from '@/utils/languages';
 
 interface LanguageOptionsProps {
@@ -18,19 +17,12 @@ export function LanguageOptions({ selectedTag, onSelect }: LanguageOptionsProps)
   return (
     <View role="radiogroup">
       {orderedTags.map((tag) => (
-        <ListRow
+        <OptionRow
+          type="radio"
           key={tag}
-          role="radio"
-          aria-checked={tag === selectedTag}
           title={NATIVE_LANGUAGE_NAMES[tag]}
           subtitle={t(`languages.${tag}`)}
-          trailing={
-            tag === selectedTag ? (
-              <Icon name="radio-button-checked" color="link" />
-            ) : (
-              <Icon name="radio-button-unchecked" />
-            )
-          }
+          isSelected={tag === selectedTag}
           onPress={() => onSelect(tag)}
         />
       ))}

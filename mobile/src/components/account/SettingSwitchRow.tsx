@@ -1,9 +1,8 @@
 import type { AccountSettings } from '@tern/protocol';
 import type { ReactNode } from 'react';
 
-import { CardRow } from '@/components/ui/CardRow';
 import type { IconName } from '@/components/ui/Icon';
-import { Switch } from '@/components/ui/Switch';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccountSetting } from '@/hooks/account/useAccountSetting';
 import type { ColorName } from '@/theme/theme';
 
@@ -16,5 +15,5 @@ interface SettingSwitchRowProps {
 
 export function SettingSwitchRow({ name, ...rowProps }: SettingSwitchRowProps): ReactNode {
   const [value = false, setValue] = useAccountSetting(name);
-  return <CardRow {...rowProps} trailing={<Switch label={rowProps.label} value={value} onChange={setValue} />} />;
+  return <SwitchRow {...rowProps} value={value} onChange={setValue} />;
 }

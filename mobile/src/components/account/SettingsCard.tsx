@@ -9,14 +9,22 @@ import { usePhoneStorageUsage } from '@/hooks/account/useStorageUsage';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { formatFileSize } from '@/i18n/formatFileSize';
 import { findClosestLanguage, NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 
 export function SettingsCard({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { mode } = useAppearance();
+  const { language } = useAppLanguage();
   const { totalBytes } = usePhoneStorageUsage();
   return (
     <Card>
+      <CardRow
+        icon="language"
+        label={t('me.appLanguage.title')}
+        value={NATIVE_LANGUAGE_NAMES[language]}
+        onPress={() => navigation.navigate('AppLanguage')}
+      />
       <CardRow
         icon="translate"
         tileColor="tile-amber"

@@ -8,7 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 export function SettingsScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <Screen background="grouped" header={<Header title={title} />}>
-      <ScrollView contentContainerClassName="grow pb-6 pt-1">{children}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow pb-6 pt-1">
+        {children}
+      </ScrollView>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { isPhoneInput, type AddressInput, type AddressKind } from '@/hooks/auth/
 import { getCountry } from '@/utils/countries';
 
 import { CountrySheet } from './CountrySheet';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 
 interface AddressFieldProps {
   field: { value: AddressInput; onChange: (value: AddressInput) => void; ref?: TextFieldProps['ref'] };
@@ -33,12 +34,12 @@ export function AddressField({
   const supportedKind = useCapabilities()?.sms ? 'phoneOrEmail' : 'email';
   const addressKind = kind ?? supportedKind;
   const isPhone = addressKind === 'phone' || (addressKind === 'phoneOrEmail' && isPhoneInput(value));
-  const country = getCountry(value.country);
+  const country = getCountry(value.country, useAppLanguage().language);
 
   const countryButton = (
     <Pressable
       role="button"
-      aria-label={t('auth.country.change', { name: country.name })}
+      aria-label={t('auth.country.change', { name: `${country.name} ${country.callingCode}` })}
       onPress={() => setIsPickingCountry(true)}
       className="-me-2 min-h-11 flex-row items-center active:opacity-60"
     >

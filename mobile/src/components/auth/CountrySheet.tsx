@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { listCountries, type Country } from '@/utils/countries';
 import { matchesQuery } from '@/utils/text';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 
 interface CountrySheetProps {
   onSelect: (code: Country['code']) => void;
@@ -18,7 +19,8 @@ interface CountrySheetProps {
 
 export function CountrySheet({ onSelect, onClose }: CountrySheetProps): ReactNode {
   const { t } = useTranslation();
-  const [countries] = useState(listCountries);
+  const { language } = useAppLanguage();
+  const countries = useMemo(() => listCountries(language), [language]);
   const [query, setQuery] = useState('');
   const matches = countries.filter(({ name, callingCode }) => matchesQuery(`${name} ${callingCode}`, query));
 

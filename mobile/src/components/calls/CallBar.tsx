@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useCalls } from '@/hooks/calls/useCallState';
 import { useCallTitle } from '@/hooks/calls/useCallText';
 import type { CurrentCall } from '@/stores/callStore';
@@ -29,23 +28,33 @@ export function CallBar({ current }: { current: CurrentCall }): ReactNode {
       <StatusBar style="light" />
       <View className="w-full max-w-content flex-row self-center pe-1.5" style={{ height: CALL_BAR_HEIGHT }}>
         <Pressable
-          role="button"
-          aria-label={t('calls.restore')}
+          accessible={false}
           onPress={() => setMinimized(false)}
-          className="flex-1 flex-row items-center gap-2.5 px-4 active:opacity-70"
+          className="flex-1 flex-row items-center gap-2.5 pe-4 ps-1.5 active:opacity-70"
         >
-          <Icon name={current.isMuted ? 'mic-off' : 'call'} size={20} color="white" />
+          <IconButton
+            icon={current.isMuted ? 'mic-off' : 'call'}
+            size={20}
+            color="white"
+            label={t('calls.restore')}
+            onPress={() => setMinimized(false)}
+          />
           <Text
             variant="callout"
             weight="bold"
             color="white"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            className="shrink"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="-ms-2.5 shrink"
           >
             {title}
           </Text>
-          <CallStatusText variant="callout" color="white" maxFontSizeMultiplier={1.4} className="shrink-0" />
+          <CallStatusText
+            variant="callout"
+            color="white"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="shrink-0"
+          />
         </Pressable>
         {!current.endReason && <IconButton icon="call-end" color="white" label={t('calls.end')} onPress={hangUp} />}
       </View>

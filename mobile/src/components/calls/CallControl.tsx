@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 
 const BACKGROUND_CLASSES = { neutral: 'bg-white/20', accept: 'bg-call-accept', end: 'bg-call-end' };
 
@@ -46,7 +46,7 @@ export function CallControl({
           color="white"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {label}
         </Text>

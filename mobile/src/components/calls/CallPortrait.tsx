@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { GroupAvatar } from '@/components/groups/GroupAvatar';
 import { Avatar } from '@/components/ui/Avatar';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { usePulse } from '@/hooks/app/usePulse';
 import { useCallTitle } from '@/hooks/calls/useCallText';
 import { useConversation } from '@/hooks/conversation/useConversation';
@@ -58,7 +58,7 @@ export function CallPortrait({
         weight="bold"
         color="white"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         className="mb-1 mt-4 text-center"
       >
         {title}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useCalls } from '@/hooks/calls/useCallState';
 
@@ -27,7 +27,14 @@ export function CallTopBar({ title }: { title?: string }): ReactNode {
       </View>
       {title !== undefined && (
         <View className="min-h-11 shrink flex-row items-center gap-2.5 rounded-full bg-call-panel/70 px-4">
-          <Text role="heading" weight="bold" color="white" numberOfLines={1} className="shrink">
+          <Text
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            role="heading"
+            weight="bold"
+            color="white"
+            numberOfLines={1}
+            className="shrink"
+          >
             {title}
           </Text>
           <CallStatusText className="shrink-0" />

@@ -5,14 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PickerFooter } from '@/components/groups/PickerFooter';
 import { SelectionTray } from '@/components/groups/SelectionTray';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { NoResults } from '@/components/ui/NoResults';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { PickerFooter } from '@/components/ui/PickerFooter';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/hooks/app/useToast';
@@ -63,12 +62,12 @@ export function CalleePicker({ candidates, media, onSubmit }: CalleePickerProps)
         data={matches}
         keyExtractor={(user) => user.id}
         renderItem={({ item: user }) => (
-          <ListRow
-            role="checkbox"
-            aria-checked={calleeIds.includes(user.id)}
+          <OptionRow
+            type="checkbox"
+            isSelected={calleeIds.includes(user.id)}
             leading={<Avatar user={user} size={44} />}
             title={getUserName(user)}
-            trailing={<CheckMark isChecked={calleeIds.includes(user.id)} />}
+
             onPress={() => toggleCallee(user)}
           />
         )}

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowDrag } from '@/hooks/calls/useWindowDrag';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 const EDGE_MARGIN = 12;
 // Clears a header, or the call's top bar.
@@ -18,6 +19,8 @@ interface DraggableWindowProps extends PropsWithChildren {
   initialEdge: 'top' | 'bottom';
   /** The height kept clear above the safe area or the keyboard. */
   bottomMargin: number;
+  /** Drawn over `children`, outside the button so that a screen reader reaches them. */
+  badges?: ReactNode;
   onPress: () => void;
 }
 
@@ -27,13 +30,14 @@ export function DraggableWindow({
   size,
   initialEdge,
   bottomMargin,
+  badges,
   onPress,
   children,
 }: DraggableWindowProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const drag = useWindowDrag(size, { x: I18nManager.getConstants().isRTL ? -1 : 1, y: initialEdge === 'top' ? -1 : 1 });
+  const drag = useWindowDrag(size, { x: useLayoutDirection() === 'rtl' ? -1 : 1, y: initialEdge === 'top' ? -1 : 1 });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(() => onPress());
@@ -51,18 +55,21 @@ export function DraggableWindow({
       }}
     >
       <GestureDetector gesture={Gesture.Race(drag.gesture, tap)}>
-        <Animated.View
-          accessible
-          role="button"
-          aria-label={label}
-          accessibilityActions={[{ name: 'activate' }, { name: 'move', label: t('calls.moveWindow') }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'move' ? drag.moveToNextCorner() : onPress()
-          }
-          style={[size, drag.style]}
-        >
-          <View className="flex-1 rounded-2xl bg-call-tile shadow-xl shadow-black/40">
+        <Animated.View style={[size, drag.style]}>
+          <View
+            accessible
+            role="button"
+            aria-label={label}
+            accessibilityActions={[{ name: 'activate' }, { name: 'move', label: t('calls.moveWindow') }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'move' ? drag.moveToNextCorner() : onPress()
+            }
+            className="flex-1 rounded-2xl bg-call-tile shadow-xl shadow-black/40"
+          >
             <View className="flex-1 overflow-hidden rounded-2xl">{children}</View>
+          </View>
+          <View pointerEvents="none" className="absolute inset-0">
+            {badges}
           </View>
         </Animated.View>
       </GestureDetector>

@@ -21,15 +21,8 @@ export function FloatingCallWindow({ current }: { current: CurrentCall }): React
   const { setMinimized } = useCalls();
   const { ownTile, joinedTiles } = useCallTiles(current);
   const tile = joinedTiles.find(({ isLastSpeaker }) => isLastSpeaker) ?? joinedTiles[0] ?? ownTile;
-  return (
-    <DraggableWindow
-      label={t('calls.restore')}
-      size={WINDOW_SIZE}
-      initialEdge="bottom"
-      bottomMargin={BOTTOM_MARGIN}
-      onPress={() => setMinimized(false)}
-    >
-      <TilePicture tile={tile} isOnTop />
+  const badges = (
+    <>
       <View className="m-1.5 flex-row">
         <View className="shrink rounded-full bg-call-panel/70 px-2 py-px">
           <CallStatusText variant="caption" color="white" maxFontSizeMultiplier={1.2} />
@@ -40,6 +33,19 @@ export function FloatingCallWindow({ current }: { current: CurrentCall }): React
           <Icon name="mic-off" size={14} color="call-muted" />
         </View>
       )}
+    </>
+  );
+
+  return (
+    <DraggableWindow
+      badges={badges}
+      label={t('calls.restore')}
+      size={WINDOW_SIZE}
+      initialEdge="bottom"
+      bottomMargin={BOTTOM_MARGIN}
+      onPress={() => setMinimized(false)}
+    >
+      <TilePicture tile={tile} isOnTop />
     </DraggableWindow>
   );
 }

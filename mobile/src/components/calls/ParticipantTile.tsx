@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { CallTile } from '@/hooks/calls/useCallTiles';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 
@@ -48,7 +48,13 @@ export function ParticipantTile({ tile, avatarSize, isVideoCall }: ParticipantTi
       <View className="absolute inset-x-1.5 bottom-1.5 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-call-panel/80 px-2 py-0.5">
           {isMuted && <Icon name="mic-off" size={14} color="call-muted" />}
-          <Text variant="caption" color="white" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+          <Text
+            variant="caption"
+            color="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="shrink"
+          >
             {name}
           </Text>
         </View>

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { CardNote } from '@/components/account/CardNote';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 import { useCategoryDrag } from '@/hooks/contacts/useCategoryDrag';
 import { useContacts } from '@/hooks/contacts/useContacts';
 import { moveItem } from '@/utils/moveItem';

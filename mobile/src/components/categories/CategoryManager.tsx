@@ -49,7 +49,7 @@ export function CategoryManager({ savedCategories }: { savedCategories: Category
         onPress: () => moveCategory(index, index + 1),
       },
       {
-        icon: 'delete',
+        icon: 'delete-outline',
         label: t('contacts.categories.delete'),
         isDestructive: true,
         onPress: () => setCategoryToDelete(category),

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ListRow } from '@/components/ui/ListRow';
 import { NoResults } from '@/components/ui/NoResults';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { useGetCategoryName } from '@/hooks/contacts/useCategories';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
@@ -31,13 +30,13 @@ export function CategoryMemberOptions({ contacts, selectedUserIds, onChange }: C
   function renderOption({ user, categoryId }: Contact): ReactElement {
     const isSelected = selectedUserIds.includes(user.id);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isSelected}
+      <OptionRow
+        type="checkbox"
+        isSelected={isSelected}
         leading={<Avatar user={user} size={44} />}
         title={getUserName(user)}
         subtitle={getCategoryName(categoryId)}
-        trailing={<CheckMark isChecked={isSelected} />}
+
         onPress={() => onChange(xor(selectedUserIds, [user.id]))}
       />
     );

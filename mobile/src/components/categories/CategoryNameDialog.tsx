@@ -2,7 +2,7 @@ import { CATEGORY_NAME_MAX_LENGTH } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog, type NameDialogProps } from '@/components/contacts/NameDialog';
+import { NameDialog, type NameDialogProps } from '@/components/ui/NameDialog';
 
 export function CategoryNameDialog(props: Omit<NameDialogProps, 'label' | 'maxLength'>): ReactNode {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCategories } from '@/hooks/contacts/useCategories';
 
@@ -32,12 +31,12 @@ export function CategoryPickerSheet({
       <BottomSheetScrollView>
         <View role="radiogroup">
           {options.map(({ id, name }) => (
-            <ListRow
+            <OptionRow
               key={id}
-              role="radio"
-              aria-checked={id === selectedId}
+              type="radio"
+              isSelected={id === selectedId}
               title={name}
-              trailing={id === selectedId && <Icon name="check" color="link" />}
+
               onPress={() => onSelect(id)}
             />
           ))}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssistantRow } from '@/components/groups/AssistantRow';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -32,7 +33,12 @@ export function ChatList(): ReactNode {
   return (
     <FlashList
       data={conversations.filter((conversation) => conversation.mode !== 'assistant')}
-      ListHeaderComponent={conversations.some((conversation) => conversation.group) ? AssistantRow : null}
+      ListHeaderComponent={
+        <>
+          <NotificationPrompt />
+          {conversations.some((conversation) => conversation.group) && <AssistantRow />}
+        </>
+      }
       keyExtractor={(conversation) => conversation.id}
       renderItem={({ item }) => <ChatRow conversation={item} />}
       // Otherwise a chat that moves to the top would land above the visible area.

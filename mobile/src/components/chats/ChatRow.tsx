@@ -9,6 +9,7 @@ import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { usePlayHaptic } from '@/hooks/app/usePlayHaptic';
 import { useChatRow } from '@/hooks/chats/useChatRow';
 import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
+import { useTypingUserIds } from '@/hooks/chats/useTypingUserIds';
 import { useUnreadMentionSeqs } from '@/hooks/groups/useUnreadMentionSeqs';
 
 import { ChatPreview } from './ChatPreview';
@@ -24,6 +25,8 @@ export const ChatRow = memo(function ChatRow({ conversation }: { conversation: C
   const getConversationTitle = useGetConversationTitle();
   const { message, status, draftText, unreadCount } = useChatRow(conversation);
   const hasMention = useUnreadMentionSeqs(conversation).length > 0;
+  const isTyping = useTypingUserIds(conversation.id).length > 0;
+  const showsStatus = status === 'failed' || !(isTyping || draftText);
   // The menu keeps the conversation that was pressed, even if the list reuses this row for another one.
   const [menuConversation, setMenuConversation] = useState<Conversation>();
 
@@ -48,7 +51,7 @@ export const ChatRow = memo(function ChatRow({ conversation }: { conversation: C
           {hasMention && <MentionMarker />}
           <ChatPreview conversation={conversation} message={message} draftText={draftText} />
         </View>
-        {status && <MessageStatusIcon status={status} size={18} />}
+        {status && showsStatus && <MessageStatusIcon status={status} size={18} />}
         <ChatRowMarks conversation={conversation} unreadCount={unreadCount} hasMention={hasMention} />
       </ChatRowLayout>
       {menuConversation && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
-import { Switch } from '@/components/ui/Switch';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useConversationSettings } from '@/hooks/chats/useConversationSettings';
 import { useTargetLanguage } from '@/hooks/translation/useTargetLanguage';
@@ -38,45 +38,30 @@ export function ConversationOptionRows({
         />
       </Card>
       <Card>
-        <CardRow
+        <SwitchRow
           icon="push-pin"
           tileColor="tile-cyan"
           label={t('chats.options.pin')}
-          trailing={
-            <Switch
-              label={t('chats.options.pin')}
-              value={conversation.isPinned}
-              onChange={(isPinned) => updateSettings({ isPinned })}
-            />
-          }
+          value={conversation.isPinned}
+          onChange={(isPinned) => updateSettings({ isPinned })}
         />
         {/* A group has three modes, which Group info offers itself. */}
         {conversation.type === 'direct' && (
-          <CardRow
+          <SwitchRow
             icon="notifications-off"
             tileColor="tile-rose"
             label={t('chats.options.mute')}
-            trailing={
-              <Switch
-                label={t('chats.options.mute')}
-                value={conversation.mode === 'mute'}
-                onChange={(isMuted) => updateSettings({ mode: isMuted ? 'mute' : 'notify' })}
-              />
-            }
+            value={conversation.mode === 'mute'}
+            onChange={(isMuted) => updateSettings({ mode: isMuted ? 'mute' : 'notify' })}
           />
         )}
         {canTranslate && conversation.type !== 'self' && (
-          <CardRow
+          <SwitchRow
             icon="translate"
             tileColor="tile-amber"
             label={t('translation.autoTranslate')}
-            trailing={
-              <Switch
-                label={t('translation.autoTranslate')}
-                value={conversation.autoTranslates}
-                onChange={(autoTranslates) => updateSettings({ autoTranslates })}
-              />
-            }
+            value={conversation.autoTranslates}
+            onChange={(autoTranslates) => updateSettings({ autoTranslates })}
           />
         )}
       </Card>

@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MentionPicker } from '@/components/groups/MentionPicker';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
 import { RecordButton } from '@/components/voice/RecordButton';
@@ -18,7 +19,6 @@ import { ComposerBanner } from './ComposerBanner';
 import { ComposerField } from './ComposerField';
 import { EmojiPanel } from './EmojiPanel';
 import { FormattingBar } from './FormattingBar';
-import { PanelAvoidingView } from './PanelAvoidingView';
 import { PhotoButton } from '../photos/ComposerPhotoControls';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
@@ -34,48 +34,47 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   return (
     <>
-      <PanelAvoidingView pointerEvents="box-none">
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="border-t border-border bg-header-background" style={{ paddingBottom: insets.bottom }}>
-            {conversation.group && <MentionPicker conversationId={conversation.id} composer={composer} />}
-            <ComposerBanner conversationId={conversation.id} onCancelEdit={composer.endEditing} />
-            <View className="px-4">
-              <InlineError
-                text={composer.isTooLong ? t('conversation.tooLong', { max: MESSAGE_MAX_LENGTH }) : undefined}
-              />
-            </View>
-            {hasText && <FormattingBar composer={composer} />}
-            <View pointerEvents="box-none" className="flex-row items-end px-1 py-1.5">
-              <IconButton
-                icon={panel === 'attachments' ? 'add-circle' : 'add-circle-outline'}
-                color={panel === 'attachments' ? 'link' : 'icon'}
-                size={26}
-                label={t('messages.composer.attach')}
-                isDisabled={isEditing}
-                onPress={() => (panel === 'attachments' ? closePanel() : openPanel('attachments'))}
-              />
-              <ComposerField ref={inputRef} composer={composer} onFocus={handleInputFocus}>
-                <IconButton
-                  icon={panel === 'emoji' ? 'keyboard' : 'mood'}
-                  label={t(panel === 'emoji' ? 'messages.composer.keyboard' : 'messages.composer.emoji')}
-                  onPress={() => (panel === 'emoji' ? inputRef.current?.focus() : openPanel('emoji'))}
-                />
-              </ComposerField>
-              {hasSendButton && (
-                <IconButton
-                  icon={isEditing ? 'check' : 'send'}
-                  variant="filled"
-                  label={t(isEditing ? 'messages.composer.saveEdit' : 'conversation.send')}
-                  isDisabled={!composer.canSend}
-                  onPress={composer.submitText}
-                />
-              )}
-              {!hasSendButton && <PhotoButton conversationId={conversation.id} />}
-              {!hasSendButton && <RecordButton conversationId={conversation.id} />}
-            </View>
+      {/* One view applies both offsets, because a phone delivers no touches to a view moved outside its parent. */}
+      <KeyboardStickyView offset={{ closed: Math.min(0, insets.bottom - panelHeight), opened: insets.bottom }}>
+        <BottomBar>
+          {conversation.group && <MentionPicker conversationId={conversation.id} composer={composer} />}
+          <ComposerBanner conversationId={conversation.id} onCancelEdit={composer.endEditing} />
+          <View className="px-4">
+            <InlineError
+              text={composer.isTooLong ? t('conversation.tooLong', { max: MESSAGE_MAX_LENGTH }) : undefined}
+            />
           </View>
-        </KeyboardStickyView>
-      </PanelAvoidingView>
+          {hasText && <FormattingBar composer={composer} />}
+          <View pointerEvents="box-none" className="flex-row items-end px-1 py-1.5">
+            <IconButton
+              icon={panel === 'attachments' ? 'add-circle' : 'add-circle-outline'}
+              color={panel === 'attachments' ? 'link' : 'icon'}
+              size={26}
+              label={t('messages.composer.attach')}
+              isDisabled={isEditing}
+              onPress={() => (panel === 'attachments' ? closePanel() : openPanel('attachments'))}
+            />
+            <ComposerField ref={inputRef} composer={composer} onFocus={handleInputFocus}>
+              <IconButton
+                icon={panel === 'emoji' ? 'keyboard' : 'mood'}
+                label={t(panel === 'emoji' ? 'messages.composer.keyboard' : 'messages.composer.emoji')}
+                onPress={() => (panel === 'emoji' ? inputRef.current?.focus() : openPanel('emoji'))}
+              />
+            </ComposerField>
+            {hasSendButton && (
+              <IconButton
+                icon={isEditing ? 'check' : 'send'}
+                variant="filled"
+                label={t(isEditing ? 'messages.composer.saveEdit' : 'conversation.send')}
+                isDisabled={!composer.canSend}
+                onPress={composer.submitText}
+              />
+            )}
+            {!hasSendButton && <PhotoButton conversationId={conversation.id} />}
+            {!hasSendButton && <RecordButton conversationId={conversation.id} />}
+          </View>
+        </BottomBar>
+      </KeyboardStickyView>
       {panel && (
         <View
           className="absolute inset-x-0 bottom-0 border-t border-border bg-surface"

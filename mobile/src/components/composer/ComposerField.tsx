@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import type { ComposerState } from '@/hooks/conversation/useComposer';
 import { useTheme } from '@/theme/theme';
+import { useInputAlignment } from '@/i18n/LanguageContext';
 
 interface ComposerFieldProps extends PropsWithChildren {
   ref: Ref<TextInput>;
@@ -16,6 +17,7 @@ interface ComposerFieldProps extends PropsWithChildren {
 export function ComposerField({ ref, composer, onFocus, children }: ComposerFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const alignment = useInputAlignment();
   // A selection that stays controlled during typing fights the keyboard's composing text on Android.
   const isSelectionControlled = useConversationView((view) => view.isSelectionControlled);
   return (
@@ -27,6 +29,7 @@ export function ComposerField({ ref, composer, onFocus, children }: ComposerFiel
         placeholder={t('conversation.message')}
         placeholderTextColor={colors['text-secondary']}
         keyboardAppearance={scheme}
+        style={alignment}
         multiline
         value={composer.text}
         selection={isSelectionControlled ? composer.selection : undefined}

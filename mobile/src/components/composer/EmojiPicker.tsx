@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import { without } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
 import { useTheme, type ColorName } from '@/theme/theme';
 
+import { EMOJI_CATEGORIES, EmojiCategoryTabs, type EmojiCategory } from './EmojiCategoryTabs';
+
 const KEYBOARD_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
   header: { fontSize: 13, fontWeight: '500', marginTop: 4 },
+  // EmojiCategoryTabs replaces the library's tabs, which have no labels and are only 28 points tall.
+  category: { container: { display: 'none' } },
 } as const;
 
 interface EmojiPickerProps {
@@ -19,24 +25,22 @@ interface EmojiPickerProps {
 export function EmojiPicker({ background, onSelect }: EmojiPickerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [category, setCategory] = useState<EmojiCategory>('smileys_emotion');
   return (
-    <EmojiKeyboard
-      onEmojiSelected={({ emoji }) => onSelect(emoji)}
-      categoryPosition="bottom"
-      disableSafeArea
-      translation={t('messages.emojiCategories', { returnObjects: true })}
-      styles={KEYBOARD_STYLES}
-      theme={{
-        container: colors[background],
-        header: colors['text-secondary'],
-        skinTonesContainer: colors.pill,
-        category: {
-          icon: colors.icon,
-          iconActive: colors.link,
-          container: colors[background],
-          containerActive: colors['primary-soft'],
-        },
-      }}
-    />
+    <>
+      <View className="flex-1 overflow-hidden">
+        <EmojiKeyboard
+          key={category}
+          disabledCategories={without(EMOJI_CATEGORIES, category)}
+          onEmojiSelected={({ emoji }) => onSelect(emoji)}
+          categoryPosition="bottom"
+          disableSafeArea
+          translation={t('messages.emojiCategories', { returnObjects: true })}
+          styles={KEYBOARD_STYLES}
+          theme={{ container: colors[background], header: colors['text-secondary'], skinTonesContainer: colors.pill }}
+        />
+      </View>
+      <EmojiCategoryTabs selectedCategory={category} onSelect={setCategory} />
+    </>
   );
 }

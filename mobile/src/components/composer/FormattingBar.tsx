@@ -27,7 +27,7 @@ function FormatButton({ icon, label, isActive, onPress }: FormatButtonProps): Re
     <Pressable
       role="button"
       aria-label={label}
-      aria-selected={isActive}
+      accessibilityState={{ selected: isActive }}
       onPress={onPress}
       className="size-11 items-center justify-center active:opacity-60"
     >

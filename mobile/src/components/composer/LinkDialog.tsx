@@ -1,14 +1,13 @@
 import { formatLink } from '@tern/protocol';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/ui/Button';
-import { Overlay } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
+import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { parseLinkAddress } from '@/utils/composerFormatting';
+import { useDialogKeyboard } from '@/hooks/app/useDialogKeyboard';
 
 interface LinkDialogProps {
   selectedText: string;
@@ -24,6 +23,7 @@ export function LinkDialog({ selectedText, onAdd, onClose }: LinkDialogProps): R
   const [address, setAddress] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const url = parseLinkAddress(address);
+  useDialogKeyboard();
 
   function submitLink(): void {
     setIsSubmitted(true);
@@ -34,42 +34,37 @@ export function LinkDialog({ selectedText, onAdd, onClose }: LinkDialogProps): R
   }
 
   return (
-    <Overlay className="items-center justify-center p-6" onClose={onClose}>
-      <View className="w-full max-w-[340px] gap-3 rounded-3xl bg-card p-5" style={{ marginBottom: keyboardHeight }}>
-        <Text role="heading" variant="title" weight="bold">
-          {t('messages.link.addTitle')}
-        </Text>
-        <TextField
-          label={t('messages.link.label')}
-          icon="title"
-          value={label}
-          onChangeText={setLabel}
-          autoFocus={selectedText === ''}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => addressRef.current?.focus()}
-        />
-        <TextField
-          ref={addressRef}
-          label={t('messages.link.address')}
-          icon="link"
-          value={address}
-          onChangeText={setAddress}
-          error={isSubmitted && !url ? t('messages.link.invalid') : undefined}
-          autoFocus={selectedText !== ''}
-          inputMode="url"
-          autoComplete="url"
-          textContentType="URL"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-          onSubmitEditing={submitLink}
-        />
-        <View className="mt-1 flex-row flex-wrap gap-2.5">
-          <Button label={t('common.cancel')} variant="neutral" onPress={onClose} className="grow" />
-          <Button label={t('messages.link.add')} onPress={submitLink} className="grow" />
-        </View>
-      </View>
-    </Overlay>
+    <Dialog
+      title={t('messages.link.addTitle')}
+      confirmButton={{ label: t('messages.link.add'), onPress: submitLink }}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('messages.link.label')}
+        icon="title"
+        value={label}
+        onChangeText={setLabel}
+        autoFocus={selectedText === ''}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => addressRef.current?.focus()}
+      />
+      <TextField
+        ref={addressRef}
+        label={t('messages.link.address')}
+        icon="link"
+        value={address}
+        onChangeText={setAddress}
+        error={isSubmitted && !url ? t('messages.link.invalid') : undefined}
+        autoFocus={selectedText !== ''}
+        inputMode="url"
+        autoComplete="url"
+        textContentType="URL"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitLink}
+      />
+    </Dialog>
   );
 }

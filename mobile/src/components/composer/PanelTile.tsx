@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { ColorName } from '@/theme/theme';
 
 /** The props of a child of `AttachmentPanel`. `closePanel` unmounts it, together with any dialog that it shows. */
@@ -24,7 +24,7 @@ export function PanelTile({ icon, color, label, onPress }: PanelTileProps): Reac
   return (
     <Pressable role="button" onPress={onPress} className="w-1/3 items-center gap-2 px-1 py-2.5 active:opacity-60">
       <IconTile icon={icon} color={color} size={56} isRound />
-      <Text variant="subtitle" className="text-center">
+      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="subtitle" className="text-center">
         {label}
       </Text>
     </Pressable>

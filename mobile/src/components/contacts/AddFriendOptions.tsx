@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardNote } from '@/components/account/CardNote';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 import { CardRow } from '@/components/ui/CardRow';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Icon } from '@/components/ui/Icon';

@@ -2,8 +2,8 @@ import type { UserProfile } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
@@ -15,7 +15,6 @@ import { RelationStatus } from './RelationStatus';
 export function DirectChatNotice({ peer }: { peer: UserProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const relation = useRelation(peer.id);
 
   function renderContent(): ReactNode {
@@ -42,8 +41,8 @@ export function DirectChatNotice({ peer }: { peer: UserProfile }): ReactNode {
   }
 
   return (
-    <View className="border-t border-border bg-header-background" style={{ paddingBottom: insets.bottom }}>
+    <BottomBar>
       <View className="min-h-14 justify-center px-4 py-2">{renderContent()}</View>
-    </View>
+    </BottomBar>
   );
 }

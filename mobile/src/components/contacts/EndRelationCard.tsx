@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { DestructiveRow } from '@/components/ui/DestructiveRow';
 import { useIsBlocked, useSetBlocked } from '@/hooks/contacts/useBlocks';
 import { useRemoveFriend } from '@/hooks/contacts/useContactMutations';
 import { useContact } from '@/hooks/contacts/useContacts';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
-
-import { DestructiveRow } from './DestructiveRow';
 
 /** Remove friend and Block, as far as they apply. */
 export function EndRelationCard({ user }: { user: UserProfile }): ReactNode {

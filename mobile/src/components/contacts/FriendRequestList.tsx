@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Text } from '@/components/ui/Text';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useFriendRequests } from '@/hooks/contacts/useFriendRequests';
 
@@ -40,11 +40,7 @@ export function FriendRequestList({ direction }: Pick<FriendRequest, 'direction'
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <>
-          {index === pendingRequests.length && (
-            <Text role="heading" variant="subtitle" weight="medium" color="text-secondary" className="px-4 pb-1 pt-4">
-              {t('contacts.requests.earlier')}
-            </Text>
-          )}
+          {index === pendingRequests.length && <SectionTitle title={t('contacts.requests.earlier')} />}
           <FriendRequestRow request={item} />
         </>
       )}

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardRow } from '@/components/ui/CardRow';
+import { NameDialog } from '@/components/ui/NameDialog';
 import { useUpdateContact } from '@/hooks/contacts/useContactMutations';
-
-import { NameDialog } from './NameDialog';
 
 export function NicknameRow({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 
 interface ProfileActionButtonProps {
   icon: IconName;
@@ -19,7 +19,13 @@ export function ProfileActionButton({ icon, label, onPress }: ProfileActionButto
       className="min-h-16 flex-1 items-center justify-center gap-0.5 rounded-2xl bg-card px-1 py-2 active:opacity-70"
     >
       <Icon name={icon} color="link" />
-      <Text variant="subtitle" weight="medium" color="link" className="text-center">
+      <Text
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        variant="subtitle"
+        weight="medium"
+        color="link"
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

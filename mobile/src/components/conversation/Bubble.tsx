@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 
 import { SenderName } from '@/components/groups/SenderName';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
@@ -8,17 +8,29 @@ import { MessageOrigin } from './MessageOrigin';
 
 const OUTGOING_CLASSES = 'border-bubble-outgoing-border bg-bubble-outgoing';
 const INCOMING_CLASSES = 'border-bubble-incoming-border bg-bubble-incoming';
+const CORNER_RADIUS = 18;
+const JOINED_CORNER_RADIUS = 6;
+// Android reads the two halves of a logical corner's name in reverse order, so classes cannot express these.
+const TOP_END_RADIUS = Platform.OS === 'android' ? 'borderEndStartRadius' : 'borderStartEndRadius';
+const BOTTOM_START_RADIUS = Platform.OS === 'android' ? 'borderStartEndRadius' : 'borderEndStartRadius';
 
-export function getCornerClasses({ status, isRunStart, isRunEnd }: MessageItem): string {
-  if (status) {
-    return `rounded-[18px] ${isRunStart ? '' : 'rounded-se-md'} ${isRunEnd ? '' : 'rounded-ee-md'}`;
-  }
-  return `rounded-[18px] ${isRunStart ? '' : 'rounded-ss-md'} ${isRunEnd ? '' : 'rounded-es-md'}`;
+export function getCornerStyle({ status, isRunStart, isRunEnd }: MessageItem): ViewStyle {
+  const topRadius = isRunStart ? CORNER_RADIUS : JOINED_CORNER_RADIUS;
+  const bottomRadius = isRunEnd ? CORNER_RADIUS : JOINED_CORNER_RADIUS;
+  return {
+    borderStartStartRadius: status ? CORNER_RADIUS : topRadius,
+    [BOTTOM_START_RADIUS]: status ? CORNER_RADIUS : bottomRadius,
+    [TOP_END_RADIUS]: status ? topRadius : CORNER_RADIUS,
+    borderEndEndRadius: status ? bottomRadius : CORNER_RADIUS,
+  };
 }
 
 export function Bubble({ item, children }: PropsWithChildren<{ item: MessageItem }>): ReactNode {
   return (
-    <View className={`border px-3 py-2 ${item.status ? OUTGOING_CLASSES : INCOMING_CLASSES} ${getCornerClasses(item)}`}>
+    <View
+      className={`border px-3 py-2 ${item.status ? OUTGOING_CLASSES : INCOMING_CLASSES}`}
+      style={getCornerStyle(item)}
+    >
       <SenderName item={item} />
       <MessageOrigin item={item} />
       {children}

@@ -9,9 +9,8 @@ import { SavedMessagesAvatar } from '@/components/account/SavedMessagesAvatar';
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ListRow } from '@/components/ui/ListRow';
 import { NoResults } from '@/components/ui/NoResults';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useForward, useForwardTargets, type ForwardTarget } from '@/hooks/conversation/useForward';
@@ -49,12 +48,12 @@ export function ForwardSheet({ contents, onClose }: ForwardSheetProps): ReactNod
   function renderTarget({ item: target }: ListRenderItemInfo<ForwardTarget>): ReactElement {
     const isSelected = selectedIds.includes(target.id);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isSelected}
+      <OptionRow
+        type="checkbox"
+        isSelected={isSelected}
         leading={<TargetAvatar target={target} />}
         title={target.title}
-        trailing={<CheckMark isChecked={isSelected} />}
+
         onPress={() => setSelectedIds(xor(selectedIds, [target.id]))}
       />
     );

@@ -12,14 +12,18 @@ interface JumpButtonProps extends PropsWithChildren {
 /** A round button over the message list. `children` are its badge. */
 export function JumpButton({ icon, label, onPress, children }: JumpButtonProps): ReactNode {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="size-11 items-center justify-center rounded-full border border-border bg-card shadow active:opacity-70"
-    >
-      <Icon name={icon} />
-      <View className="absolute -top-3">{children}</View>
-    </Pressable>
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={onPress}
+        className="size-11 items-center justify-center rounded-full border border-border bg-card shadow active:opacity-70"
+      >
+        <Icon name={icon} />
+      </Pressable>
+      <View pointerEvents="none" className="absolute inset-x-0 -top-3 items-center">
+        {children}
+      </View>
+    </View>
   );
 }

@@ -7,9 +7,8 @@ import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticePill } from '@/components/groups/NoticePill';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { useGetConversationTitle } from '@/hooks/chats/useConversationTitle';
 import type { TimelineItem } from '@/hooks/conversation/buildTimelineItems';
+import { useConversationViewStore } from '@/hooks/conversation/conversationView';
 import { useDisplayedHistory } from '@/hooks/conversation/useDisplayedHistory';
 import { useJumpToMessage } from '@/hooks/conversation/useJumpToMessage';
 import { useMarkVisibleRead } from '@/hooks/conversation/useMarkVisibleRead';
@@ -17,6 +16,7 @@ import { useRefreshSelectedItem } from '@/hooks/conversation/useRefreshSelectedI
 import { FOLLOW_THRESHOLD, useScrollToLatest } from '@/hooks/conversation/useScrollToLatest';
 import { useTimelineItems } from '@/hooks/conversation/useTimelineItems';
 
+import { ConversationIntro } from './ConversationIntro';
 import { DatePill } from './DatePill';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
@@ -52,7 +52,7 @@ function renderItem({ item }: ListRenderItemInfo<TimelineItem>): ReactElement {
 
 export function MessageList({ conversation, timeline }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const getConversationTitle = useGetConversationTitle();
+  const viewStore = useConversationViewStore();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const displayedHistory = useDisplayedHistory(conversation.id, timeline);
   const { history, anchorSeq, isJumpPending, hasNewerMessages, hasFailed, loadOlderMessages } = displayedHistory;
@@ -69,8 +69,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   useRefreshSelectedItem(items);
 
   if (items.length === 0) {
-    const description = t('conversation.empty.description', { name: getConversationTitle(conversation) });
-    return <EmptyState icon="waving-hand" title={t('conversation.empty.title')} description={description} />;
+    return <ConversationIntro conversation={conversation} />;
   }
   return (
     <>
@@ -93,6 +92,8 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         onEndReachedThreshold={1}
         onLayout={handleLayout}
         onScroll={handleScroll}
+        // An open composer panel shifts the list's top out of view, so scrolling closes it.
+        onScrollEndDrag={() => viewStore.setState({ panel: null })}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={handleViewableItems}
         keyboardDismissMode="interactive"
@@ -104,7 +105,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
             onRetry={loadOlderMessages}
           />
         }
-        ListFooterComponent={<TypingIndicator conversationId={conversation.id} onAppear={followEnd} />}
+        ListFooterComponent={<TypingIndicator conversation={conversation} onAppear={followEnd} />}
       />
       {isJumpPending && (
         <View pointerEvents="none" className="absolute inset-x-0 top-2">

@@ -35,6 +35,6 @@ export function MessageMeta({ item, color }: { item: MessageItem; color?: ColorN
 
 /** Blank inline text that reserves the width of `MessageMeta` at the end of a paragraph's last line. */
 export function MessageMetaSpacer({ item }: { item: MessageItem }): ReactNode {
-  const spaceCount = useMetaText(item).length + (item.status ? 5 : 1);
+  const spaceCount = useMetaText(item).length + (item.status && item.status !== 'failed' ? 4 : 1);
   return <Text variant="inherit" className="text-[11px]">{` ${DIGIT_WIDE_SPACE.repeat(spaceCount)}`}</Text>;
 }

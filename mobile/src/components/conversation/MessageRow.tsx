@@ -45,6 +45,7 @@ function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
               role="button"
               aria-label={t('messages.menu.title')}
               accessibilityActions={[{ name: 'activate' }, ...replyActions]}
+              onAccessibilityTap={openMenu}
               onAccessibilityAction={({ nativeEvent }) =>
                 nativeEvent.actionName === 'reply' ? startReply?.() : openMenu()
               }

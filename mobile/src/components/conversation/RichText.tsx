@@ -79,7 +79,7 @@ function createRenderRules(onLinkPress: (url: string, label: string) => void): R
 }
 
 /** A paragraph with formatting, links and mentions, in the direction of its own text. `children` follow inline. */
-export function RichText({ message: { kind, body }, style, children, ...textProps }: RichTextProps): ReactNode {
+export function RichText({ message: { kind, body }, children, ...textProps }: RichTextProps): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [unconfirmedUrl, setUnconfirmedUrl] = useState<string>();
@@ -92,7 +92,7 @@ export function RichText({ message: { kind, body }, style, children, ...textProp
   const rootNode: SyntaxNode = { type: 'body', key: 'body', children: spans.map(buildSyntaxNode) };
   return (
     <>
-      <Text style={[{ writingDirection }, style]} {...textProps}>
+      <Text writingDirection={writingDirection} {...textProps}>
         {new AstRenderer(rules, {}).renderNode(rootNode, [])}
         {children}
       </Text>

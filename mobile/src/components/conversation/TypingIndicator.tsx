@@ -1,14 +1,17 @@
+import type { Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { usePulse } from '@/hooks/app/usePulse';
 import { useTypingUserIds } from '@/hooks/chats/useTypingUserIds';
+import { useUserProfile } from '@/hooks/contacts/useUserProfile';
 
 const DOT_DELAYS_MS = [0, 160, 320];
 
 interface TypingIndicatorProps {
-  conversationId: string;
+  conversation: Conversation;
   onAppear: () => void;
 }
 
@@ -26,19 +29,20 @@ function TypingDot({ delayMs }: { delayMs: number }): ReactNode {
 }
 
 /** Hidden from screen readers, which get "typing…" from the header. */
-export function TypingIndicator({ conversationId, onAppear }: TypingIndicatorProps): ReactNode {
-  if (useTypingUserIds(conversationId).length === 0) {
+export function TypingIndicator({ conversation, onAppear }: TypingIndicatorProps): ReactNode {
+  const [userId] = useTypingUserIds(conversation.id);
+  const user = useUserProfile(userId);
+  if (userId === undefined) {
     return null;
   }
   return (
-    <View
-      aria-hidden
-      onLayout={onAppear}
-      className="mx-3 mb-2.5 h-9 flex-row items-center gap-1 self-start rounded-[18px] border border-bubble-incoming-border bg-bubble-incoming px-3.5"
-    >
-      {DOT_DELAYS_MS.map((delayMs) => (
-        <TypingDot key={delayMs} delayMs={delayMs} />
-      ))}
+    <View aria-hidden onLayout={onAppear} className="mx-3 mb-2.5 flex-row items-end">
+      {conversation.group && <View className="w-10">{user && <Avatar user={user} size={32} />}</View>}
+      <View className="h-9 flex-row items-center gap-1 rounded-[18px] border border-bubble-incoming-border bg-bubble-incoming px-3.5">
+        {DOT_DELAYS_MS.map((delayMs) => (
+          <TypingDot key={delayMs} delayMs={delayMs} />
+        ))}
+      </View>
     </View>
   );
 }

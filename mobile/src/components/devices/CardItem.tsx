@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 
 interface CardItemProps extends PropsWithChildren {
   /** Shown above the first item. */
@@ -15,11 +15,7 @@ export function CardItem({ cardTitle, index, itemCount, children }: CardItemProp
   const isFirst = index === 0;
   return (
     <View className="mx-4">
-      {isFirst && (
-        <Text role="heading" variant="subtitle" weight="medium" color="text-secondary" className="mb-1.5 mt-4 px-4">
-          {cardTitle}
-        </Text>
-      )}
+      {isFirst && <SectionTitle title={cardTitle} />}
       <View className={`bg-card ${isFirst ? 'rounded-t-2xl' : ''} ${index === itemCount - 1 ? 'rounded-b-2xl' : ''}`}>
         {!isFirst && <View className="ms-[72px] h-px bg-border" />}
         {children}

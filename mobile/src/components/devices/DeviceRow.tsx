@@ -2,11 +2,11 @@ import { DEVICE_NAME_MAX_LENGTH, type Device } from '@tern/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog } from '@/components/contacts/NameDialog';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/Menu';
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { NameDialog } from '@/components/ui/NameDialog';
 import { Text } from '@/components/ui/Text';
 import { useConnectionStatus } from '@/hooks/app/useConnectionStatus';
 import { useServerNow, useTimeFormatter } from '@/hooks/app/useTime';

@@ -33,11 +33,11 @@ export function TransferMenu({ transfer, isOpen, onClose }: TransferMenuProps): 
     canRetry && { icon: 'refresh', label: t('common.retry'), onPress: retryTransfer },
     canOpen && { icon: 'open-in-new', label: t('devices.transfers.open'), onPress: openTransfer },
     canOpen && { icon: 'share', label: t('devices.transfers.share'), onPress: () => shareFile(attachment) },
-    canSave && { icon: 'save-alt', label: t('devices.transfers.save'), onPress: () => saveToGallery(attachment) },
-    isOnServer && { icon: 'forward', label: t('devices.transfers.forward'), onPress: () => setLayer('forward') },
+    canSave && { icon: 'file-download', label: t('devices.transfers.save'), onPress: () => saveToGallery(attachment) },
+    isOnServer && { icon: 'shortcut', label: t('devices.transfers.forward'), onPress: () => setLayer('forward') },
     isPendingTransfer(transfer)
       ? { icon: 'close', label: t('devices.transfers.cancel'), isDestructive: true, onPress: cancelTransfer }
-      : { icon: 'delete', label: t('common.delete'), isDestructive: true, onPress: () => setLayer('delete') },
+      : { icon: 'delete-outline', label: t('common.delete'), isDestructive: true, onPress: () => setLayer('delete') },
   ]);
 
   return (

@@ -1,9 +1,8 @@
 import type { Conversation } from '@tern/protocol';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Text } from '@/components/ui/Text';
 
 /** Renders the composer in `children`, or in a left or dissolved group, the reason that there is none. */
@@ -12,15 +11,14 @@ export function GroupChatGate({
   children,
 }: PropsWithChildren<{ conversation: Conversation }>): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   if (!group || group.status === 'active') {
     return children;
   }
   return (
-    <View className="border-t border-border bg-header-background" style={{ paddingBottom: insets.bottom }}>
+    <BottomBar>
       <Text variant="preview" color="text-secondary" className="px-4 py-[18px] text-center">
         {t(`groups.status.${group.status}`)}
       </Text>
-    </View>
+    </BottomBar>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveRow } from '@/components/contacts/DestructiveRow';
+import { DestructiveRow } from '@/components/ui/DestructiveRow';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useShowError } from '@/hooks/app/useToast';
 import { useExitGroup } from '@/hooks/groups/useGroupMutations';

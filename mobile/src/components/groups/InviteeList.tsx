@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/contacts/SectionHeader';
 import { Avatar } from '@/components/ui/Avatar';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ListRow } from '@/components/ui/ListRow';
 import { NoResults } from '@/components/ui/NoResults';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { buildContactItems, FRIENDS_SECTION_ID, type ContactItem } from '@/hooks/contacts/buildContactItems';
 import { useCategories } from '@/hooks/contacts/useCategories';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
@@ -51,12 +50,12 @@ export function InviteeList({ contacts, query, selectedUsers, onToggle }: Invite
     const { user } = item.contact;
     const isSelected = selectedUsers.some(({ id }) => id === user.id);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isSelected}
+      <OptionRow
+        type="checkbox"
+        isSelected={isSelected}
         leading={<Avatar user={user} size={44} />}
         title={getUserName(user)}
-        trailing={<CheckMark isChecked={isSelected} />}
+
         onPress={() => onToggle(user)}
       />
     );

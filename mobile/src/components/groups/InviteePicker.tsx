@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PickerFooter } from '@/components/ui/PickerFooter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
@@ -13,7 +14,6 @@ import { useShowToast } from '@/hooks/app/useToast';
 import { useContacts } from '@/hooks/contacts/useContacts';
 
 import { InviteeList } from './InviteeList';
-import { PickerFooter } from './PickerFooter';
 import { SelectionTray } from './SelectionTray';
 
 interface InviteePickerProps extends PropsWithChildren {

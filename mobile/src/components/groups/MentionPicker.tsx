@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { useOwnUserId } from '@/hooks/account/useAccount';
 import type { ComposerState } from '@/hooks/conversation/useComposer';
@@ -35,22 +35,22 @@ export function MentionPicker({ conversationId, composer }: MentionPickerProps):
     return null;
   }
   return (
-    <FlatList
-      role="list"
-      aria-label={t('groups.mentions.picker')}
-      data={matches}
-      keyExtractor={(member) => member.id}
-      renderItem={({ item }) => (
-        // The message must carry the member's own name, since a nickname is private.
-        <MemberRow
-          member={item}
-          onPress={() => composer.insertMention({ userId: item.id, name: item.displayName }, range)}
-        />
-      )}
-      keyboardShouldPersistTaps="always"
-      className="border-b border-border"
-      contentContainerClassName="-mb-px"
-      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
-    />
+    <View className="border-b border-border">
+      <FlatList
+        role="group"
+        aria-label={t('groups.mentions.picker')}
+        data={matches}
+        keyExtractor={(member) => member.id}
+        renderItem={({ item }) => (
+          // The message must carry the member's own name, since a nickname is private.
+          <MemberRow
+            member={item}
+            onPress={() => composer.insertMention({ userId: item.id, name: item.displayName }, range)}
+          />
+        )}
+        keyboardShouldPersistTaps="always"
+        style={{ maxHeight: height * MAX_HEIGHT_FRACTION, marginBottom: -1 }}
+      />
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { GROUP_NAME_MAX_LENGTH } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog } from '@/components/contacts/NameDialog';
+import { NameDialog } from '@/components/ui/NameDialog';
 import { useRenameGroup } from '@/hooks/groups/useGroupMutations';
 
 interface RenameGroupDialogProps {

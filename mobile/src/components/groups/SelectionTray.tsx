@@ -1,9 +1,9 @@
 import type { UserProfile } from '@tern/protocol';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { AvatarButton } from '@/components/ui/AvatarButton';
 import { Icon } from '@/components/ui/Icon';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 
@@ -24,17 +24,20 @@ export function SelectionTray({ users, onRemove }: SelectionTrayProps): ReactNod
       data={users}
       keyExtractor={(user) => user.id}
       renderItem={({ item: user }) => (
-        <Pressable
-          role="button"
-          aria-label={t('groups.picker.remove', { name: getUserName(user) })}
-          onPress={() => onRemove(user)}
-          className="w-14 py-1 active:opacity-70"
-        >
-          <Avatar user={user} size={44} />
-          <View className="absolute end-1.5 top-0 size-5 items-center justify-center rounded-full bg-tile-slate">
+        <View className="w-14 py-1.5">
+          <AvatarButton
+            user={user}
+            size={44}
+            label={t('groups.picker.remove', { name: getUserName(user) })}
+            onPress={() => onRemove(user)}
+          />
+          <View
+            pointerEvents="none"
+            className="absolute end-1.5 top-0 size-5 items-center justify-center rounded-full bg-tile-slate"
+          >
             <Icon name="close" size={13} color="white" />
           </View>
-        </Pressable>
+        </View>
       )}
       onContentSizeChange={() => listRef.current?.scrollToEnd()}
       showsHorizontalScrollIndicator={false}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { AvatarButton } from '@/components/ui/AvatarButton';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 import { useUserProfile } from '@/hooks/contacts/useUserProfile';
@@ -20,15 +20,12 @@ export function SenderAvatar({ item }: { item: MessageItem }): ReactNode {
   return (
     <View className="w-10 items-start">
       {sender && item.isRunEnd && (
-        <Pressable
-          role="button"
-          aria-label={getUserName(sender)}
-          hitSlop={6}
+        <AvatarButton
+          user={sender}
+          size={32}
+          label={getUserName(sender)}
           onPress={() => navigation.navigate('Profile', { userId: senderId })}
-          className="active:opacity-70"
-        >
-          <Avatar user={sender} size={32} />
-        </Pressable>
+        />
       )}
     </View>
   );

@@ -28,7 +28,7 @@ export function AttachmentImage({
       // A copy in expo-image's disk cache would outlive a recall.
       cachePolicy="memory"
       contentFit={contentFit}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />
   );

@@ -24,37 +24,35 @@ export function FileRow({ attachment, meta }: FileRowProps): ReactNode {
   const { isLocal, activeTransfer, hasDownloadFailed, label, handlePress, cancelTransfer } = useFileControl(attachment);
   const details = activeTransfer ? describeProgress(t, activeTransfer) : describeFile(t, attachment);
   return (
-    <View className="justify-center">
-      <Pressable
-        role="button"
-        aria-label={label}
-        accessibilityHint={details}
-        onPress={handlePress}
-        className="flex-row items-center gap-2.5 active:opacity-70"
-      >
-        {activeTransfer ? <View className="size-11" /> : <FileTypeTile file={attachment} />}
-        <View className="shrink grow">
-          <View className="flex-row items-center justify-between gap-3">
-            <View className="shrink">
-              <FileName fileName={attachment.fileName} />
-            </View>
-            {!isLocal && !activeTransfer && !isVideo(attachment) && (
-              <Icon name={hasDownloadFailed ? 'refresh' : 'file-download'} size={22} />
-            )}
-          </View>
-          <View className="mt-0.5 flex-row items-end justify-between gap-3">
-            <Text variant="caption" color={hasDownloadFailed ? 'danger-strong' : 'text-secondary'} className="shrink">
-              {hasDownloadFailed ? t('files.downloadFailed') : details}
-            </Text>
-            {meta}
-          </View>
-        </View>
-      </Pressable>
-      {activeTransfer && (
-        <View className="absolute start-0">
-          <TransferRing transfer={activeTransfer} variant="filled" onCancel={cancelTransfer} />
-        </View>
+    // The whole row takes a tap. For a screen reader only the tile is the button, so that the text stays readable.
+    <Pressable accessible={false} onPress={handlePress} className="flex-row items-center gap-2.5 active:opacity-70">
+      {activeTransfer ? (
+        <TransferRing transfer={activeTransfer} variant="filled" onCancel={cancelTransfer} />
+      ) : (
+        <Pressable role="button" aria-label={label} onPress={handlePress} className="active:opacity-70">
+          <FileTypeTile file={attachment} />
+        </Pressable>
       )}
-    </View>
+      <View className="shrink grow">
+        <View className="flex-row items-center justify-between gap-3">
+          <View className="shrink">
+            <FileName fileName={attachment.fileName} />
+          </View>
+          {!isLocal && !activeTransfer && !isVideo(attachment) && (
+            <Icon name={hasDownloadFailed ? 'refresh' : 'file-download'} size={22} />
+          )}
+        </View>
+        <View className="mt-0.5 flex-row flex-wrap items-end justify-end gap-x-3">
+          <Text
+            variant="caption"
+            color={hasDownloadFailed ? 'danger-strong' : 'text-secondary'}
+            className="shrink grow"
+          >
+            {hasDownloadFailed ? t('files.downloadFailed') : details}
+          </Text>
+          {meta}
+        </View>
+      </View>
+    </Pressable>
   );
 }

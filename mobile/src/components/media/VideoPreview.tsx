@@ -31,19 +31,29 @@ export function VideoPreview({ attachment }: { attachment: Attachment }): ReactN
         onPress={handlePress}
         className="absolute inset-0 items-center justify-center active:opacity-80"
       >
-        <Image source={placeholder} recyclingKey={id} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
-        <View className="absolute start-1.5 top-1.5 flex-row items-center gap-0.5 rounded-full bg-black/60 px-2 py-0.5">
-          {!isLocal && !activeTransfer && <Icon name="file-download" size={14} color="white" />}
-          <Text variant="caption" color="white">
-            {activeTransfer ? describeProgress(t, activeTransfer) : describeVideo(t, attachment)}
-          </Text>
-        </View>
+        <Image
+          source={placeholder}
+          recyclingKey={id}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+
         {!activeTransfer && (
           <View className="size-12 items-center justify-center rounded-full bg-black/50">
             <Icon name="play-arrow" size={32} color="white" />
           </View>
         )}
       </Pressable>
+      <View
+        pointerEvents="none"
+        className="absolute start-1.5 top-1.5 flex-row items-center gap-0.5 rounded-full bg-black/60 px-2 py-0.5"
+      >
+        {!isLocal && !activeTransfer && <Icon name="file-download" size={14} color="white" />}
+        <Text variant="caption" color="white">
+          {activeTransfer ? describeProgress(t, activeTransfer) : describeVideo(t, attachment)}
+        </Text>
+      </View>
       {activeTransfer && <TransferRing transfer={activeTransfer} onCancel={cancelTransfer} />}
     </View>
   );

@@ -51,7 +51,7 @@ export function ActivityRow({ activity, isUnread }: { activity: MomentActivity; 
             {t(`moments.activity.types.${type}`)}
           </Text>
           {commentText !== null && (
-            <Text variant="callout" numberOfLines={3} style={{ writingDirection: getTextDirection(commentText) }}>
+            <Text variant="callout" numberOfLines={3} writingDirection={getTextDirection(commentText)}>
               {commentText}
             </Text>
           )}

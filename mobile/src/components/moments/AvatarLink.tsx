@@ -1,9 +1,8 @@
 import type { UserProfile } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { AvatarButton } from '@/components/ui/AvatarButton';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 
@@ -13,14 +12,12 @@ export function AvatarLink({ user, size }: { user: UserProfile; size: number }):
   const navigation = useAppNavigation();
   const getUserName = useGetUserName();
   return (
-    <Pressable
+    <AvatarButton
+      user={user}
+      size={size}
       role="link"
-      aria-label={t('moments.openTimeline', { name: getUserName(user) })}
-      hitSlop={6}
+      label={t('moments.openTimeline', { name: getUserName(user) })}
       onPress={() => navigation.navigate('UserMoments', { userId: user.id }, { pop: true })}
-      className="self-start active:opacity-70"
-    >
-      <Avatar user={user} size={size} />
-    </Pressable>
+    />
   );
 }

@@ -1,15 +1,15 @@
 import { MOMENT_MAX_PHOTO_COUNT, type Attachment } from '@tern/protocol';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AttachmentImage } from '@/components/media/AttachmentImage';
 import { CameraDeniedDialog } from '@/components/photos/CameraDeniedDialog';
 import { Icon } from '@/components/ui/Icon';
 import type { MenuItem } from '@/components/ui/Menu';
-import { Text } from '@/components/ui/Text';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { PhotoPickerControl } from '@/hooks/photos/usePhotoPicker';
-import { useTheme } from '@/theme/theme';
 
 interface DraftPhotosProps {
   photos: Attachment[];
@@ -26,18 +26,23 @@ function Cell({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function AddButton({ icon, label, caption, onPress }: MenuItem & { caption: string }): ReactNode {
+function AddButton({ icon, label, onPress }: MenuItem): ReactNode {
   return (
     <Cell>
       <Pressable
         role="button"
-        aria-label={label}
+
         onPress={onPress}
         className="flex-1 items-center justify-center gap-1 active:opacity-60"
       >
         <Icon name={icon} size={28} />
-        <Text variant="caption" color="text-secondary">
-          {caption}
+        <Text
+          variant="caption"
+          color="text-secondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          className="px-1 text-center"
+        >
+          {label}
         </Text>
       </Pressable>
     </Cell>
@@ -46,7 +51,6 @@ function AddButton({ icon, label, caption, onPress }: MenuItem & { caption: stri
 
 export function DraftPhotos({ photos, picker, isEditable, onRemove }: DraftPhotosProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const canAdd = isEditable && !picker.isPicking && photos.length < MOMENT_MAX_PHOTO_COUNT;
   const countText = t('photos.position', { position: photos.length, total: MOMENT_MAX_PHOTO_COUNT });
   return (
@@ -70,14 +74,14 @@ export function DraftPhotos({ photos, picker, isEditable, onRemove }: DraftPhoto
       ))}
       {picker.isPicking && (
         <Cell>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.icon} />
+          <Spinner />
         </Cell>
       )}
       {canAdd && (
         <AddButton
           icon="add-photo-alternate"
           label={t('photos.addPhotos')}
-          caption={photos.length > 0 ? countText : t('photos.photos')}
+
           onPress={() => picker.pickPhotos('library')}
         />
       )}
@@ -85,9 +89,14 @@ export function DraftPhotos({ photos, picker, isEditable, onRemove }: DraftPhoto
         <AddButton
           icon="photo-camera"
           label={t('photos.takePhoto')}
-          caption={t('photos.camera')}
+
           onPress={() => picker.pickPhotos('camera')}
         />
+      )}
+      {photos.length > 0 && (
+        <Text variant="caption" color="text-secondary" className="w-full px-1 pt-1">
+          {countText}
+        </Text>
       )}
       <CameraDeniedDialog picker={picker} />
     </View>

@@ -7,6 +7,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import type { MomentDraftForm } from '@/hooks/moments/useMomentDraft';
 import { useTheme } from '@/theme/theme';
+import { useInputAlignment } from '@/i18n/LanguageContext';
 
 /** The counter appears only near the limit. */
 const COUNTER_MIN_LENGTH = 0.9 * MOMENT_TEXT_MAX_LENGTH;
@@ -18,6 +19,7 @@ export function DraftTextField({
 }): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const alignment = useInputAlignment();
   const length = countGraphemes(draft.text.trim());
   const max = MOMENT_TEXT_MAX_LENGTH;
   return (
@@ -27,6 +29,7 @@ export function DraftTextField({
         placeholder={t('moments.compose.placeholder')}
         placeholderTextColor={colors['text-secondary']}
         keyboardAppearance={scheme}
+        style={alignment}
         multiline
         readOnly={status !== 'editing'}
         textAlignVertical="top"

@@ -26,15 +26,13 @@ interface CountButtonProps {
 function CountButton({ icon, color, label, count, countLabel, onPress }: CountButtonProps): ReactNode {
   return (
     <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint={countLabel}
+      accessible={false}
       onPress={onPress}
-      className="min-h-11 min-w-14 flex-row items-center gap-1.5 pe-3 active:opacity-60"
+      className="-ms-3 me-2 min-w-16 flex-row items-center pe-1 active:opacity-60"
     >
-      <Icon name={icon} size={21} color={color} />
+      <IconButton icon={icon} size={21} color={color} label={label} onPress={onPress} />
       {count > 0 && (
-        <Text variant="preview" color="text-secondary">
+        <Text role="img" aria-label={countLabel} variant="preview" color="text-secondary" className="-ms-1.5">
           {count}
         </Text>
       )}

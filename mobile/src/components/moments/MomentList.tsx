@@ -78,7 +78,9 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
             </Text>
             {isOwnList && <MomentsHeaderActions variant="overlay" />}
           </View>
-          <OfflineBanner />
+          <View className="ms-4 self-start overflow-hidden rounded-full">
+            <OfflineBanner />
+          </View>
           {isFocused && <StatusBar style="light" />}
         </>
       )}

@@ -3,8 +3,8 @@ import type { Moment, MomentComment } from '@tern/protocol';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SendField } from '@/components/ui/SendField';
@@ -19,7 +19,6 @@ import { MomentCard } from './MomentCard';
 /** A post with all of its likers and comments, above the comment field. */
 export function MomentThread({ moment, isCommenting }: { moment: Moment; isCommenting: boolean }): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const getUserName = useGetUserName();
   const listRef = useRef<FlashListRef<MomentComment>>(null);
   const inputRef = useRef<TextInput>(null);
@@ -63,7 +62,7 @@ export function MomentThread({ moment, isCommenting }: { moment: Moment; isComme
         }
         ListFooterComponent={<View className="h-4" />}
       />
-      <View className="border-t border-border bg-header-background" style={{ paddingBottom: insets.bottom }}>
+      <BottomBar>
         {originalComment && (
           <View className="-mb-2 flex-row items-center gap-2 pe-1.5 ps-4">
             <Icon name="reply" size={20} color="link" />
@@ -89,7 +88,7 @@ export function MomentThread({ moment, isCommenting }: { moment: Moment; isComme
           canSend={form.canSend}
           onSend={form.sendComment}
         />
-      </View>
+      </BottomBar>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cover } from '@/components/contacts/Cover';
 import { Avatar } from '@/components/ui/Avatar';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useUserName } from '@/hooks/contacts/useUserName';
 import { useUserProfile } from '@/hooks/contacts/useUserProfile';
 
@@ -41,7 +41,7 @@ export function MomentsCover({ userId, onUserPress, children }: MomentsCoverProp
           weight="bold"
           color="white"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           className="mt-4 shrink"
         >
           {name}

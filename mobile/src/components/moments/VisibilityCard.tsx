@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
 import { Icon } from '@/components/ui/Icon';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
@@ -36,12 +37,7 @@ function VisibilityOption({ form, visibility }: FormProps & { visibility: Moment
         icon={icon}
         tileColor={color}
         label={t(`moments.visibility.${visibility}`)}
-        trailing={
-          <Icon
-            name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-            color={isSelected ? 'link' : 'icon'}
-          />
-        }
+        trailing={<SelectionMark type="radio" isSelected={isSelected} />}
       />
     </Pressable>
   );

@@ -15,7 +15,7 @@ import { PhoneBookMatchList } from './PhoneBookMatchList';
 
 export function PhoneBookResults({ access }: { access: 'granted' | 'limited' }): ReactNode {
   const { t } = useTranslation();
-  const { matches, progress, error, runMatch, extendLimitedAccess } = usePhoneBookMatches(access);
+  const { matches, isIncomplete, progress, error, runMatch, extendLimitedAccess } = usePhoneBookMatches(access);
   const errorText = useErrorText(error);
 
   if (errorText && !matches) {
@@ -54,7 +54,7 @@ export function PhoneBookResults({ access }: { access: 'granted' | 'limited' }):
         )}
       </View>
       <View className="px-4">
-        <InlineError text={errorText} />
+        <InlineError text={errorText ?? (isIncomplete ? t('contacts.phoneBook.incomplete') : undefined)} />
       </View>
       {matches ? <PhoneBookMatchList matches={matches} /> : <Skeleton />}
     </>

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PanelTile, type AttachmentTileProps } from '@/components/composer/PanelTile';
 import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
 import { useChatPhotoPicker } from '@/hooks/photos/useChatPhotoPicker';
-import { useTheme } from '@/theme/theme';
 
 import { CameraDeniedDialog } from './CameraDeniedDialog';
 
 /** Re-encoding nine photos takes a few seconds. */
 function PickingIndicator({ className }: { className: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className={`items-center justify-center ${className}`}>
-      <ActivityIndicator aria-label={t('common.loading')} color={useTheme().colors.icon} />
+      <Spinner />
     </View>
   );
 }

@@ -16,7 +16,13 @@ export function LocalFilePreview({ file, isThumbnail = false }: { file: LocalFil
   if (!isVideo(file)) {
     const contentFit = isThumbnail ? 'cover' : 'contain';
     return (
-      <Image source={file.uri} cachePolicy="none" contentFit={contentFit} alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={file.uri}
+        cachePolicy="none"
+        contentFit={contentFit}
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
     );
   }
   if (isThumbnail) {

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 
 interface PhotoHeaderProps extends PropsWithChildren {
   title: string;
@@ -25,11 +25,24 @@ export function PhotoHeader({ title, subtitle, onClose, children }: PhotoHeaderP
       <View className="min-h-14 flex-row items-center px-1.5">
         <IconButton icon="close" color="white" label={t('common.close')} onPress={onClose} />
         <View className="flex-1 items-start px-1.5">
-          <Text role="heading" variant="heading" weight="bold" color="white" numberOfLines={1}>
+          <Text
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            role="heading"
+            variant="heading"
+            weight="bold"
+            color="white"
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {subtitle && (
-            <Text variant="subtitle" color="white" numberOfLines={1} className="opacity-80">
+            <Text
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              variant="subtitle"
+              color="white"
+              numberOfLines={1}
+              className="opacity-80"
+            >
               {subtitle}
             </Text>
           )}

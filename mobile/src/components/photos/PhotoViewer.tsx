@@ -2,18 +2,18 @@ import type { Attachment } from '@tern/protocol';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 
 import { AttachmentImage } from '@/components/media/AttachmentImage';
 import { GalleryDeniedDialog } from '@/components/media/GalleryDeniedDialog';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/Menu';
-import { Text } from '@/components/ui/Text';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useFileActions } from '@/hooks/files/useFileActions';
 import { useFileControl } from '@/hooks/files/useFileControl';
 import { usePhotoPager } from '@/hooks/photos/usePhotoPager';
-import { useTheme } from '@/theme/theme';
 import { getTextDirection } from '@/utils/text';
 
 import { PhotoFooter, PhotoHeader } from './PhotoBars';
@@ -41,7 +41,7 @@ function ActionButton({ icon, label, onPress }: MenuItem): ReactNode {
       className="min-h-16 flex-1 items-center justify-center gap-1 active:opacity-60"
     >
       <Icon name={icon} color="white" />
-      <Text variant="caption" color="white" numberOfLines={1}>
+      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="caption" color="white" numberOfLines={1}>
         {label}
       </Text>
     </Pressable>
@@ -51,12 +51,11 @@ function ActionButton({ icon, label, onPress }: MenuItem): ReactNode {
 /** Shows that the full-size photo is still loading, or offers to load it again. */
 function DownloadStatus({ photo }: { photo: Attachment }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { activeTransfer, hasDownloadFailed, handlePress } = useFileControl(photo);
   if (hasDownloadFailed) {
     return <IconButton icon="sync-problem" color="white" label={t('files.downloadFailed')} onPress={handlePress} />;
   }
-  return activeTransfer && <ActivityIndicator aria-label={t('common.loading')} color={colors.white} className="px-2" />;
+  return activeTransfer && <Spinner color="white" className="px-2" />;
 }
 
 export function PhotoViewer({
@@ -104,7 +103,11 @@ export function PhotoViewer({
           <PhotoFooter>
             {caption && (
               <ScrollView className="mt-3 max-h-24 px-4">
-                <Text color="white" style={{ writingDirection: getTextDirection(caption) }}>
+                <Text
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                  color="white"
+                  writingDirection={getTextDirection(caption)}
+                >
                   {caption}
                 </Text>
               </ScrollView>

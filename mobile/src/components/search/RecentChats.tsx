@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useChatList } from '@/hooks/chats/useChatList';
 
 import { ChatResultRow } from './ChatResultRow';
-import { SearchSectionHeading } from './SearchSectionHeading';
 
 const RECENT_CHAT_COUNT = 5;
 
@@ -20,7 +20,7 @@ export function RecentChats(): ReactNode {
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      <SearchSectionHeading title={t('search.sections.recent')} />
+      <SectionTitle title={t('search.sections.recent')} />
       {conversations.slice(0, RECENT_CHAT_COUNT).map((conversation) => (
         <ChatResultRow key={conversation.id} conversation={conversation} query="" />
       ))}

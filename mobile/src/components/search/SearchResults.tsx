@@ -1,11 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Spinner } from '@/components/ui/Spinner';
 import { TextButton } from '@/components/ui/TextButton';
 import {
   buildSearchItems,
@@ -14,18 +16,15 @@ import {
   type SectionName,
 } from '@/hooks/search/buildSearchItems';
 import { useGlobalSearch } from '@/hooks/search/useGlobalSearch';
-import { useTheme } from '@/theme/theme';
 
 import { CacheOnlyNotice } from './CacheOnlyNotice';
 import { ChatResultRow } from './ChatResultRow';
 import { ContactResultRow } from './ContactResultRow';
 import { FileHitRow } from './FileHitRow';
 import { MessageHitRow } from './MessageHitRow';
-import { SearchSectionHeading } from './SearchSectionHeading';
 
 export const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<SearchItem>>(null);
   const { sections, isLoading, isFromCache, failedSearch } = useGlobalSearch(query);
   const [expansion, setExpansion] = useState<{ query: string; names: SectionName[] }>();
@@ -41,7 +40,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   function renderItem({ item }: ListRenderItemInfo<SearchItem>): ReactElement {
     switch (item.type) {
       case 'heading':
-        return <SearchSectionHeading title={t(`search.sections.${item.section.name}`)} />;
+        return <SectionTitle title={t(`search.sections.${item.section.name}`)} />;
       case 'contact':
         return <ContactResultRow contact={item.contact} query={query} />;
       case 'chat':
@@ -81,9 +80,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
           renderItem={renderItem}
           onEndReached={sections.at(-1)?.loadMoreResults}
           ListFooterComponent={
-            <View className="h-14 justify-center">
-              {isLoading && <ActivityIndicator aria-label={t('search.searching')} color={colors.icon} />}
-            </View>
+            <View className="h-14 justify-center">{isLoading && <Spinner aria-label={t('search.searching')} />}</View>
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { AttachmentImage } from '@/components/media/AttachmentImage';
 import { FileRow } from '@/components/media/FileRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useTimeFormatter } from '@/hooks/app/useTime';
@@ -25,11 +26,7 @@ export function SharedMediaItem({ row, now }: { row: SharedMediaRow; now: number
 
   switch (row.type) {
     case 'month':
-      return (
-        <Text role="heading" variant="subtitle" weight="medium" color="text-secondary" className="px-4 pb-2 pt-3">
-          {formatMonth(message.createdAt)}
-        </Text>
-      );
+      return <SectionTitle title={formatMonth(message.createdAt)} />;
     case 'photos':
       return (
         <Pressable

@@ -28,7 +28,7 @@ export function TranslatedText({ translation, trailing, children }: TranslatedTe
     : t('translation.translated');
   return (
     <View testID="translation" className="mt-1.5 border-t border-icon/20 pt-1.5">
-      {children ?? <Text style={{ writingDirection: getTextDirection(text) }}>{text}</Text>}
+      {children ?? <Text writingDirection={getTextDirection(text)}>{text}</Text>}
       <TranslationLabel label={label} trailing={trailing} />
     </View>
   );

@@ -2,6 +2,7 @@ import type { UserProfile } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 import { AVATAR_COLORS } from '@/theme/palettes';
 import { pickByKey } from '@/utils/pickByKey';
 import { getInitials } from '@/utils/text';
@@ -17,6 +18,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ user, size = 48, isOnline = false }: AvatarProps): ReactNode {
+  const getUserName = useGetUserName();
   if (user.isDeleted) {
     return <IconTile icon="person-off" color="tile-slate" size={size} isRound />;
   }
@@ -35,7 +37,7 @@ export function Avatar({ user, size = 48, isOnline = false }: AvatarProps): Reac
             allowFontScaling={false}
             style={{ fontSize: size * 0.38 }}
           >
-            {getInitials(user.displayName)}
+            {getInitials(getUserName(user))}
           </Text>
         </View>
         {user.avatarUrl && <RemoteImage path={user.avatarUrl} />}

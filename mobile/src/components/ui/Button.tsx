@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
-
-import { useTheme } from '@/theme/theme';
+import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Spinner } from './Spinner';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'white' },
@@ -34,7 +33,6 @@ export function Button({
   isBusy = false,
   className = '',
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
   const { color, className: variantClasses } = VARIANTS[variant];
   const sizeClasses = isSmall ? 'min-h-[34px] px-4' : 'min-h-[50px] px-6';
   return (
@@ -51,11 +49,17 @@ export function Button({
       >
         <View className={`flex-row items-center gap-2 ${isBusy ? 'opacity-0' : ''}`}>
           {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
-          <Text variant={isSmall ? 'preview' : 'body'} weight="medium" color={color} className="shrink text-center">
+          <Text
+            maxFontSizeMultiplier={isSmall ? COMPACT_MAX_FONT_SCALE : 2}
+            variant={isSmall ? 'preview' : 'body'}
+            weight="medium"
+            color={color}
+            className="shrink text-center"
+          >
             {label}
           </Text>
         </View>
-        {isBusy && <ActivityIndicator aria-hidden className="absolute" color={colors[color]} />}
+        {isBusy && <Spinner aria-hidden className="absolute" color={color} />}
       </View>
     </Pressable>
   );

@@ -1,7 +1,7 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
+import { SectionTitle } from './SectionTitle';
 
 interface CardProps extends PropsWithChildren {
   title?: string;
@@ -10,12 +10,8 @@ interface CardProps extends PropsWithChildren {
 /** Draws an inset hairline between its children. */
 export function Card({ title, children }: CardProps): ReactNode {
   return (
-    <View className="mx-4 mt-3">
-      {title && (
-        <Text role="heading" variant="subtitle" weight="medium" color="text-secondary" className="mb-1.5 mt-1 px-4">
-          {title}
-        </Text>
-      )}
+    <View className={`mx-4 ${title ? '' : 'mt-3'}`}>
+      {title && <SectionTitle title={title} />}
       <View className="overflow-hidden rounded-2xl bg-card">
         {Children.map(Children.toArray(children), (child, index) => (
           <Fragment>

@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 interface CardRowProps {
   icon: IconName;
@@ -38,7 +38,13 @@ export function CardRow({
         {label}
       </Text>
       {value !== undefined && (
-        <Text variant="preview" color="text-secondary" numberOfLines={1} className="max-w-[50%]">
+        <Text
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          variant="preview"
+          color="text-secondary"
+          numberOfLines={1}
+          className="max-w-[50%]"
+        >
           {value}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 interface CodeInputProps {
   label: string;
@@ -23,13 +23,14 @@ export function CodeInput({ label, value, onChange, hasError }: CodeInputProps):
 
   return (
     <View>
-      <View aria-hidden className="flex-row gap-2">
+      {/* Digits run left to right in every language. */}
+      <View aria-hidden className="flex-row gap-2" style={{ direction: 'ltr' }}>
         {range(CODE_LENGTH).map((index) => (
           <View
             key={index}
             className={`min-h-[58px] flex-1 items-center justify-center rounded-xl border ${getBoxClasses(index)}`}
           >
-            <Text variant="headline" weight="medium" maxFontSizeMultiplier={1.4}>
+            <Text variant="headline" weight="medium" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {value[index]}
             </Text>
           </View>

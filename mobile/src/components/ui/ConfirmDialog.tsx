@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from './Button';
-import { Overlay } from './Overlay';
+import { Dialog } from './Dialog';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -25,29 +22,25 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactNode {
-  const { t } = useTranslation();
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+
   return (
-    <Overlay className="items-center justify-center p-6" onClose={onClose}>
-      <View role="alertdialog" aria-label={title} className="w-full max-w-[340px] rounded-3xl bg-card p-5">
-        <Text role="heading" variant="title" weight="bold">
-          {title}
-        </Text>
-        <Text variant="callout" color="text-secondary" className="mt-2">
-          {description}
-        </Text>
-        <View className="mt-5 flex-row flex-wrap gap-2.5">
-          <Button label={t('common.cancel')} variant="neutral" onPress={onClose} className="grow" />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => {
-              onClose();
-              onConfirm();
-            }}
-            className="grow"
-          />
-        </View>
-      </View>
-    </Overlay>
+    <Dialog
+      role="alertdialog"
+      title={title}
+      confirmButton={{
+        label: confirmLabel,
+        variant: isDestructive ? 'destructive' : 'primary',
+        onPress: handleConfirm,
+      }}
+      onClose={onClose}
+    >
+      <Text variant="callout" color="text-secondary" className="-mt-1 mb-1">
+        {description}
+      </Text>
+    </Dialog>
   );
 }

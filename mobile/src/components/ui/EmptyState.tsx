@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
       alwaysBounceVertical={false}
       contentContainerClassName="grow items-center justify-center px-10 py-8"
     >
-      <View className="size-[104px] items-center justify-center rounded-full bg-primary-soft">
+      <View className="size-[104px] items-center justify-center rounded-full bg-accent/15">
         <Icon name={icon} size={48} color="accent" />
       </View>
       <Text role="heading" variant="title" weight="bold" className="mt-5 text-center">

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 export const HEADER_HEIGHT = 56;
 
@@ -34,7 +34,7 @@ export function Header({
   return (
     <View className="z-10">
       <View
-        className="border-b border-border bg-header-background"
+        className={`border-b ${title || children ? 'border-border bg-header-background' : 'border-background bg-background'}`}
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
         <View
@@ -44,12 +44,23 @@ export function Header({
           <View className="flex-1 px-1.5">
             {children}
             {title && (
-              <Text role="heading" variant="title" weight="bold" numberOfLines={1}>
+              <Text
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                role="heading"
+                variant="title"
+                weight="bold"
+                numberOfLines={1}
+              >
                 {title}
               </Text>
             )}
             {subtitle && (
-              <Text variant="subtitle" color="text-secondary" numberOfLines={1}>
+              <Text
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                variant="subtitle"
+                color="text-secondary"
+                numberOfLines={1}
+              >
                 {subtitle}
               </Text>
             )}

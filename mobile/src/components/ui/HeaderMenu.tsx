@@ -22,7 +22,7 @@ export function HeaderMenu({ icon, label, items }: HeaderMenuProps): ReactNode {
     <>
       <IconButton icon={icon} size={26} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Overlay scrimTop={headerBottom} onClose={() => setIsOpen(false)}>
+        <Overlay label={label} scrimTop={headerBottom} onClose={() => setIsOpen(false)}>
           <View
             pointerEvents="box-none"
             className="w-full max-w-content items-end self-center px-2.5"

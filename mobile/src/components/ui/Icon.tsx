@@ -2,8 +2,25 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useTheme, type ColorName } from '@/theme/theme';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+/** Icons that point along the reading direction. Clocks, check marks and media controls are not mirrored. */
+const DIRECTIONAL_ICONS = new Set<IconName>([
+  'arrow-back',
+  'backspace',
+  'chat',
+  'chevron-right',
+  'label',
+  'logout',
+  'open-in-new',
+  'reply',
+  'send',
+  'shortcut',
+  'undo',
+]);
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {
   name: IconName;
@@ -13,5 +30,6 @@ interface IconProps {
 
 /** Decorative: the enclosing control carries the label. */
 export function Icon({ name, size = 24, color = 'icon' }: IconProps): ReactNode {
-  return <MaterialIcons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+  const style = useLayoutDirection() === 'rtl' && DIRECTIONAL_ICONS.has(name) ? MIRRORED_STYLE : undefined;
+  return <MaterialIcons aria-hidden style={style} name={name} size={size} color={useTheme().colors[color]} />;
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useConnectionStatus } from '@/hooks/app/useConnectionStatus';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
@@ -16,10 +16,10 @@ export function OfflineBanner(): ReactNode {
     <View
       role="status"
       aria-live="polite"
-      className="min-h-[30px] flex-row items-center justify-center gap-1.5 bg-banner"
+      className="min-h-[30px] flex-row items-center justify-center gap-1.5 bg-banner px-3"
     >
       <Icon name="cloud-off" size={16} color="white" />
-      <Text variant="subtitle" weight="medium" color="white">
+      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="subtitle" weight="medium" color="white">
         {t('common.offline')}
       </Text>
     </View>

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/theme';
 import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
 
 interface OverlayProps extends PropsWithChildren {
+  label: string;
   /** The distance from the top of the screen that stays undimmed. */
   scrimTop?: number;
   /** Lays out `children`. */
@@ -14,10 +15,11 @@ interface OverlayProps extends PropsWithChildren {
 }
 
 /** A modal layer that closes on a tap outside its children, and on Android's back button. */
-export function Overlay({ scrimTop = 0, className = '', onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, scrimTop = 0, className = '', onClose, children }: OverlayProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Modal
+      aria-label={label}
       // A modal would otherwise be drawn above a ringing call.
       visible={!useIsCallScreenOpen()}
       transparent

@@ -1,10 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '@/theme/theme';
-
+import { Spinner } from './Spinner';
 import { TextButton } from './TextButton';
 
 /** For a list's `onEndReached`. A running refetch is finished first, since a page appended meanwhile would cancel it. */
@@ -20,7 +19,6 @@ export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void>
 /** Ends a paged list with a spinner while more follows, or with Retry after a failure. */
 export function PagedListFooter({ query }: { query: UseInfiniteQueryResult }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (!query.hasNextPage) {
     return null;
   }
@@ -29,7 +27,7 @@ export function PagedListFooter({ query }: { query: UseInfiniteQueryResult }): R
       {query.isError && !query.isFetching ? (
         <TextButton label={t('common.loadMoreFailed')} variant="subtitle" onPress={() => void loadNextPage(query)} />
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.icon} />
+        <Spinner />
       )}
     </View>
   );

@@ -11,6 +11,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
   const percentage = Math.round(progress * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

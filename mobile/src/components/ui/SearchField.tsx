@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useInputAlignment } from '@/i18n/LanguageContext';
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField({ label, value, onChangeText, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const alignment = useInputAlignment();
   return (
     <View className="min-h-11 flex-row items-center ps-3">
       {/* The pill is 38 tall inside a touch target of 44. */}
@@ -27,6 +29,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }: Searc
         placeholder={label}
         placeholderTextColor={colors['text-secondary']}
         keyboardAppearance={scheme}
+        style={alignment}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string; icon?: IconName }[];
@@ -32,7 +32,14 @@ export function SegmentedControl<Value extends string>({
               className={`grow flex-row items-center justify-center gap-1.5 rounded-[10px] border ${isSelected ? 'border-border bg-selected-segment' : 'border-input-background'}`}
             >
               {icon && <Icon name={icon} size={18} color={color} />}
-              <Text variant="preview" weight="medium" color={color} numberOfLines={1} className="shrink">
+              <Text
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                variant="preview"
+                weight="medium"
+                color={color}
+                numberOfLines={1}
+                className="shrink"
+              >
                 {label}
               </Text>
             </View>

@@ -5,6 +5,7 @@ import { useTheme } from '@/theme/theme';
 
 import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
+import { useInputAlignment } from '@/i18n/LanguageContext';
 
 interface SendFieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'autoFocus'> {
   ref?: Ref<TextInput>;
@@ -19,6 +20,7 @@ interface SendFieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' |
 /** A rounded field that grows with its text, beside a send button. */
 export function SendField({ label, sendLabel, errorText, canSend, onSend, ...inputProps }: SendFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const alignment = useInputAlignment();
   return (
     <View className="pe-1.5 ps-3">
       <InlineError text={errorText} />
@@ -28,6 +30,7 @@ export function SendField({ label, sendLabel, errorText, canSend, onSend, ...inp
           placeholder={label}
           placeholderTextColor={colors['text-secondary']}
           keyboardAppearance={scheme}
+          style={alignment}
           multiline
           className="max-h-32 min-h-11 flex-1 rounded-[22px] bg-input-background px-4 py-[11px] text-[16px] leading-[22px] text-text-primary"
           {...inputProps}

@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -11,6 +16,9 @@ import { useTheme } from '@/theme/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// By default the library announces its parts as sliders and buttons, with English labels.
+const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   /** In points, or a percentage of the screen. A sheet with a text field needs the default, to clear the keyboard. */
@@ -20,8 +28,25 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...DECORATIVE_PROPS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      style={[style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View pointerEvents="none" className="rounded-t-[20px] bg-card" style={style} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View className="my-2.5 h-1 w-8 self-center rounded-full bg-icon/40" />;
 }
 
 /** Opens when mounted. Unmount it in `onClose`. */
@@ -50,10 +75,10 @@ export function Sheet({ title, height = '90%', isContentDraggable = true, onClos
       enableContentPanningGesture={isContentDraggable}
       topInset={insets.top}
       onDismiss={onClose}
-      accessible={false}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 20 }}
-      handleIndicatorStyle={{ backgroundColor: colors.icon, opacity: 0.4 }}
+      {...DECORATIVE_PROPS}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <View
         className="w-full max-w-content flex-1 self-center"

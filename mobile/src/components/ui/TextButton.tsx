@@ -18,7 +18,7 @@ export function TextButton({
 }: TextButtonProps): ReactNode {
   return (
     <Pressable role="button" onPress={onPress} className={`min-h-11 justify-center active:opacity-60 ${className}`}>
-      <Text variant={variant} weight="medium" color={color}>
+      <Text maxFontSizeMultiplier={1.5} variant={variant} weight="medium" color={color}>
         {label}
       </Text>
     </Pressable>

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { useInputAlignment } from '@/i18n/LanguageContext';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -27,11 +28,12 @@ function getBoxClasses(isFocused: boolean, hasError: boolean): string {
 
 export function TextField({ label, icon, leading, trailing, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const alignment = useInputAlignment();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <View
-        className={`min-h-[52px] flex-row items-center rounded-xl border pe-1 ps-3.5 ${getBoxClasses(isFocused, Boolean(error))}`}
+        className={`min-h-[52px] flex-row items-center rounded-xl border pe-1 ${(leading ?? icon) ? 'ps-3.5' : 'ps-1'} ${getBoxClasses(isFocused, Boolean(error))}`}
       >
         {leading ?? (icon && <Icon name={icon} size={20} />)}
         <TextInput
@@ -39,6 +41,7 @@ export function TextField({ label, icon, leading, trailing, hint, error, ...inpu
           placeholder={label}
           placeholderTextColor={colors['text-secondary']}
           keyboardAppearance={scheme}
+          style={alignment}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className="min-w-0 flex-1 self-stretch px-2.5 py-2 text-[16px] text-text-primary"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { usePulse } from '@/hooks/app/usePulse';
 import { useVoiceState } from '@/hooks/voice/useVoiceState';
 import { formatMediaTime } from '@/i18n/describeFile';
@@ -30,6 +31,7 @@ export function RecordingBar({ isCancelling }: { isCancelling: boolean }): React
         <View className="size-2.5 rounded-full bg-badge" />
       </Animated.View>
       <Text
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         role="timer"
         weight="medium"
         color={isCountingDown ? 'danger' : 'text-primary'}

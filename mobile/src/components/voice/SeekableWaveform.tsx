@@ -7,6 +7,7 @@ import type { VoicePlayback } from '@/hooks/voice/useVoicePlayback';
 import { formatMediaTime } from '@/i18n/describeFile';
 
 import { Waveform } from './Waveform';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 const ACCESSIBILITY_STEP_MS = 5000;
 // Less than the distance that starts a swipe to reply, so that a drag here seeks instead.
@@ -20,13 +21,18 @@ interface SeekableWaveformProps {
 export function SeekableWaveform({ levels = [], playback }: SeekableWaveformProps): ReactNode {
   const { t } = useTranslation();
   const { durationMs, positionMs = 0, playFrom } = playback;
+  const direction = useLayoutDirection();
   const [width, setWidth] = useState(1);
   const [draggedProgress, setDraggedProgress] = useState<number>();
   const progress = draggedProgress ?? positionMs / durationMs;
 
+  function getProgressAt(x: number): number {
+    return direction === 'rtl' ? 1 - x / width : x / width;
+  }
+
   function seekToTouch({ x }: { x: number }, isSuccessful: boolean): void {
     if (isSuccessful) {
-      playFrom((x / width) * durationMs);
+      playFrom(getProgressAt(x) * durationMs);
     }
   }
 
@@ -34,7 +40,7 @@ export function SeekableWaveform({ levels = [], playback }: SeekableWaveformProp
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => setDraggedProgress(x / width))
+    .onUpdate(({ x }) => setDraggedProgress(getProgressAt(x)))
     .onEnd(seekToTouch)
     .onFinalize(() => setDraggedProgress(undefined));
 
@@ -42,8 +48,12 @@ export function SeekableWaveform({ levels = [], playback }: SeekableWaveformProp
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, so VoiceOver would not offer the actions below.
+        accessibilityRole="adjustable"
         aria-label={t('files.voice.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationMs)}
+        aria-valuenow={Math.round(positionMs)}
         aria-valuetext={t('files.voice.positionValue', {
           position: formatMediaTime(positionMs),
           duration: formatMediaTime(durationMs),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useVoiceDraft } from '@/hooks/voice/useVoiceDraft';
 import { useVoicePlayback } from '@/hooks/voice/useVoicePlayback';
 import { formatMediaTime } from '@/i18n/describeFile';
@@ -35,7 +36,12 @@ export function VoiceDraftBar({ conversationId, draft }: { conversationId: strin
         <View className="me-3 flex-1">
           <SeekableWaveform levels={draft.waveform} playback={playback} />
         </View>
-        <Text variant="subtitle" color="text-secondary" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          variant="subtitle"
+          color="text-secondary"
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
           {formatMediaTime(playback.positionMs ?? playback.durationMs)}
         </Text>
       </View>

@@ -19,8 +19,7 @@ interface WaveformProps {
 function WaveformBars({ levels, activeBarCount, color = 'link' }: WaveformProps): ReactNode {
   const { colors } = useTheme();
   return (
-    // A timeline runs left to right in every language.
-    <View pointerEvents="none" className="h-6 flex-row items-center justify-between" style={{ direction: 'ltr' }}>
+    <View pointerEvents="none" className="h-6 flex-row items-center justify-between">
       {levels.map((level, index) => (
         <View
           key={index}

@@ -2,18 +2,18 @@ import { DEVICE_LINK_LIFETIME_MS } from '@tern/protocol';
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { QrCode } from '@/components/qr/QrCode';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { useNow } from '@/hooks/app/useTime';
 import { useDeviceLinkCode } from '@/hooks/devices/useDeviceLinkCode';
 import { formatDuration } from '@/i18n/timeFormatter';
-import { useTheme } from '@/theme/theme';
 
 const STEPS = ['open', 'scan', 'confirm'] as const;
 
@@ -25,7 +25,6 @@ function RenewalCountdown({ expiresAt }: { expiresAt: number }): ReactNode {
 
 export function LinkDeviceScreen(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { code, error, retryLinking } = useDeviceLinkCode();
   const errorText = useErrorText(error);
 
@@ -39,7 +38,7 @@ export function LinkDeviceScreen(): ReactNode {
             {code ? (
               <QrCode payload={code.payload} label={t('devices.link.qrCode')} size={212} />
             ) : (
-              <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
+              <Spinner size="large" color="primary" />
             )}
           </View>
           <Text variant="preview" color="text-secondary" className="mb-4 mt-3.5 min-h-5 text-center">

@@ -25,7 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     <Screen>
       <FormScrollView className="max-w-form px-6">
         <View className="grow items-center justify-end pb-9 pt-8">
-          <Image source={logoImage} alt="" style={{ width: 88, height: 88 }} />
+          <Image source={logoImage} accessibilityLabel="" style={{ width: 88, height: 88 }} />
           <Text role="heading" variant="display" weight="bold" className="mt-3.5">
             {t('common.appName')}
           </Text>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatList } from '@/components/chats/ChatList';
 import { UnsentBanner } from '@/components/chats/UnsentBanner';
-import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ScanQrButton } from '@/components/qr/ScanQrButton';
 import { SearchPill } from '@/components/search/SearchPill';
 import { Header } from '@/components/ui/Header';
@@ -42,7 +41,7 @@ export function ChatsScreen(): ReactNode {
       }
     >
       <UnsentBanner />
-      <NotificationPrompt />
+
       <ChatList />
     </Screen>
   );

@@ -66,3 +66,14 @@ it('shows a mention under the current name of the user', async () => {
 
   expect(await screen.findByRole('link', { name: '@Bob' })).toBeOnTheScreen();
 });
+
+it('closes the composer panel when the list is scrolled', async () => {
+  phone.server.deliverMessage({ body: 'Hola' });
+  await screen.findByTestId('message');
+  fireEvent.press(screen.getByRole('button', { name: 'Attach' }));
+  const documentTile = await screen.findByText('Document');
+
+  fireEvent(screen.getByTestId('message-list'), 'scrollEndDrag');
+
+  expect(documentTile).not.toBeOnTheScreen();
+});

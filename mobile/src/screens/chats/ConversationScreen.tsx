@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SavedMessagesIntro } from '@/components/account/SavedMessagesIntro';
 import { GroupCallBanner } from '@/components/calls/GroupCallBanner';
 import { Composer } from '@/components/composer/Composer';
 import { PanelAvoidingView } from '@/components/composer/PanelAvoidingView';
@@ -55,7 +54,6 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
               <View className="flex-1 overflow-hidden" onTouchEnd={() => viewStore.setState({ panel: null })}>
                 <PanelAvoidingView style={{ flex: 1 }}>
                   {timeline && <MessageList conversation={conversation} timeline={timeline} />}
-                  {conversation.type === 'self' && <SavedMessagesIntro conversation={conversation} />}
                 </PanelAvoidingView>
               </View>
               <DirectChatGate conversation={conversation}>

@@ -3,8 +3,6 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createPhone } from '@/test/phoneFixture';
 import { renderApp, renderSignedInApp } from '@/test/renderApp';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
-
 const CATEGORIES = [
   { id: 'family', name: 'Family' },
   { id: 'work', name: 'Work' },

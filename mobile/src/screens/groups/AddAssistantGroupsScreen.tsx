@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
-import { PickerFooter } from '@/components/groups/PickerFooter';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { NoResults } from '@/components/ui/NoResults';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { PickerFooter } from '@/components/ui/PickerFooter';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TextButton } from '@/components/ui/TextButton';
@@ -64,13 +63,13 @@ export function AddAssistantGroupsScreen({ navigation }: ScreenProps<'AddAssista
         data={matches}
         keyExtractor={(conversation) => conversation.id}
         renderItem={({ item }) => (
-          <ListRow
-            role="checkbox"
-            aria-checked={selectedIds.includes(item.id)}
+          <OptionRow
+            type="checkbox"
+            isSelected={selectedIds.includes(item.id)}
             leading={<ConversationAvatar conversation={item} />}
             title={getConversationTitle(item)}
             subtitle={t('groups.memberCount', { count: item.group?.memberCount ?? 0 })}
-            trailing={<CheckMark isChecked={selectedIds.includes(item.id)} />}
+
             onPress={() => setSelectedIds(xor(selectedIds, [item.id]))}
           />
         )}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppearanceOption } from '@/components/account/AppearanceOption';
-import { CardNote } from '@/components/account/CardNote';
 import { SettingsScreen } from '@/components/account/SettingsScreen';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 
 export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();

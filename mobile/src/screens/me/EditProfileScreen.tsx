@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardNote } from '@/components/account/CardNote';
 import { ChangePictureButton } from '@/components/account/ChangePictureButton';
 import { DisplayNameRow } from '@/components/account/DisplayNameRow';
 import { SettingsScreen } from '@/components/account/SettingsScreen';
@@ -10,6 +9,7 @@ import { SignInCard } from '@/components/account/SignInCard';
 import { Cover } from '@/components/contacts/Cover';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 import { CardRow } from '@/components/ui/CardRow';
 import { Icon } from '@/components/ui/Icon';
 import { QueryFallback } from '@/components/ui/QueryFallback';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardNote } from '@/components/account/CardNote';
 import { SettingsScreen } from '@/components/account/SettingsScreen';
 import { SettingSwitchRow } from '@/components/account/SettingSwitchRow';
 import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 import { useAccount } from '@/hooks/account/useAccount';
 
 export function NotificationSettingsScreen(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardNote } from '@/components/account/CardNote';
 import { SettingsScreen } from '@/components/account/SettingsScreen';
 import { SettingSwitchRow } from '@/components/account/SettingSwitchRow';
 import { Card } from '@/components/ui/Card';
+import { CardNote } from '@/components/ui/CardNote';
 import { CardRow } from '@/components/ui/CardRow';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useBlockedUsers } from '@/hooks/contacts/useBlocks';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardNote } from '@/components/account/CardNote';
 import { ChatStorageCard } from '@/components/account/ChatStorageCard';
 import { PhoneStorageCard } from '@/components/account/PhoneStorageCard';
 import { ServerStorageCard } from '@/components/account/ServerStorageCard';
 import { SettingsScreen } from '@/components/account/SettingsScreen';
 import { Button } from '@/components/ui/Button';
+import { CardNote } from '@/components/ui/CardNote';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useCacheClearing, usePhoneStorageUsage } from '@/hooks/account/useStorageUsage';
 import { formatFileSize } from '@/i18n/formatFileSize';

@@ -44,7 +44,7 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
 
   return (
     <Animated.View
-      aria-modal
+      accessibilityViewIsModal
       entering={FadeIn.duration(140)}
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onClose}

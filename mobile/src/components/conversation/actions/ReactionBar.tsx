@@ -27,7 +27,7 @@ export function ReactionBar({ ownEmoji, onSelect, onMore }: ReactionBarProps): R
             key={emoji}
             role="button"
             aria-label={t('messages.reactions.react', { emoji })}
-            aria-selected={emoji === ownEmoji}
+            accessibilityState={{ selected: emoji === ownEmoji }}
             onPress={() => onSelect(emoji)}
             className={`size-11 shrink items-center justify-center rounded-full active:opacity-60 ${emoji === ownEmoji ? 'bg-accent/25' : 'bg-card'}`}
           >

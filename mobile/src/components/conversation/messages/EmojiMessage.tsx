@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { MessageMeta } from '../MessageMeta';
@@ -11,7 +11,7 @@ export function EmojiMessage({ item }: { item: MessageItem }): ReactNode {
   return (
     <View className="items-end px-1">
       <SenderName item={item} />
-      <Text variant="inherit" maxFontSizeMultiplier={1.3} className="text-[44px] leading-[56px]">
+      <Text variant="inherit" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} className="text-[44px] leading-[56px]">
         {item.message.body}
       </Text>
       <MessageMeta item={item} />

@@ -11,7 +11,7 @@ import { useFileControl } from '@/hooks/files/useFileControl';
 
 import { MessageMeta } from '../MessageMeta';
 import { TextMessage } from './TextMessage';
-import { getCornerClasses } from '../Bubble';
+import { getCornerStyle } from '../Bubble';
 
 const WINDOW_WIDTH_FRACTION = 0.69;
 const MAX_GRID_WIDTH = 340;
@@ -40,7 +40,7 @@ export function PhotoMessage({ item }: { item: MessageItem }): ReactNode {
         <PhotoGrid
           photos={messages.flatMap(({ details }) => details?.attachment ?? [])}
           maxWidth={maxWidth}
-          className={getCornerClasses({ ...item, isRunEnd: isRunEnd && !hasCaption })}
+          style={getCornerStyle({ ...item, isRunEnd: isRunEnd && !hasCaption })}
           onPhotoPress={openViewer}
           renderOverlay={status === 'sending' ? (photo) => <UploadProgress photo={photo} /> : undefined}
         />

@@ -1,6 +1,6 @@
 import { getPlainText } from '@tern/protocol';
 import type { ReactNode } from 'react';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { useAutoTranslation } from '@/hooks/translation/useMessageTranslation';
@@ -10,12 +10,14 @@ import { Bubble } from '../Bubble';
 import { MessageMeta, MessageMetaSpacer } from '../MessageMeta';
 import { MessageTranslation } from '../MessageTranslation';
 import { RichText } from '../RichText';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 export function TextMessage({ item }: { item: MessageItem }): ReactNode {
   const { translation, isVisible: hasTranslation } = useAutoTranslation(item.message);
+  const layoutDirection = useLayoutDirection();
   const direction = getTextDirection(getPlainText(item.message));
   // Text that runs against the layout ends on the side opposite the time, which then needs a line of its own.
-  const isMetaInline = !hasTranslation && (direction === 'rtl') === I18nManager.getConstants().isRTL;
+  const isMetaInline = !hasTranslation && direction === layoutDirection;
   return (
     <Bubble item={item}>
       <RichText message={item.message}>{isMetaInline && <MessageMetaSpacer item={item} />}</RichText>

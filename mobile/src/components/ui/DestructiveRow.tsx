@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { CardRow } from '@/components/ui/CardRow';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { IconName } from '@/components/ui/Icon';
+import { CardRow } from './CardRow';
+import { ConfirmDialog } from './ConfirmDialog';
+import type { IconName } from './Icon';
 
 interface DestructiveRowProps {
   icon: IconName;

@@ -1,14 +1,14 @@
 import { countGraphemes, isWithinLength, normalizeName } from '@tern/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/ui/Button';
-import { Overlay } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { useErrorText } from '@/hooks/app/useErrorText';
+import { useDialogKeyboard } from '@/hooks/app/useDialogKeyboard';
+
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 export interface NameDialogProps {
   title: string;
@@ -34,6 +34,7 @@ export function NameDialog(props: NameDialogProps): ReactNode {
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [text, setText] = useState(props.initialName ?? '');
   const requestError = useErrorText(mutation.error);
+  useDialogKeyboard();
   const name = normalizeName(text);
   const nameError = isWithinLength(name, maxLength)
     ? props.validateName?.(name)
@@ -54,40 +55,34 @@ export function NameDialog(props: NameDialogProps): ReactNode {
   }
 
   return (
-    <Overlay className="items-center justify-center p-6" onClose={onClose}>
-      <View className="w-full max-w-[340px] gap-4 rounded-3xl bg-card p-5" style={{ marginBottom: keyboardHeight }}>
-        <Text role="heading" variant="title" weight="bold">
-          {title}
-        </Text>
-        <TextField
-          label={props.label}
-          hint={props.hint}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={submitName}
-          error={nameError ?? requestError}
-          autoFocus
-          autoCapitalize="words"
-          autoComplete="off"
-          returnKeyType="done"
-          submitBehavior="submit"
-          trailing={
-            <Text variant="caption" color="text-secondary" className="pe-2.5">
-              {maxLength - countGraphemes(name)}
-            </Text>
-          }
-        />
-        <View className="flex-row flex-wrap gap-2.5">
-          <Button label={t('common.cancel')} variant="neutral" onPress={onClose} className="grow" />
-          <Button
-            label={props.confirmLabel ?? t('contacts.save')}
-            isDisabled={!canSubmit}
-            isBusy={mutation.isPending}
-            onPress={submitName}
-            className="grow"
-          />
-        </View>
-      </View>
-    </Overlay>
+    <Dialog
+      title={title}
+      confirmButton={{
+        label: props.confirmLabel ?? t('contacts.save'),
+        isDisabled: !canSubmit,
+        isBusy: mutation.isPending,
+        onPress: submitName,
+      }}
+      onClose={onClose}
+    >
+      <TextField
+        label={props.label}
+        hint={props.hint}
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={submitName}
+        error={nameError ?? requestError}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+        submitBehavior="submit"
+        trailing={
+          <Text variant="caption" color="text-secondary" className="pe-2.5">
+            {maxLength - countGraphemes(name)}
+          </Text>
+        }
+      />
+    </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 /** Explains the card above it. */
 export function CardNote({ children }: PropsWithChildren): ReactNode {
