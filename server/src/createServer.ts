@@ -12,7 +12,7 @@ import type { ServerDependencies, ServiceContext } from './services/context';
 import { createMessageWriter } from './services/messages/messageWriter';
 import { createEventPublisher } from './socket/createEventPublisher';
 import { registerSocketHandlers } from './socket/registerSocketHandlers';
-import { createSocketServer } from './socket/socketServer';
+import { attachSocketServer, createSocketServer } from './socket/socketServer';
 import { runWorkers, WORKER_INTERVAL_MS } from './workers/runWorkers';
 import { createMessagePushQueue } from './services/notifications/messagePushQueue';
 import { CALL_SWEEP_INTERVAL_MS, sweepCalls } from './services/calls/sweepCalls';
@@ -56,7 +56,7 @@ export function createServer(dependencies: ServerDependencies): TernServer {
   const httpServer = createHttpServer(createHttpApp(context));
   const metricsServer = metrics && createHttpServer(createMetricsApp(metrics));
   registerSocketHandlers(context, io);
-  io.attach(httpServer);
+  attachSocketServer(io, httpServer);
 
   const workerTimer = setInterval(() => {
     context.backgroundTasks.start(runWorkers(context));

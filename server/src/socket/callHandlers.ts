@@ -6,56 +6,46 @@ import {
   callStartSchema,
   callSyncSchema,
   type CallClientEvents,
-  type ClientEvents,
 } from '@tern/protocol';
-import { Mutex } from 'es-toolkit';
 
-import { handleEvent } from './handleEvent';
-import type { DeviceSocket } from './socketServer';
+import { runWithMutex } from './runWithMutex';
+import type { EventHandler, EventHandlers } from './socketServer';
 import { joinCall } from '../services/calls/joinCall';
 import { leaveCall } from '../services/calls/leaveCall';
 import { relayCallSignal } from '../services/calls/relayCallSignal';
 import { saveCallReport } from '../services/calls/saveCallReport';
 import { startCall } from '../services/calls/startCall';
 import { syncCalls } from '../services/calls/syncCalls';
-import type { ServiceContext } from '../services/context';
 
-export function registerCallHandlers(context: ServiceContext, socket: DeviceSocket): void {
-  const caller = socket.data;
-  // A device's events run in arrival order, so that a candidate cannot overtake its offer, nor a sync a join.
-  const mutex = new Mutex();
-
-  function handleCallEvent<Name extends keyof CallClientEvents>(
-    eventName: Name,
-    handler: (payload: unknown) => Promise<ClientEvents[Name]['result']>,
-  ): void {
-    handleEvent(context, socket, eventName, async (payload) => {
-      await mutex.acquire();
-      try {
-        await context.rateLimiter.consumePoints('callEvents', caller.deviceId);
-        return await handler(payload);
-      } finally {
-        mutex.release();
-      }
+/** A device's call events run in arrival order, so that a candidate cannot overtake its offer, nor a sync a join. */
+function createCallHandler<Result>(handler: EventHandler<Result>): EventHandler<Result> {
+  return (context, socket, payload) =>
+    runWithMutex(socket.data.callMutex, async () => {
+      await context.rateLimiter.consumePoints('callEvents', socket.data.caller.deviceId);
+      return handler(context, socket, payload);
     });
-  }
-
-  handleCallEvent('call:start', (payload) => startCall(context, caller, callStartSchema.parse(payload)));
-  handleCallEvent('call:join', (payload) => joinCall(context, caller, callJoinSchema.parse(payload)));
-  handleCallEvent('call:sync', (payload) => syncCalls(context, caller, callSyncSchema.parse(payload)));
-
-  handleCallEvent('call:leave', async (payload) => {
-    await leaveCall(context, caller, callLeaveSchema.parse(payload));
-    return null;
-  });
-
-  handleCallEvent('call:report', async (payload) => {
-    await saveCallReport(context, caller, callReportSchema.parse(payload));
-    return null;
-  });
-
-  handleCallEvent('call:signal', async (payload) => {
-    await relayCallSignal(context, caller, callSignalSchema.parse(payload));
-    return null;
-  });
 }
+
+export const CALL_HANDLERS: EventHandlers<keyof CallClientEvents> = {
+  'call:start': createCallHandler((context, socket, payload) =>
+    startCall(context, socket.data.caller, callStartSchema.parse(payload)),
+  ),
+  'call:join': createCallHandler((context, socket, payload) =>
+    joinCall(context, socket.data.caller, callJoinSchema.parse(payload)),
+  ),
+  'call:sync': createCallHandler((context, socket, payload) =>
+    syncCalls(context, socket.data.caller, callSyncSchema.parse(payload)),
+  ),
+  'call:leave': createCallHandler(async (context, socket, payload) => {
+    await leaveCall(context, socket.data.caller, callLeaveSchema.parse(payload));
+    return null;
+  }),
+  'call:report': createCallHandler(async (context, socket, payload) => {
+    await saveCallReport(context, socket.data.caller, callReportSchema.parse(payload));
+    return null;
+  }),
+  'call:signal': createCallHandler(async (context, socket, payload) => {
+    await relayCallSignal(context, socket.data.caller, callSignalSchema.parse(payload));
+    return null;
+  }),
+};

@@ -1,13 +1,11 @@
 import { deviceTransferProgressSchema } from '@tern/protocol';
 
-import { handleEvent } from './handleEvent';
-import type { DeviceSocket } from './socketServer';
-import type { ServiceContext } from '../services/context';
+import type { EventHandlers } from './socketServer';
 import { publishTransferProgress } from '../services/deviceTransfers/publishTransferProgress';
 
-export function registerDeviceTransferHandlers(context: ServiceContext, socket: DeviceSocket): void {
-  handleEvent(context, socket, 'device-transfer:progress', async (payload) => {
-    await publishTransferProgress(context, socket.data, deviceTransferProgressSchema.parse(payload));
+export const DEVICE_TRANSFER_HANDLERS: EventHandlers<'device-transfer:progress'> = {
+  'device-transfer:progress': async (context, socket, payload) => {
+    await publishTransferProgress(context, socket.data.caller, deviceTransferProgressSchema.parse(payload));
     return null;
-  });
-}
+  },
+};

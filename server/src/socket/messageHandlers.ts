@@ -1,27 +1,26 @@
-import { editRequestSchema, messageReferenceSchema, reactionRequestSchema } from '@tern/protocol';
+import {
+  editRequestSchema,
+  messageReferenceSchema,
+  reactionRequestSchema,
+  type MessageClientEvents,
+} from '@tern/protocol';
 
-import { handleEvent } from './handleEvent';
-import type { DeviceSocket } from './socketServer';
-import type { ServiceContext } from '../services/context';
+import type { EventHandlers } from './socketServer';
 import { editMessage } from '../services/messages/editMessage';
 import { recallMessage } from '../services/messages/recallMessage';
 import { setReaction } from '../services/messages/setReaction';
 
-export function registerMessageHandlers(context: ServiceContext, socket: DeviceSocket): void {
-  const caller = socket.data;
-
-  handleEvent(context, socket, 'message:recall', async (payload) => {
-    await recallMessage(context, caller, messageReferenceSchema.parse(payload));
+export const MESSAGE_HANDLERS: EventHandlers<keyof MessageClientEvents> = {
+  'message:recall': async (context, socket, payload) => {
+    await recallMessage(context, socket.data.caller, messageReferenceSchema.parse(payload));
     return null;
-  });
-
-  handleEvent(context, socket, 'message:edit', async (payload) => {
-    await editMessage(context, caller, editRequestSchema.parse(payload));
+  },
+  'message:edit': async (context, socket, payload) => {
+    await editMessage(context, socket.data.caller, editRequestSchema.parse(payload));
     return null;
-  });
-
-  handleEvent(context, socket, 'message:react', async (payload) => {
-    await setReaction(context, caller, reactionRequestSchema.parse(payload));
+  },
+  'message:react': async (context, socket, payload) => {
+    await setReaction(context, socket.data.caller, reactionRequestSchema.parse(payload));
     return null;
-  });
-}
+  },
+};

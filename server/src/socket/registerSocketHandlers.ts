@@ -1,16 +1,14 @@
 import { socketAuthSchema } from '@tern/protocol';
+import { Mutex } from 'es-toolkit';
 
-import { registerConversationHandlers } from './conversationHandlers';
+import { handleEvent, isClientEventName } from './handleEvent';
 import { limitSendBuffer } from './limitSendBuffer';
-import { registerDeviceTransferHandlers } from './deviceTransferHandlers';
-import { registerPresenceHandlers } from './presenceHandlers';
+import { updateSocketPresence } from './presenceHandlers';
 import { getDeviceRoom, getUserRoom, type DeviceSocket, type SocketServer } from './socketServer';
 import { toErrorBody } from '../middleware/errorMapping';
 import type { Caller, ServiceContext } from '../services/context';
 import { assertDatabaseCapacity } from '../services/health/assertDatabaseCapacity';
 import { authenticateToken } from '../services/sessions/authenticateToken';
-import { registerCallHandlers } from './callHandlers';
-import { registerMessageHandlers } from './messageHandlers';
 
 export function registerSocketHandlers(context: ServiceContext, io: SocketServer): void {
   async function authenticateSocket(socket: DeviceSocket): Promise<Caller> {
@@ -21,7 +19,7 @@ export function registerSocketHandlers(context: ServiceContext, io: SocketServer
   io.use((socket, next) => {
     authenticateSocket(socket).then(
       (caller) => {
-        socket.data = caller;
+        socket.data = { caller, callMutex: new Mutex(), presenceMutex: new Mutex() };
         next();
       },
       (error: unknown) => {
@@ -31,15 +29,19 @@ export function registerSocketHandlers(context: ServiceContext, io: SocketServer
   });
 
   io.on('connection', (socket) => {
-    void socket.join([getUserRoom(socket.data.userId), getDeviceRoom(socket.data.deviceId)]);
+    const { userId, deviceId } = socket.data.caller;
+    void socket.join([getUserRoom(userId), getDeviceRoom(deviceId)]);
     // A revocation between the handshake's check and the join found no socket to close, so check again.
     context.backgroundTasks.start(authenticateSocket(socket).catch(() => socket.conn.close()));
 
     limitSendBuffer(socket);
-    registerConversationHandlers(context, socket);
-    registerMessageHandlers(context, socket);
-    registerDeviceTransferHandlers(context, socket);
-    registerPresenceHandlers(context, socket);
-    registerCallHandlers(context, socket);
+    socket.onAny((eventName: string, ...eventArguments: unknown[]) => {
+      if (socket.connected && isClientEventName(eventName)) {
+        context.backgroundTasks.start(handleEvent(context, socket, eventName, eventArguments));
+      }
+    });
+    socket.on('disconnect', () => {
+      context.backgroundTasks.start(updateSocketPresence(context, socket, false));
+    });
   });
 }

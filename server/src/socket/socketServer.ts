@@ -1,14 +1,36 @@
-import { PAYLOAD_MAX_BYTES } from '@tern/protocol';
+import type { Server as HttpServer } from 'node:http';
+
+import { PAYLOAD_MAX_BYTES, type ClientEventName, type ClientEvents } from '@tern/protocol';
+import type { Mutex } from 'es-toolkit';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
-import type { Caller } from '../services/context';
+import type { Caller, ServiceContext } from '../services/context';
 
-// Event types are enforced by `handleEvent` and `EventPublisher`, through which all events pass.
-export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
-export type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+interface SocketData {
+  caller: Caller;
+  callMutex: Mutex;
+  presenceMutex: Mutex;
+}
+
+// Event types are enforced by `EventHandlers` and `EventPublisher`, through which all events pass.
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+export type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+
+export type EventHandler<Result> = (context: ServiceContext, socket: DeviceSocket, payload: unknown) => Promise<Result>;
+export type EventHandlers<Names extends ClientEventName> = {
+  [Name in Names]: EventHandler<ClientEvents[Name]['result']>;
+};
 
 export function createSocketServer(): SocketServer {
   return new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: PAYLOAD_MAX_BYTES });
+}
+
+export function attachSocketServer(io: SocketServer, httpServer: HttpServer): void {
+  io.attach(httpServer);
+  // Engine.IO would keep each connection's HTTP request in memory: https://socket.io/docs/v4/memory-usage/
+  io.engine.on('connection', (connection: { request: unknown }) => {
+    connection.request = null;
+  });
 }
 
 export function getUserRoom(userId: string): string {
