@@ -1,5 +1,7 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,10 +9,20 @@ import type { Config } from '../config';
 
 const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEADLOCK_ERROR_CODE = '40P01';
+const DEADLOCK_RETRY_COUNT = 2;
 
 /** The pool or a transaction. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
-export type DatabasePool = NodePgDatabase & { $client: pg.Pool };
+export type Database = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
+
+export interface DatabasePool extends Database {
+  $client: pg.Pool;
+  /** After a deadlock `operation` runs again, so it must have no effect outside the database. */
+  transaction: <Result>(
+    operation: (transaction: Database) => Promise<Result>,
+    options?: PgTransactionConfig,
+  ) => Promise<Result>;
+}
 
 export function connectDatabase(config: Config, logger: Logger): DatabasePool {
   const pool = new pg.Pool({
@@ -33,15 +45,27 @@ export function connectDatabase(config: Config, logger: Logger): DatabasePool {
   return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: createTransactionRunner(pool) });
 }
 
+function isDeadlockError(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.code === DEADLOCK_ERROR_CODE
+  );
+}
+
 /** Replaces Drizzle's own, which never releases a client whose `begin` fails, so that an outage would empty the pool. */
-function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
+function createTransactionRunner(pool: pg.Pool): DatabasePool['transaction'] {
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   return async (operation, options) => {
     const client = await pool.connect();
     try {
       const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
       databasesByClient.set(client, database);
-      return await database.transaction(operation, options);
+      // Unlike Drizzle's transaction object, `database` lasts as long as the connection, and so do its prepared statements.
+      return await retry(() => database.transaction(() => operation(database), options), {
+        retries: DEADLOCK_RETRY_COUNT,
+        shouldRetry: isDeadlockError,
+      });
     } finally {
       client.release();
     }

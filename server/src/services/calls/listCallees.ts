@@ -1,11 +1,11 @@
 import { ApiError } from '@tern/protocol';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/columns';
 import type { Database } from '../../database/connectDatabase';
 import { memberships } from '../../database/schema/conversations';
 import { matchBlock } from '../blocks/blockConditions';
-import type { ConversationAccess } from '../conversations/conversationAccess';
+import { matchCurrentMembers, type ConversationAccess } from '../conversations/conversationAccess';
 
 export interface Callee {
   userId: string;
@@ -29,8 +29,7 @@ export async function listCallees(
     .from(memberships)
     .where(
       and(
-        eq(memberships.conversationId, conversation.id),
-        isNull(memberships.historyEndSeq),
+        matchCurrentMembers(conversation.id),
         ne(memberships.userId, callerId),
         matchAnyId(memberships.userId, peerId ? [peerId] : calleeIds),
       ),

@@ -6,12 +6,25 @@ import {
   type Conversation,
   type SyncVersions,
 } from '@tern/protocol';
+import { sql } from 'drizzle-orm';
 
+import { messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
 import type { MembershipKey } from './conversationAccess';
 import { getConversation } from './getConversation';
 import { hideMessages } from '../messages/hideMessages';
-import { selectChangedMessages, selectMessagePage } from '../messages/selectMessages';
+import { defineMessagePageQuery, defineMessageQuery } from '../messages/selectMessages';
+
+const selectLatestPage = defineMessagePageQuery('select_latest_messages', INITIAL_MESSAGE_COUNT);
+
+// The subquery makes every plan use the index on `changeVersion`, instead of filtering the history in seq order.
+const selectChangedMessages = defineMessageQuery('select_changed_messages', {
+  filter: sql`${messages.seq} = any(array(
+    select changed.seq from ${messages} changed
+    where changed.conversation_id = ${sql.placeholder('conversationId')}
+      and changed.change_version > ${sql.placeholder('afterVersion')}
+  ))`,
+});
 
 /** Deletes any `deletedSeqs` for the member, then returns what a device at `versions` lacks. */
 export async function catchUpConversation(
@@ -34,10 +47,10 @@ async function readSnapshot(
     async (transaction) => {
       const conversation = await getConversation(transaction, key);
       if (versions && canApplyChanges(versions, conversation)) {
-        const messages = await selectChangedMessages(transaction, key, versions.changeVersion);
-        return { type: 'changes', conversation, messages };
+        const changedMessages = await selectChangedMessages(transaction, key, { afterVersion: versions.changeVersion });
+        return { type: 'changes', conversation, messages: changedMessages };
       }
-      const page = await selectMessagePage(transaction, key, { pageSize: INITIAL_MESSAGE_COUNT });
+      const page = await selectLatestPage(transaction, key);
       return { type: 'reset', conversation, ...page };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

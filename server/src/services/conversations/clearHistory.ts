@@ -7,8 +7,13 @@ import { hiddenMessages, messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
 import { matchMembership, type MembershipKey } from './conversationAccess';
 import { lockConversation } from './lockConversation';
-import { selectVisibleMessages } from '../messages/selectMessages';
+import { defineMessageQuery } from '../messages/selectMessages';
 import { deleteUnusedTranslations } from '../translations/deleteTranslations';
+
+const selectLastClearedMessage = defineMessageQuery('select_last_cleared_message', {
+  filter: lte(messages.seq, sql.placeholder('lastSeq')),
+  limit: 1,
+});
 
 /** Hides the messages up to `throughSeq` from one member, on all of their devices. */
 export async function clearHistory(
@@ -20,10 +25,7 @@ export async function clearHistory(
   await database.transaction(async (transaction) => {
     const { conversation, membership } = await lockConversation(transaction, key);
     const lastSeq = clamp(throughSeq, membership.historyStartSeq, membership.historyEndSeq ?? conversation.lastSeq);
-    const [lastMessage] = await selectVisibleMessages(transaction, key, {
-      filter: lte(messages.seq, lastSeq),
-      limit: 1,
-    });
+    const [lastMessage] = await selectLastClearedMessage(transaction, key, { lastSeq });
 
     await transaction
       .update(memberships)

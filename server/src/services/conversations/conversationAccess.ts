@@ -1,7 +1,8 @@
 import { ApiError } from '@tern/protocol';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../database/connectDatabase';
+import { definePreparedStatement } from '../../database/definePreparedStatement';
 import {
   conversations,
   memberships,
@@ -11,7 +12,7 @@ import {
 import { friendships } from '../../database/schema/friends';
 import { hiddenMessages, messages } from '../../database/schema/messages';
 
-const MAX_SEQ = sql.raw('2147483647');
+export const MAX_SEQ = 2 ** 31 - 1;
 
 /** Whether the member in the query's `memberships` row may write to the conversation. */
 export const canMemberSend = sql<boolean>`(
@@ -26,7 +27,7 @@ export const canMemberSend = sql<boolean>`(
 export const isMessageVisible = sql<boolean>`(
   ${messages.conversationId} = ${memberships.conversationId}
   and ${messages.seq} > ${memberships.historyStartSeq}
-  and ${messages.seq} <= coalesce(${memberships.historyEndSeq}, ${MAX_SEQ})
+  and ${messages.seq} <= coalesce(${memberships.historyEndSeq}, ${sql.raw(String(MAX_SEQ))})
   and not exists (
     select from ${hiddenMessages}
     where ${hiddenMessages.userId} = ${memberships.userId}
@@ -46,8 +47,18 @@ export interface ConversationAccess {
   canSend: boolean;
 }
 
-export function matchMembership({ conversationId, userId }: MembershipKey): SQL {
+export function matchMembership({ conversationId, userId }: Record<keyof MembershipKey, SQLWrapper | string>): SQL {
   return sql`(${memberships.conversationId} = ${conversationId} and ${memberships.userId} = ${userId})`;
+}
+
+/** For a prepared statement whose values include a MembershipKey. */
+export const isRequestedMembership = matchMembership({
+  conversationId: sql.placeholder('conversationId'),
+  userId: sql.placeholder('userId'),
+});
+
+export function matchCurrentMembers(conversationId: SQLWrapper | string): SQL {
+  return sql`(${memberships.conversationId} = ${conversationId} and ${memberships.historyEndSeq} is null)`;
 }
 
 /** A conversation that the user has never been in answers like one that does not exist. */
@@ -55,13 +66,17 @@ export function createNotMemberError({ conversationId, userId }: MembershipKey):
   return new ApiError('not_found', `conversationId ${conversationId} does not exist for userId ${userId}`);
 }
 
-/** Throws `not_found` unless the user is a member or an ex-member. */
-export async function requireConversationAccess(database: Database, key: MembershipKey): Promise<ConversationAccess> {
-  const [access] = await database
+const selectAccess = definePreparedStatement('select_conversation_access', (database) =>
+  database
     .select({ conversation: conversations, membership: memberships, canSend: canMemberSend })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-    .where(matchMembership(key));
+    .where(isRequestedMembership),
+);
+
+/** Throws `not_found` unless the user is a member or an ex-member. */
+export async function requireConversationAccess(database: Database, key: MembershipKey): Promise<ConversationAccess> {
+  const [access] = await selectAccess(database, { ...key });
   if (!access) {
     throw createNotMemberError(key);
   }

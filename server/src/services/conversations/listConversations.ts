@@ -1,9 +1,14 @@
 import type { ConversationList } from '@tern/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { conversations, memberships } from '../../database/schema/conversations';
 import type { ServiceContext } from '../context';
-import { selectConversations } from './selectConversations';
+import { defineConversationQuery } from './selectConversations';
+
+const selectUserConversations = defineConversationQuery(
+  'select_user_conversations',
+  and(eq(memberships.userId, sql.placeholder('userId')), gt(conversations.lastSeq, 0)),
+);
 
 /** Leaves out conversations that were opened but never written to. */
 export async function listConversations(
@@ -11,10 +16,7 @@ export async function listConversations(
   userId: string,
 ): Promise<ConversationList> {
   return {
-    conversations: await selectConversations(
-      database,
-      and(eq(memberships.userId, userId), gt(conversations.lastSeq, 0)),
-    ),
+    conversations: await selectUserConversations(database, { userId }),
     serverTime: clock.now().getTime(),
   };
 }

@@ -1,5 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
-
+import { matchCurrentMembers } from './conversationAccess';
 import type { Database } from '../../database/connectDatabase';
 import { memberships } from '../../database/schema/conversations';
 
@@ -8,6 +7,6 @@ export async function listMemberIds(database: Database, conversationId: string):
   const members = await database
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.conversationId, conversationId), isNull(memberships.historyEndSeq)));
+    .where(matchCurrentMembers(conversationId));
   return members.map((member) => member.userId);
 }

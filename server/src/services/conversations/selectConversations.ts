@@ -4,7 +4,7 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { canMemberSend, isMessageVisible } from './conversationAccess';
 import { peerReadSeq } from './peerReadSeq';
 import { settingsColumns } from './settingsColumns';
-import type { Database } from '../../database/connectDatabase';
+import { definePreparedStatement, type PreparedStatement } from '../../database/definePreparedStatement';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { hiddenMessages, messages } from '../../database/schema/messages';
@@ -30,39 +30,43 @@ export const unreadCount = sql<number>`${lastSeq} - ${memberships.lastReadSeq} -
     and ${hiddenMessages.seq} > ${memberships.lastReadSeq}
 )`;
 
-/** Returns one member's view for each `memberships` row that matches `filter`, in one statement. */
-export async function selectConversations(database: Database, filter: SQL | undefined): Promise<Conversation[]> {
-  const lastMessage = sql<Conversation['lastMessage']>`(
-    select ${messageJson} from ${messages} where ${isMessageVisible} order by ${desc(messages.seq)} limit 1
-  )`;
-  const rows = await database
-    .select({
-      id: conversations.id,
-      type: conversations.type,
-      createdAt: conversations.createdAt,
-      peer: profileColumns,
-      group: groupSummaryJson,
-      canSend: canMemberSend,
-      lastSeq,
-      changeVersion,
-      historyVersion: memberships.historyVersion,
-      lastReadSeq: memberships.lastReadSeq,
-      peerReadSeq,
-      unreadCount,
-      lastMessage,
-      mode: memberships.mode,
-      isHidden: memberships.isHidden,
-      ...settingsColumns,
-    })
-    .from(memberships)
-    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-    .leftJoin(users, eq(users.id, memberships.peerId))
-    .where(filter);
+const lastMessage = sql<Conversation['lastMessage']>`(
+  select ${messageJson} from ${messages} where ${isMessageVisible} order by ${desc(messages.seq)} limit 1
+)`;
 
-  return rows.map((row) => ({
-    ...row,
-    createdAt: row.createdAt.getTime(),
-    peer: row.peer && serializeProfile(row.peer),
-    group: row.group && serializeGroupSummary(row.group),
-  }));
+/** The query returns one member's view for each `memberships` row that matches `filter`. */
+export function defineConversationQuery(name: string, filter: SQL | undefined): PreparedStatement<Conversation[]> {
+  const selectRows = definePreparedStatement(name, (database) =>
+    database
+      .select({
+        id: conversations.id,
+        type: conversations.type,
+        createdAt: conversations.createdAt,
+        peer: profileColumns,
+        group: groupSummaryJson,
+        canSend: canMemberSend,
+        lastSeq,
+        changeVersion,
+        historyVersion: memberships.historyVersion,
+        lastReadSeq: memberships.lastReadSeq,
+        peerReadSeq,
+        unreadCount,
+        lastMessage,
+        mode: memberships.mode,
+        isHidden: memberships.isHidden,
+        ...settingsColumns,
+      })
+      .from(memberships)
+      .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+      .leftJoin(users, eq(users.id, memberships.peerId))
+      .where(filter),
+  );
+
+  return async (database, values) =>
+    (await selectRows(database, values)).map((row) => ({
+      ...row,
+      createdAt: row.createdAt.getTime(),
+      peer: row.peer && serializeProfile(row.peer),
+      group: row.group && serializeGroupSummary(row.group),
+    }));
 }

@@ -1,13 +1,12 @@
 import { ApiError, type UserProfile } from '@tern/protocol';
-import { and, eq, gte, lt, ne } from 'drizzle-orm';
+import { and, gte, lt, ne } from 'drizzle-orm';
 
 import { users } from '../../database/schema/accounts';
 import { memberships } from '../../database/schema/conversations';
-import { messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
 import { selectMemberProfiles } from './selectMemberProfiles';
 import { assertCanSend, requireConversationAccess, type MembershipKey } from '../conversations/conversationAccess';
-import { selectVisibleMessages } from '../messages/selectMessages';
+import { findVisibleMessage } from '../messages/selectMessages';
 import { matchSharing } from '../users/privacyConditions';
 
 /** Returns the members who have read the caller's own message, and who share their read receipts. */
@@ -17,7 +16,7 @@ export async function listMessageReaders(
   seq: number,
 ): Promise<UserProfile[]> {
   assertCanSend(await requireConversationAccess(database, key));
-  const [message] = await selectVisibleMessages(database, key, { filter: eq(messages.seq, seq) });
+  const message = await findVisibleMessage(database, key, seq);
   if (message?.senderId !== key.userId) {
     throw new ApiError('not_found', `seq ${seq} is not a message of userId ${key.userId}`);
   }

@@ -1,10 +1,10 @@
 import type { UserProfile } from '@tern/protocol';
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { matchCurrentMembers } from './groupMemberships';
 import type { Database } from '../../database/connectDatabase';
 import { users } from '../../database/schema/accounts';
 import { memberships } from '../../database/schema/conversations';
+import { matchCurrentMembers } from '../conversations/conversationAccess';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
 
 /** Returns the current members, longest-standing first. `filter` is a condition on `memberships` and `users`. */

@@ -1,10 +1,18 @@
 import { HISTORY_PAGE_SIZE, type HistoryPage, type PageCursor } from '@tern/protocol';
-import { gt, lt } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 
 import { messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
-import { selectMessagePage, selectVisibleMessages } from './selectMessages';
+import { defineMessagePageQuery, defineMessageQuery } from './selectMessages';
 import type { MembershipKey } from '../conversations/conversationAccess';
+
+const selectOlderPage = defineMessagePageQuery('select_older_messages', HISTORY_PAGE_SIZE);
+
+const selectNewerMessages = defineMessageQuery('select_newer_messages', {
+  filter: gt(messages.seq, sql.placeholder('afterSeq')),
+  limit: HISTORY_PAGE_SIZE,
+  keepsOldest: true,
+});
 
 /** With `afterSeq`, `hasOlderMessages` means only that older messages may exist. */
 export async function getHistoryPage(
@@ -13,11 +21,7 @@ export async function getHistoryPage(
   cursor: PageCursor,
 ): Promise<HistoryPage> {
   if ('beforeSeq' in cursor) {
-    return selectMessagePage(database, key, {
-      filter: lt(messages.seq, cursor.beforeSeq),
-      pageSize: HISTORY_PAGE_SIZE,
-    });
+    return selectOlderPage(database, key, cursor.beforeSeq);
   }
-  const query = { filter: gt(messages.seq, cursor.afterSeq), limit: HISTORY_PAGE_SIZE, keepsOldest: true };
-  return { messages: await selectVisibleMessages(database, key, query), hasOlderMessages: cursor.afterSeq > 0 };
+  return { messages: await selectNewerMessages(database, key, cursor), hasOlderMessages: cursor.afterSeq > 0 };
 }

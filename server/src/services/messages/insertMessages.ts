@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import { messageJson } from './messageJson';
 import type { Database } from '../../database/connectDatabase';
+import { definePreparedStatement } from '../../database/definePreparedStatement';
 import { requireRow } from '../../database/requireRow';
 import { canMemberSend } from '../conversations/conversationAccess';
 
@@ -21,8 +22,6 @@ export interface Delivery {
   messages: Message[];
   recipientIds: string[];
 }
-
-export type InsertMessages = (newMessages: NewMessage[], now: Date) => Promise<Delivery[]>;
 
 // The steps of one statement, each a common table expression. One round trip commits a whole batch.
 const STEPS = {
@@ -85,12 +84,8 @@ const STEPS = {
     where memberships.conversation_id = sent.conversation_id and memberships.user_id = sent.sender_id`,
 };
 
-/**
- * Builds the only statement that inserts messages. It leaves out a message whose id is stored already, whose
- * sender may not send, or whose conversation was changed under `lockConversation` while the statement ran.
- */
-export function prepareInsertMessages(database: Database): InsertMessages {
-  const statement = database
+const executeInsert = definePreparedStatement('insert_messages', (database) =>
+  database
     .with(...Object.entries(STEPS).map(([name, query]) => database.$with(name, {}).as(query)))
     .select({
       messages: sql<Message[]>`json_agg(message order by seq)`,
@@ -102,13 +97,18 @@ export function prepareInsertMessages(database: Database): InsertMessages {
       )`,
     })
     .from(sql`inserted join accepted using (id)`)
-    .groupBy(sql`conversation_id, blocker_id`)
-    .prepare('insert_messages');
+    .groupBy(sql`conversation_id, blocker_id`),
+);
 
-  return (newMessages, now) => statement.execute({ newMessages: JSON.stringify(newMessages), now: now.toISOString() });
+/**
+ * The only statement that inserts messages. It leaves out a message whose id is stored already, whose sender
+ * may not send, or whose conversation was changed under `lockConversation` while the statement ran.
+ */
+export function insertMessages(database: Database, newMessages: NewMessage[], now: Date): Promise<Delivery[]> {
+  return executeInsert(database, { newMessages: JSON.stringify(newMessages), now: now.toISOString() });
 }
 
 /** Inserts a message with an unused id. The transaction must hold `lockConversation`, and the sender must be able to send. */
 export async function insertMessage(transaction: Database, newMessage: NewMessage, now: Date): Promise<Delivery> {
-  return requireRow(await prepareInsertMessages(transaction)([newMessage], now));
+  return requireRow(await insertMessages(transaction, [newMessage], now));
 }

@@ -5,7 +5,7 @@ import { uniq, uniqBy } from 'es-toolkit';
 
 import type { BaseContext } from '../context';
 import { logUnexpectedError } from '../logUnexpectedError';
-import { prepareInsertMessages, type Delivery, type NewMessage } from './insertMessages';
+import { insertMessages, type Delivery, type NewMessage } from './insertMessages';
 import { publishDelivery } from './publishDelivery';
 import { writeSingleMessage } from './writeSingleMessage';
 
@@ -26,7 +26,6 @@ interface PendingSend {
 
 /** Group commit: sends queue by conversation in a few partitions, and each partition writes one batch at a time. */
 export function createMessageWriter(context: BaseContext): MessageWriter {
-  const insertMessages = prepareInsertMessages(context.database);
   const queuesByPartition = new Map<number, PendingSend[]>();
   let pendingSendCount = 0;
 
@@ -79,7 +78,7 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
   async function insertBatch(sends: PendingSend[]): Promise<Delivery[]> {
     const newMessages = sends.map((send) => send.newMessage);
     try {
-      return await insertMessages(newMessages, context.clock.now());
+      return await insertMessages(context.database, newMessages, context.clock.now());
     } catch (error) {
       logUnexpectedError(context.logger, error, `Batch of ${sends.length} messages failed; retrying one at a time`);
       return [];

@@ -1,18 +1,20 @@
 import type { HistoryPage, Message } from '@tern/protocol';
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import { messageJson } from './messageJson';
 import type { Database } from '../../database/connectDatabase';
+import { definePreparedStatement } from '../../database/definePreparedStatement';
 import { memberships } from '../../database/schema/conversations';
 import { messages } from '../../database/schema/messages';
 import {
   createNotMemberError,
   isMessageVisible,
-  matchMembership,
+  isRequestedMembership,
+  MAX_SEQ,
   type MembershipKey,
 } from '../conversations/conversationAccess';
 
-interface MessageQuery {
+interface MessageQueryOptions {
   /** A condition on `messages`. */
   filter?: SQL;
   /** Keeps only this many matches: the newest, or with `keepsOldest` the oldest. */
@@ -20,46 +22,52 @@ interface MessageQuery {
   keepsOldest?: boolean;
 }
 
-/** Returns the matching messages that the member may see, oldest first. Throws `not_found` for a non-member. */
-export async function selectVisibleMessages(
+type MessageQuery = (
   database: Database,
   key: MembershipKey,
-  { filter, limit, keepsOldest = false }: MessageQuery,
-): Promise<Message[]> {
-  const { rows } = await database.execute<{ matches: Message[] }>(sql`
-    select array_to_json(array(
-      select ${messageJson} from ${messages}
-      where ${and(isMessageVisible, filter)}
-      order by ${keepsOldest ? messages.seq : desc(messages.seq)}
-      limit ${limit ?? null}
-    )) as matches
-    from ${memberships} where ${matchMembership(key)}
-  `);
-  if (!rows[0]) {
-    throw createNotMemberError(key);
-  }
-  return keepsOldest ? rows[0].matches : rows[0].matches.toReversed();
+  filterValues: Record<string, number>,
+) => Promise<Message[]>;
+type MessagePageQuery = (database: Database, key: MembershipKey, beforeSeq?: number) => Promise<HistoryPage>;
+
+/** The query returns the matches that the member may see, oldest first. It throws `not_found` for a non-member. */
+export function defineMessageQuery(name: string, { filter, limit, keepsOldest }: MessageQueryOptions): MessageQuery {
+  // The limit is a literal, because a cached plan cannot take a parameter's value into account.
+  const matches = sql<Message[]>`array_to_json(array(
+    select ${messageJson} from ${messages}
+    where ${and(isMessageVisible, filter)}
+    order by ${keepsOldest ? asc(messages.seq) : desc(messages.seq)}
+    limit ${sql.raw(String(limit ?? 'all'))}
+  ))`;
+  const selectMatches = definePreparedStatement(name, (database) =>
+    database.select({ matches }).from(memberships).where(isRequestedMembership),
+  );
+
+  return async (database, key, filterValues) => {
+    const [row] = await selectMatches(database, { ...key, ...filterValues });
+    if (!row) {
+      throw createNotMemberError(key);
+    }
+    return keepsOldest ? row.matches : row.matches.toReversed();
+  };
 }
+
+/** The query returns the last `pageSize` matches before `beforeSeq`, or the latest ones without it. */
+export function defineMessagePageQuery(name: string, pageSize: number, filter?: SQL): MessagePageQuery {
+  const selectMatches = defineMessageQuery(name, {
+    filter: and(filter, lt(messages.seq, sql.placeholder('beforeSeq'))),
+    limit: pageSize + 1,
+  });
+
+  return async (database, key, beforeSeq = MAX_SEQ) => {
+    const matches = await selectMatches(database, key, { beforeSeq });
+    return { messages: matches.slice(-pageSize), hasOlderMessages: matches.length > pageSize };
+  };
+}
+
+const selectMessage = defineMessageQuery('select_message', { filter: eq(messages.seq, sql.placeholder('seq')) });
 
 /** Null if the message does not exist or the member may not see it. */
 export async function findVisibleMessage(database: Database, key: MembershipKey, seq: number): Promise<Message | null> {
-  const [message = null] = await selectVisibleMessages(database, key, { filter: eq(messages.seq, seq) });
+  const [message = null] = await selectMessage(database, key, { seq });
   return message;
-}
-
-export async function selectChangedMessages(
-  database: Database,
-  key: MembershipKey,
-  afterVersion: number,
-): Promise<Message[]> {
-  return selectVisibleMessages(database, key, { filter: gt(messages.changeVersion, afterVersion) });
-}
-
-export async function selectMessagePage(
-  database: Database,
-  key: MembershipKey,
-  { filter, pageSize }: { filter?: SQL; pageSize: number },
-): Promise<HistoryPage> {
-  const matches = await selectVisibleMessages(database, key, { filter, limit: pageSize + 1 });
-  return { messages: matches.slice(-pageSize), hasOlderMessages: matches.length > pageSize };
 }

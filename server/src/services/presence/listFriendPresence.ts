@@ -1,16 +1,21 @@
 import type { Presence } from '@tern/protocol';
-import { and, eq, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { devices } from '../../database/schema/accounts';
 import { friendships } from '../../database/schema/friends';
 import type { ServiceContext } from '../context';
-import { selectPresence } from './selectPresence';
+import { definePresenceQuery } from './selectPresence';
 import { matchSharing } from '../users/privacyConditions';
 
-export async function listFriendPresence({ database }: ServiceContext, userId: string): Promise<Presence[]> {
-  const friendIds = database
-    .select({ id: friendships.friendId })
-    .from(friendships)
-    .where(and(eq(friendships.ownerId, userId), matchSharing('sharesLastSeen', friendships.friendId, userId)));
-  return selectPresence(database, inArray(devices.userId, friendIds));
+const selectFriendPresence = definePresenceQuery(
+  'select_friend_presence',
+  sql`${devices.userId} in (
+    select ${friendships.friendId} from ${friendships}
+    where ${friendships.ownerId} = ${sql.placeholder('userId')}
+      and ${matchSharing('sharesLastSeen', friendships.friendId, sql.placeholder('userId'))}
+  )`,
+);
+
+export function listFriendPresence({ database }: ServiceContext, userId: string): Promise<Presence[]> {
+  return selectFriendPresence(database, { userId });
 }

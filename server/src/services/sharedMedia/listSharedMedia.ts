@@ -1,16 +1,20 @@
-import { SHARED_MEDIA_PAGE_SIZE, type HistoryPage, type SharedMediaQuery, type SharedMediaType } from '@tern/protocol';
-import { and, eq, isNotNull, lt, type SQL } from 'drizzle-orm';
+import { SHARED_MEDIA_PAGE_SIZE, type AttachmentKind, type HistoryPage, type SharedMediaQuery } from '@tern/protocol';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import { containsLinkPrefix, messages } from '../../database/schema/messages';
 import type { ServiceContext } from '../context';
 import type { MembershipKey } from '../conversations/conversationAccess';
-import { selectMessagePage } from '../messages/selectMessages';
+import { defineMessagePageQuery } from '../messages/selectMessages';
 
-/** Each matches a partial index on `messages`. A recalled message has neither an attachment nor a body. */
-const FILTER_BY_TYPE: Record<SharedMediaType, SQL | undefined> = {
-  photos: and(isNotNull(messages.attachmentId), eq(messages.kind, 'photo')),
-  files: and(isNotNull(messages.attachmentId), eq(messages.kind, 'file')),
-  links: containsLinkPrefix,
+function matchAttachmentKind(kind: AttachmentKind): SQL | undefined {
+  return and(isNotNull(messages.attachmentId), eq(messages.kind, kind));
+}
+
+/** Each filter matches a partial index on `messages`. A recalled message has neither an attachment nor a body. */
+const QUERY_BY_TYPE = {
+  photos: defineMessagePageQuery('select_shared_photos', SHARED_MEDIA_PAGE_SIZE, matchAttachmentKind('photo')),
+  files: defineMessagePageQuery('select_shared_files', SHARED_MEDIA_PAGE_SIZE, matchAttachmentKind('file')),
+  links: defineMessagePageQuery('select_shared_links', SHARED_MEDIA_PAGE_SIZE, containsLinkPrefix),
 };
 
 export async function listSharedMedia(
@@ -18,6 +22,5 @@ export async function listSharedMedia(
   key: MembershipKey,
   { type, beforeSeq }: SharedMediaQuery,
 ): Promise<HistoryPage> {
-  const filter = and(FILTER_BY_TYPE[type], beforeSeq === undefined ? undefined : lt(messages.seq, beforeSeq));
-  return selectMessagePage(database, key, { filter, pageSize: SHARED_MEDIA_PAGE_SIZE });
+  return QUERY_BY_TYPE[type](database, key, beforeSeq);
 }

@@ -2,10 +2,9 @@ import { ApiError, getTranslationSearchText, type Message, type Translation } fr
 import { eq } from 'drizzle-orm';
 
 import { conversations } from '../../database/schema/conversations';
-import { messages } from '../../database/schema/messages';
 import { translations } from '../../database/schema/translations';
 import type { ServiceContext } from '../context';
-import { selectVisibleMessages } from '../messages/selectMessages';
+import { findVisibleMessage } from '../messages/selectMessages';
 
 interface StoreTranslationInput {
   userId: string;
@@ -28,11 +27,7 @@ export async function storeTranslation(
       .from(conversations)
       .where(eq(conversations.id, conversationId))
       .for('share');
-    const [currentMessage] = await selectVisibleMessages(
-      transaction,
-      { conversationId, userId },
-      { filter: eq(messages.seq, seq) },
-    );
+    const currentMessage = await findVisibleMessage(transaction, { conversationId, userId }, seq);
     if (currentMessage?.body !== message.body) {
       throw new ApiError('not_found', `messageId ${message.id} changed while it was being translated`);
     }
