@@ -1,12 +1,11 @@
-import { ApiError, type Account, type ProfileUpdate } from '@tern/protocol';
+import type { Account, ProfileUpdate } from '@tern/protocol';
 import { eq } from 'drizzle-orm';
 import { compact, difference } from 'es-toolkit';
 
-import type { Database } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
 import { users } from '../../database/schema/accounts';
 import { releaseAttachments } from '../attachments/releaseAttachments';
-import { requireAttachmentAccess, type AttachmentKey } from '../attachments/requireAttachmentAccess';
+import { requireOwnPhoto } from '../attachments/requireAttachmentAccess';
 import type { ServiceContext } from '../context';
 import { lockAccount } from './lockAccount';
 import { serializeAccount } from './serializeAccount';
@@ -32,12 +31,4 @@ export async function updateProfile(context: ServiceContext, userId: string, upd
 
 function getPictureIds({ avatarId, coverId }: ProfileUpdate): string[] {
   return compact([avatarId, coverId]);
-}
-
-/** Every user can read a profile picture, so another user's photo must not become one. */
-async function requireOwnPhoto(database: Database, key: AttachmentKey): Promise<void> {
-  const { kind, ownerId } = await requireAttachmentAccess(database, key);
-  if (kind !== 'photo' || ownerId !== key.userId) {
-    throw new ApiError('invalid_request', `attachmentId ${key.attachmentId} is not a photo uploaded by the caller`);
-  }
 }

@@ -25,17 +25,27 @@ function matchMessageViewer(userId: string): SQL {
   return sql`exists (select from ${memberships} where ${and(eq(memberships.userId, userId), isMessageVisible)})`;
 }
 
+/** Forwarding a file gives it a new audience, and keeps it after its original is deleted. */
+export type AttachmentUse = 'read' | 'forward';
+
+const FORWARDABLE_REFERENCES: AttachmentReference[] = [
+  { column: messages.attachmentId, matchReader: matchMessageViewer },
+  { column: deviceTransfers.attachmentId, matchReader: (userId) => eq(deviceTransfers.userId, userId) },
+];
+
 /** Everything that keeps a file on the server and grants access to it. */
 const ATTACHMENT_REFERENCES: AttachmentReference[] = [
   { column: users.avatarId, matchReader: matchEveryUser },
   { column: users.coverId, matchReader: matchEveryUser },
   { column: momentPhotos.attachmentId, matchReader: matchVisibleMomentPhoto },
-  { column: messages.attachmentId, matchReader: matchMessageViewer },
-  { column: deviceTransfers.attachmentId, matchReader: (userId) => eq(deviceTransfers.userId, userId) },
+  ...FORWARDABLE_REFERENCES,
 ];
 
-function matchAnyReference(getCondition: (reference: AttachmentReference) => SQL): SQL {
-  const subqueries = ATTACHMENT_REFERENCES.map(
+function matchAnyReference(
+  references: AttachmentReference[],
+  getCondition: (reference: AttachmentReference) => SQL,
+): SQL {
+  const subqueries = references.map(
     (reference) => sql`exists (
       select from ${reference.column.table} where ${eq(reference.column, attachments.id)} and (${getCondition(reference)})
     )`,
@@ -44,9 +54,10 @@ function matchAnyReference(getCondition: (reference: AttachmentReference) => SQL
 }
 
 /** Whether anything refers to the query's `attachments` row. */
-export const isAttachmentReferenced = matchAnyReference(matchEveryUser);
+export const isAttachmentReferenced = matchAnyReference(ATTACHMENT_REFERENCES, matchEveryUser);
 
 /** Whether something that the user may see refers to the query's `attachments` row. */
-export function matchVisibleReference(userId: string): SQL {
-  return matchAnyReference((reference) => reference.matchReader(userId));
+export function matchVisibleReference(userId: string, use: AttachmentUse): SQL {
+  const references = use === 'forward' ? FORWARDABLE_REFERENCES : ATTACHMENT_REFERENCES;
+  return matchAnyReference(references, (reference) => reference.matchReader(userId));
 }

@@ -46,5 +46,5 @@ export async function finalizeUpload(context: ServiceContext, key: AttachmentKey
     }
     await (upload.kind === 'photo' ? finalizePhoto(context, key, upload) : finalizeFile(context, key, upload));
   }
-  return serializeAttachment(await requireAttachmentAccess(database, key));
+  return serializeAttachment(await requireAttachmentAccess(database, key, 'read'));
 }

@@ -20,7 +20,7 @@ export async function getAttachmentContent(
   key: AttachmentKey,
   variant: AttachmentVariant,
 ): Promise<AttachmentContent> {
-  const attachment = await requireAttachmentAccess(database, key);
+  const attachment = await requireAttachmentAccess(database, key, 'read');
   const sizeBytes = variant === 'full' ? attachment.sizeBytes : attachment.thumbnailSizeBytes;
   if (sizeBytes === null) {
     throw new ApiError('not_found', `attachmentId ${attachment.id} has no thumbnail`);

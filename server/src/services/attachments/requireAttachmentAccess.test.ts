@@ -5,6 +5,7 @@ import {
   makeFriends,
   openDirectConversation,
 } from '@tern/dev/server/testing/fixtures';
+import { postMoment } from '@tern/dev/server/testing/moments';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -123,4 +124,24 @@ it('acknowledges a duplicate send after a recall', async () => {
   const ack = await sender.sendContent(conversationId, { kind: 'photo', details: { attachment } }, message.id);
 
   expect(ack).toMatchObject({ data: { message: { seq: message.seq } } });
+});
+
+it('refuses to forward a photo from the moment of another user', async () => {
+  const { sender, recipient, otherConversationId } = fixture;
+  const attachment = await uploadPhoto(sender);
+  await postMoment(sender, { photoIds: [attachment.id] });
+
+  const ack = await recipient.sendContent(otherConversationId, { kind: 'photo', details: { attachment } });
+
+  expect(ack).toMatchObject({ error: { code: 'not_found' } });
+});
+
+it('refuses to forward the avatar of another user', async () => {
+  const { sender, recipient, otherConversationId } = fixture;
+  const attachment = await uploadPhoto(sender);
+  await sender.callRoute('PATCH /account/profile', { avatarId: attachment.id });
+
+  const ack = await recipient.sendContent(otherConversationId, { kind: 'photo', details: { attachment } });
+
+  expect(ack).toMatchObject({ error: { code: 'not_found' } });
 });

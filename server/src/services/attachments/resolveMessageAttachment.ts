@@ -7,7 +7,7 @@ import type { Database } from '../../database/connectDatabase';
 import { messages } from '../../database/schema/messages';
 import type { NewMessage } from '../messages/insertMessages';
 
-/** Checks that the sender may read the file, and replaces the client's description of it with the stored one. */
+/** Checks that the sender may send the file, and replaces the client's description of it with the stored one. */
 export async function resolveMessageAttachment(
   database: Database,
   newMessage: NewMessage,
@@ -18,7 +18,7 @@ export async function resolveMessageAttachment(
     return newMessage;
   }
 
-  const attachment = await requireAttachmentAccess(database, { userId: newMessage.senderId, attachmentId });
+  const attachment = await requireAttachmentAccess(database, { userId: newMessage.senderId, attachmentId }, 'forward');
   if (attachment.kind !== newMessage.kind) {
     throw new ApiError(
       'invalid_request',

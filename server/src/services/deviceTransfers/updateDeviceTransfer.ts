@@ -72,7 +72,8 @@ async function writeStatus(
         expiresAt: getTransferExpiry(now),
       });
     case 'queued': {
-      const attachment = await requireAttachmentAccess(transaction, { userId, attachmentId: transfer.attachment.id });
+      const attachmentKey = { userId, attachmentId: transfer.attachment.id };
+      const attachment = await requireAttachmentAccess(transaction, attachmentKey, 'forward');
       return updateRow({ status: 'queued', attachmentId: attachment.id, attachment: serializeAttachment(attachment) });
     }
     case 'delivered':

@@ -1,4 +1,4 @@
-import { ApiError, type Attachment, type NewMoment } from '@tern/protocol';
+import type { Attachment, NewMoment } from '@tern/protocol';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues } from 'es-toolkit';
 
@@ -7,20 +7,16 @@ import type { Database } from '../../database/connectDatabase';
 import { attachments } from '../../database/schema/attachments';
 import { momentPhotos, moments } from '../../database/schema/moments';
 import { releaseAttachments } from '../attachments/releaseAttachments';
-import { requireAttachmentAccess } from '../attachments/requireAttachmentAccess';
+import { requireOwnPhoto } from '../attachments/requireAttachmentAccess';
 import { serializeAttachment } from '../attachments/serializeAttachment';
 
-/** Accepts only the author's own uploads, so that nobody can give another user's photo a wider audience. */
 export async function insertMomentPhotos(
   transaction: Database,
   authorId: string,
   { id: momentId, photoIds }: NewMoment,
 ): Promise<void> {
   for (const [sortOrder, attachmentId] of photoIds.entries()) {
-    const { kind, ownerId } = await requireAttachmentAccess(transaction, { userId: authorId, attachmentId });
-    if (kind !== 'photo' || ownerId !== authorId) {
-      throw new ApiError('invalid_request', `photoIds[${sortOrder}] must be a photo that the caller uploaded`);
-    }
+    await requireOwnPhoto(transaction, { userId: authorId, attachmentId });
     await transaction.insert(momentPhotos).values({ momentId, sortOrder, attachmentId });
   }
 }
