@@ -360,6 +360,7 @@ CREATE UNIQUE INDEX "friend_requests_from_user_id_to_user_id_index" ON "friend_r
 CREATE INDEX "friend_requests_to_user_id_index" ON "friend_requests" USING btree ("to_user_id");--> statement-breakpoint
 CREATE INDEX "friend_requests_created_at_index" ON "friend_requests" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "friendships_category_id_index" ON "friendships" USING btree ("category_id") WHERE "friendships"."category_id" is not null;--> statement-breakpoint
+CREATE INDEX "friendships_nicknames_index" ON "friendships" USING btree ("owner_id") WHERE "friendships"."nickname" is not null;--> statement-breakpoint
 CREATE INDEX "messages_conversation_id_change_version_index" ON "messages" USING btree ("conversation_id","change_version");--> statement-breakpoint
 CREATE INDEX "messages_mentions_index" ON "messages" USING btree ("conversation_id","seq") WHERE kind = 'richtext' and body like '%tern://users/%';--> statement-breakpoint
 CREATE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE "messages"."attachment_id" is not null;--> statement-breakpoint

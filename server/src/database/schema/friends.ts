@@ -63,5 +63,6 @@ export const friendships = pgTable(
   (table) => [
     primaryKey({ columns: [table.ownerId, table.friendId] }),
     index().on(table.categoryId).where(isNotNull(table.categoryId)),
+    index('friendships_nicknames_index').on(table.ownerId).where(isNotNull(table.nickname)),
   ],
 );

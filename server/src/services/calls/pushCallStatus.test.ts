@@ -48,3 +48,13 @@ it('silently replaces the ringing push when another device answers', async () =>
     [`call:${callId}`, true],
   ]);
 });
+
+it('names the caller by the callee’s nickname for them', async () => {
+  const { sender: caller, recipient: callee, conversationId } = await createDirectConversation(server);
+  await callee.callRoute(`PATCH /contacts/${caller.userId}`, { nickname: 'Mum' });
+  const getPushes = await recordPushes(server, callee);
+
+  await startCall(caller, conversationId);
+
+  expect(await getPushes()).toMatchObject([{ title: 'Mum' }]);
+});

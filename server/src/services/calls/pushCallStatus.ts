@@ -21,12 +21,12 @@ function describeStatus(t: Translate, status: ParticipantStatus, media: CallMedi
 /** Rings a callee's devices, or replaces that notification, since a push cannot dismiss one. */
 export function pushCallStatus(context: ServiceContext, call: StoredCall, { userId, status }: StoredParticipant): void {
   const { id: callId, conversationId, messageSeq: seq, caller, media } = serializeCall(call);
-  pushToUsers(context, [userId], (t, { showsPreviews }) => ({
+  pushToUsers(context, { userIds: [userId], senderId: caller.id }, (t, { showsPreviews, nicknames }) => ({
     target:
       status === 'ringing'
         ? { type: 'call', callId, conversationId }
         : { type: 'message', conversationId, seq, callId },
-    title: showsPreviews ? caller.displayName : t('appName'),
+    title: showsPreviews ? (nicknames[caller.id] ?? caller.displayName) : t('appName'),
     body: describeStatus(t, status, media),
     isSilent: status === 'joined' || status === 'declined',
   }));

@@ -4,7 +4,7 @@ import { pushToUsers } from '../notifications/pushToUsers';
 
 /** A closed app downloads nothing, so the push asks the user to open it on the target. */
 export function pushQueuedTransfer(context: ServiceContext, transfer: DeviceTransferRow): void {
-  pushToUsers(context, [transfer.userId], (t, { deviceId, showsPreviews }) => {
+  pushToUsers(context, { userIds: [transfer.userId] }, (t, { deviceId, showsPreviews }) => {
     if (deviceId !== transfer.toDeviceId) {
       return null;
     }

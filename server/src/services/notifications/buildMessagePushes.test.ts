@@ -145,3 +145,15 @@ describe('in a group', () => {
     expect(await getPushes()).toMatchObject([{ badgeCount: 1 }]);
   });
 });
+
+it('uses a nickname only for the member who gave it', async () => {
+  const { owner, firstMember, secondMember, conversationId } = await createGroupConversation(server);
+  await firstMember.callRoute(`PATCH /contacts/${owner.userId}`, { nickname: 'Mum' });
+  const getFirstPushes = await recordPushes(server, firstMember);
+  const getSecondPushes = await recordPushes(server, secondMember);
+
+  await owner.sendText(conversationId, 'Hello');
+
+  expect((await getFirstPushes()).at(-1)).toMatchObject({ body: 'Mum: Hello' });
+  expect((await getSecondPushes()).at(-1)).toMatchObject({ body: 'Alice: Hello' });
+});

@@ -17,12 +17,13 @@ import { getTranslate, type Translate } from '../../i18n/getTranslate';
 export function buildMessagePushes(entry: QueuedMessage, audience: PushAudience): Push[] {
   const { message } = entry;
   const memberDevices = audience.devicesByConversationId[message.conversationId];
-  if (!memberDevices) {
+  if (!memberDevices || (!entry.isRecall && audience.recalledMessageIds.includes(message.id))) {
     return [];
   }
   const recipientIds = new Set(entry.recipientIds);
   const getContent = memoize((device: MemberDevice) => buildContent(entry, device, audience), {
-    getCacheKey: ({ language, showsPreviews }) => `${language}:${showsPreviews}`,
+    getCacheKey: ({ language, showsPreviews, nicknames }) =>
+      `${language}:${showsPreviews}:${nicknames[message.senderId] ?? ''}`,
   });
 
   return memberDevices
@@ -37,7 +38,7 @@ export function buildMessagePushes(entry: QueuedMessage, audience: PushAudience)
 
 function buildContent(
   { message, isRecall }: QueuedMessage,
-  { language, showsPreviews }: MemberDevice,
+  { language, showsPreviews, nicknames }: MemberDevice,
   { senderNames, groupNames }: PushAudience,
 ): NotificationContent {
   const t = getTranslate(language);
@@ -47,7 +48,7 @@ function buildContent(
     return { ...fields, title: t('appName'), body: isRecall ? t('messageRecalled') : t('newMessage') };
   }
 
-  const name = senderNames[message.senderId] ?? t('deletedUser');
+  const name = nicknames[message.senderId] ?? senderNames[message.senderId] ?? t('deletedUser');
   const text = isRecall ? t('messageRecalled') : truncateNotificationBody(describeMessage(t, message));
   const groupName = groupNames[conversationId];
   if (groupName === undefined) {

@@ -11,6 +11,7 @@ import { users } from '../../database/schema/accounts';
 import { blocks } from '../../database/schema/blocks';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { groups } from '../../database/schema/groups';
+import { messages } from '../../database/schema/messages';
 import { unreadCount } from '../conversations/selectConversations';
 
 /** One device of one member of a conversation. */
@@ -29,6 +30,8 @@ export interface PushAudience {
   groupNames: Record<string, string>;
   /** By user id, for those with an iOS device. */
   badgeCounts: Record<string, number>;
+  /** Includes recalls through other processes, which cannot remove a message from this one's backlog. */
+  recalledMessageIds: string[];
 }
 
 type AudienceRow = Omit<PushAudience, 'devicesByConversationId'> & { memberDevices: MemberDevice[] };
@@ -44,9 +47,10 @@ export async function loadPushAudience(database: Database, batch: QueuedMessage[
   const recipientIds = uniq(batch.flatMap((entry) => without(entry.recipientIds, entry.message.senderId)));
   const senderIds = uniq(batch.map(({ message }) => message.senderId));
   const conversationIds = uniq(batch.map(({ message }) => message.conversationId));
+  const messageIds = batch.map(({ message }) => message.id);
 
   const { rows } = await database.execute<AudienceRow>(sql`
-    with push_device as materialized (${buildPushDevicesQuery(recipientIds)}),
+    with push_device as materialized (${buildPushDevicesQuery(recipientIds, senderIds)}),
     member_device as (
       select push_device.*, ${memberships.conversationId} as "conversationId", ${memberships.mode},
         ${memberships.lastReadSeq} as "lastReadSeq",
@@ -65,7 +69,12 @@ export async function loadPushAudience(database: Database, batch: QueuedMessage[
       (
         select coalesce(json_object_agg(${groups.conversationId}, ${groups.name}), '{}') from ${groups}
         where ${matchAnyId(groups.conversationId, conversationIds)}
-      ) as "groupNames"
+      ) as "groupNames",
+      array(
+        select ${messages.id} from ${messages}
+        where exists (select from member_device)
+          and ${matchAnyId(messages.id, messageIds)} and ${messages.recalledAt} is not null
+      ) as "recalledMessageIds"
   `);
 
   const { memberDevices, ...lookups } = requireRow(rows);

@@ -4,6 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Push } from '../../adapters/pushSender';
 import { matchAnyId } from '../../database/columns';
 import { devices, users } from '../../database/schema/accounts';
+import { friendships } from '../../database/schema/friends';
 import { pushTokens } from '../../database/schema/pushTokens';
 
 export type PushDevice = {
@@ -14,14 +15,21 @@ export type PushDevice = {
   platform: DeviceDescription['platform'];
   showsPreviews: boolean;
   playsSound: boolean;
+  /** The nicknames that the device's user has given to the senders, by user id. */
+  nicknames: Record<string, string>;
 };
 
 /** A query for the PushDevice rows of the signed-in devices of those `userIds` who have notifications on. */
-export function buildPushDevicesQuery(userIds: string[]): SQL {
+export function buildPushDevicesQuery(userIds: string[], senderIds: string[]): SQL {
   return sql`
     select ${devices.userId} as "userId", ${devices.id} as "deviceId",
       ${pushTokens.token}, ${pushTokens.language}, ${devices.platform},
-      ${users.showsNotificationPreviews} as "showsPreviews", ${users.playsNotificationSound} as "playsSound"
+      ${users.showsNotificationPreviews} as "showsPreviews", ${users.playsNotificationSound} as "playsSound",
+      (
+        select coalesce(json_object_agg(${friendships.friendId}, ${friendships.nickname}), '{}') from ${friendships}
+        where ${friendships.ownerId} = ${users.id} and ${friendships.nickname} is not null
+          and ${matchAnyId(friendships.friendId, senderIds)}
+      ) as nicknames
     from ${pushTokens}
     join ${devices} on ${devices.id} = ${pushTokens.deviceId}
     join ${users} on ${users.id} = ${devices.userId}
