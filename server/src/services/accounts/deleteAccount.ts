@@ -7,6 +7,7 @@ import { attachments } from '../../database/schema/attachments';
 import { memberships } from '../../database/schema/conversations';
 import { releaseAttachments } from '../attachments/releaseAttachments';
 import type { ServiceContext } from '../context';
+import { removeDeviceTransfers } from '../deviceTransfers/removeDeviceTransfers';
 import { anonymizeMentions } from './anonymizeMentions';
 import { lockAccount } from './lockAccount';
 import { verifyIdentity } from './verifyIdentity';
@@ -14,7 +15,6 @@ import { deleteSelfConversation } from '../conversations/deleteSelfConversation'
 import { deleteUserRelations } from '../friends/deleteUserRelations';
 import { leaveAllGroups } from '../groups/leaveAllGroups';
 import { deleteUserMoments } from '../moments/deleteUserMoments';
-import { revokeSessions } from '../sessions/revokeSessions';
 import { getProfile } from '../users/getProfile';
 import { publishProfileChange } from '../users/publishProfileChange';
 
@@ -46,11 +46,17 @@ export async function deleteAccount(context: ServiceContext, userId: string, pro
   await publishDeletion(context, userId, relatedUserIds);
 }
 
-/** Revoking every device also deletes the transfers between them. */
+/** Deletes the signed-in and signed-out devices, with the transfers between them, and returns their ids. */
 async function deleteDevices(transaction: Database, userId: string): Promise<string[]> {
-  const revokedDeviceIds = await revokeSessions(transaction, eq(devices.userId, userId));
+  const userDevices = await transaction
+    .select({ id: devices.id })
+    .from(devices)
+    .where(eq(devices.userId, userId))
+    .for('update');
+  const deviceIds = userDevices.map((device) => device.id);
+  await removeDeviceTransfers(transaction, { deviceIds, failureReason: 'signed_out' });
   await transaction.delete(devices).where(eq(devices.userId, userId));
-  return revokedDeviceIds;
+  return deviceIds;
 }
 
 async function anonymizeUser(transaction: Database, userId: string, deletedAt: Date): Promise<void> {

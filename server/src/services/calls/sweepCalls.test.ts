@@ -6,6 +6,7 @@ import {
   sendCallReport,
   startCall,
 } from '@tern/dev/server/testing/calls';
+import { deleteAccount } from '@tern/dev/server/testing/devices';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { describe, expect, it } from 'vitest';
 
@@ -103,4 +104,13 @@ it.each([
   await advanceCallClock(server, 0);
 
   expect(await getLatestCall(caller)).toMatchObject({ status: 'ended' });
+});
+
+it('ends a call when the caller deletes their account', async () => {
+  const { caller, callee } = await createActiveCall(server);
+  await deleteAccount(caller);
+
+  await advanceCallClock(server, 0);
+
+  expect(await getLatestCall(callee)).toMatchObject({ status: 'ended' });
 });

@@ -1,6 +1,7 @@
 import { ApiError, type FriendRequestStatus, type NewFriendRequest } from '@tern/protocol';
 
 import { friendRequests } from '../../database/schema/friends';
+import { lockAccount } from '../accounts/lockAccount';
 import { hasBlocked } from '../blocks/hasBlocked';
 import type { ServiceContext } from '../context';
 import { areFriends } from './areFriends';
@@ -27,6 +28,7 @@ export async function sendFriendRequest(
 
   const { status, viewerIds, shouldPush } = await context.database.transaction(async (transaction) => {
     await lockUserPair(transaction, fromUserId, toUserId);
+    await lockAccount(transaction, fromUserId);
     const recipient = await getProfile(transaction, toUserId);
     if (recipient.isDeleted) {
       throw new ApiError('not_found', `toUserId ${toUserId} is a deleted account`);

@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 
 import type { Database } from '../../database/connectDatabase';
 import { momentComments } from '../../database/schema/moments';
+import { lockAccount } from '../accounts/lockAccount';
 import type { ServiceContext } from '../context';
 import { insertActivities } from './insertActivities';
 import { requireVisibleComment, requireVisibleMoment, type MomentKey } from './momentAccess';
@@ -30,6 +31,7 @@ export async function addMomentComment(
   const createdAt = context.clock.now();
 
   const recipientIds = await context.database.transaction(async (transaction) => {
+    await lockAccount(transaction, actorId);
     const moment = await requireVisibleMoment(transaction, key);
     const original = replyToCommentId ? await requireVisibleComment(transaction, key, replyToCommentId) : undefined;
     const replyToUserId = original?.comment.authorId;

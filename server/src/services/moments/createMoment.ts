@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/connectDatabase';
 import { categories } from '../../database/schema/friends';
 import { moments } from '../../database/schema/moments';
+import { lockAccount } from '../accounts/lockAccount';
 import type { ServiceContext } from '../context';
 import { listMomentViewerIds } from './listMomentViewerIds';
 import { insertMomentPhotos } from './momentPhotos';
@@ -33,6 +34,7 @@ export async function createMoment(context: ServiceContext, authorId: string, ne
   await rateLimiter.consumePoints('moments', authorId);
 
   await database.transaction(async (transaction) => {
+    await lockAccount(transaction, authorId);
     const [moment] = await transaction
       .insert(moments)
       .values({ id, authorId, text, visibility, categoryIds, createdAt: clock.now() })

@@ -1,4 +1,5 @@
 import { momentLikes } from '../../database/schema/moments';
+import { lockAccount } from '../accounts/lockAccount';
 import type { ServiceContext } from '../context';
 import { insertActivities } from './insertActivities';
 import { requireVisibleMoment, type MomentKey } from './momentAccess';
@@ -11,6 +12,7 @@ export async function likeMoment(context: ServiceContext, key: MomentKey): Promi
   const createdAt = context.clock.now();
 
   const recipientIds = await context.database.transaction(async (transaction) => {
+    await lockAccount(transaction, actorId);
     const moment = await requireVisibleMoment(transaction, key);
     const [like] = await transaction
       .insert(momentLikes)
