@@ -6,14 +6,19 @@ import { oneTimeCodes } from '../../database/schema/accounts';
 import type { ServiceContext } from '../context';
 import { logUnexpectedError } from '../logUnexpectedError';
 import { computeHmac } from './digests';
+import { getTranslate } from '../../i18n/getTranslate';
 
 interface SendCodeInput {
   address: string;
+  language: string;
   ipAddress: string;
 }
 
 /** Never reads `users`, so neither the response nor its timing shows whether the address has an account. */
-export async function sendCode(context: ServiceContext, { address, ipAddress }: SendCodeInput): Promise<void> {
+export async function sendCode(
+  context: ServiceContext,
+  { address, language, ipAddress }: SendCodeInput,
+): Promise<void> {
   const { config, database, clock, rateLimiter } = context;
   if (!isEmailAddress(address) && !context.smsSender) {
     throw new ApiError('phone_not_supported', 'address is a phone number, but no SMS gateway is configured');
@@ -24,6 +29,16 @@ export async function sendCode(context: ServiceContext, { address, ipAddress }: 
   await rateLimiter.consumePoints('codesPerAddress', addressHmac);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  try {
+    await deliverCode(context, address, code, language);
+  } catch (error) {
+    logUnexpectedError(context.logger, error, 'Code delivery failed');
+    await rateLimiter.refundPoint('codeResends', addressHmac);
+    await rateLimiter.refundPoint('codesPerAddress', addressHmac);
+    throw new ApiError('code_delivery_failed', 'The mail server or SMS gateway did not accept the code');
+  }
+
+  // Only a delivered code is stored, so that a refunded request grants no further attempts.
   const values = {
     addressHmac,
     codeHmac: computeHmac(config, address + code),
@@ -34,20 +49,18 @@ export async function sendCode(context: ServiceContext, { address, ipAddress }: 
     .insert(oneTimeCodes)
     .values(values)
     .onConflictDoUpdate({ target: oneTimeCodes.addressHmac, set: values });
-
-  try {
-    await deliverCode(context, address, code);
-  } catch (error) {
-    logUnexpectedError(context.logger, error, 'Code delivery failed');
-    await rateLimiter.refundPoint('codeResends', addressHmac);
-    throw new ApiError('code_delivery_failed', 'The mail server or SMS gateway did not accept the code');
-  }
 }
 
-async function deliverCode({ mailer, smsSender }: ServiceContext, address: string, code: string): Promise<void> {
-  const text = `${code} is your Tern code. It works for ${CODE_LIFETIME_MS / 60_000} minutes. Never share it with anyone.`;
+async function deliverCode(
+  { mailer, smsSender }: ServiceContext,
+  address: string,
+  code: string,
+  language: string,
+): Promise<void> {
+  const t = getTranslate(language);
+  const text = t('codeMessage', { code, minuteCount: String(CODE_LIFETIME_MS / 60_000) });
   if (isEmailAddress(address)) {
-    await mailer.sendMail({ to: address, subject: 'Your Tern code', text });
+    await mailer.sendMail({ to: address, subject: t('codeSubject'), text });
   } else {
     await smsSender?.sendSms({ to: address, text });
   }
