@@ -1,4 +1,5 @@
 import { addDevice, createDirectConversation } from '@tern/dev/server/testing/fixtures';
+import { addGroupMembers, createFriend, createGroupConversation } from '@tern/dev/server/testing/groups';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { expect, it } from 'vitest';
 
@@ -47,4 +48,13 @@ it('tells the other devices of the reader', async () => {
   await recipient.sendEvent('conversation:read', { conversationId, seq: 2 });
 
   expect(await secondDevice.getEvents('conversation:changed')).toEqual([{ conversationId }]);
+});
+
+it('does not count a new member as a reader of earlier messages', async () => {
+  const { owner, conversationId } = await createGroupConversation(server);
+  await owner.sendText(conversationId, 'Anyone there?');
+
+  await addGroupMembers(owner, conversationId, [await createFriend(server, owner, 'Dave')]);
+
+  expect(await owner.getConversation(conversationId)).toMatchObject({ peerReadSeq: 0 });
 });
