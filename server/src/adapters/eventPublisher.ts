@@ -13,6 +13,6 @@ export interface EventPublisher {
   /** Skips one device, which has the same data from its acknowledgement. */
   publishToOtherDevices: PublishEvent<{ userIds: string[]; excludedDeviceId: string }>;
   disconnectDevices: (deviceIds: string[]) => void;
-  /** The devices that have a socket on this process. */
-  getLocalDeviceIds: () => string[];
+  /** The sockets that are connected to this process. */
+  getLocalSocketIds: () => string[];
 }

@@ -29,6 +29,6 @@ export function createEventPublisher(io: SocketServer): EventPublisher {
         sockets.disconnectSockets(true);
       }
     },
-    getLocalDeviceIds: () => Array.from(io.sockets.sockets.values(), (socket) => socket.data.deviceId),
+    getLocalSocketIds: () => Array.from(io.sockets.sockets.keys()),
   };
 }

@@ -22,16 +22,18 @@ it('disconnects a client that has stopped reading', async () => {
   onTestFinished(() => rawSocket.terminate());
   await once(rawSocket, 'message');
   rawSocket.send(`40${JSON.stringify({ token: grant.token })}`);
-  await once(rawSocket, 'message');
+  const [connectPacket] = await once(rawSocket, 'message');
+  const { sid: socketId } = JSON.parse(String(connectPacket).replace(/^40/, ''));
+  await expect.poll(events.getLocalSocketIds).toContain(socketId);
 
   rawSocket.pause();
 
   await expect
     .poll(() => {
       publishMebibyte(userId);
-      return events.getLocalDeviceIds();
+      return events.getLocalSocketIds();
     })
-    .not.toContain(grant.deviceId);
+    .not.toContain(socketId);
 });
 
 it('keeps a client that reads the same amount', async () => {

@@ -1,6 +1,5 @@
-import { and, isNotNull, lt } from 'drizzle-orm';
+import { and, isNotNull, lt, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/columns';
 import { devices } from '../../database/schema/accounts';
 import type { ServiceContext } from '../context';
 import { publishPresence } from './publishPresence';
@@ -11,17 +10,18 @@ const PRESENCE_TIMEOUT_MS = 90_000;
 export async function refreshPresence(context: ServiceContext): Promise<void> {
   const { database, clock, events } = context;
   const now = clock.now();
-  const isOnline = isNotNull(devices.onlineSocketId);
 
   await database
     .update(devices)
     .set({ lastSeenAt: now })
-    .where(and(isOnline, matchAnyId(devices.id, events.getLocalDeviceIds())));
+    .where(sql`${devices.onlineSocketId} = any(${sql.param(events.getLocalSocketIds())})`);
 
   const timedOutDevices = await database
     .update(devices)
     .set({ onlineSocketId: null })
-    .where(and(isOnline, lt(devices.lastSeenAt, new Date(now.getTime() - PRESENCE_TIMEOUT_MS))))
+    .where(
+      and(isNotNull(devices.onlineSocketId), lt(devices.lastSeenAt, new Date(now.getTime() - PRESENCE_TIMEOUT_MS))),
+    )
     .returning({ userId: devices.userId });
   for (const { userId } of timedOutDevices) {
     await publishPresence(context, userId);

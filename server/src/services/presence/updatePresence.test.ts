@@ -55,3 +55,26 @@ it('marks offline a device whose server process died', async () => {
 
   expect(await recipient.callRoute('GET /presence')).toMatchObject([{ isOnline: false }]);
 });
+
+it('marks offline a device that reconnected in the background after its server process died', async () => {
+  const { sender, recipient } = await createDirectConversation(server);
+  await server.context.database
+    .update(devices)
+    .set({ onlineSocketId: 'on-another-process' })
+    .where(eq(devices.userId, sender.userId));
+  server.clock.advanceSeconds(91);
+
+  await server.runWorkers();
+
+  expect(await recipient.callRoute('GET /presence')).toMatchObject([{ isOnline: false }]);
+});
+
+it('keeps a connected device online past the timeout', async () => {
+  const { sender, recipient } = await createDirectConversation(server);
+  await sender.sendEvent('presence:update', { isOnline: true });
+  server.clock.advanceSeconds(91);
+
+  await server.runWorkers();
+
+  expect(await recipient.callRoute('GET /presence')).toMatchObject([{ isOnline: true }]);
+});
