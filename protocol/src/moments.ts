@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { attachmentSchema } from './attachments';
-import { counterSchema, idSchema, timestampSchema } from './primitives';
+import { counterSchema, idSchema, requestTimestampSchema, timestampSchema } from './primitives';
 import { createTextSchema } from './text';
 import { languageTagSchema, userProfileSchema } from './users';
 
@@ -89,8 +89,6 @@ export const momentActivityPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 export type MomentActivityPage = z.infer<typeof momentActivityPageSchema>;
-
-const requestTimestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 
 /** A cursor is `<createdAt>_<id>` of the last row of the previous page. */
 const momentCursorSchema = z

@@ -8,3 +8,6 @@ export const counterSchema = z.int32().nonnegative();
 
 /** Milliseconds since the Unix epoch, on the server's clock. */
 export const timestampSchema = z.number();
+
+/** A timestamp from a device, limited to what both `Date` and PostgreSQL accept. */
+export const requestTimestampSchema = z.int().min(0).max(Date.UTC(9999, 0));

@@ -2,15 +2,13 @@ import { z } from 'zod';
 
 import { hasUserContent } from './messageActions';
 import { messageSchema, type Message } from './messages';
-import { counterSchema, idSchema } from './primitives';
+import { counterSchema, idSchema, requestTimestampSchema } from './primitives';
 import { getPlainText } from './richText';
 import { createNameSchema, foldForSearch, normalizeName } from './text';
 import type { Translation } from './translations';
 
 export const SEARCH_QUERY_MAX_LENGTH = 200;
 export const SEARCH_PAGE_SIZE = 30;
-
-const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
 /** Returns the form in which search stores and compares text: one line, without case or accents. */
 export function toSearchText(text: string): string {
@@ -56,7 +54,7 @@ export const SEARCH_FIELDS_BY_SCOPE: Record<SearchScope, (keyof SearchFields)[]>
 
 /** The fields of the previous page's last message. Hits are sorted by them, descending. */
 const searchCursorSchema = z.object({
-  createdAt: z.int().min(0).max(MAX_TIMESTAMP),
+  createdAt: requestTimestampSchema,
   conversationId: idSchema,
   seq: counterSchema,
 });

@@ -1,13 +1,11 @@
 import type { Moment, MomentComment, UserProfile } from '@tern/protocol';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 
 import { selectMomentPhotos } from './momentPhotos';
 import { selectLikerIds, selectVisibleComments, type VisibleComment } from './selectMomentFeedback';
-import { matchAnyId } from '../../database/columns';
 import type { Database } from '../../database/connectDatabase';
-import { users } from '../../database/schema/accounts';
 import type { MomentRow } from '../../database/schema/moments';
-import { profileColumns, serializeProfile } from '../users/serializeProfile';
+import { listProfiles } from '../users/listProfiles';
 
 interface SerializationOptions {
   viewerId: string;
@@ -18,13 +16,9 @@ interface SerializationOptions {
 type GetProfile = (userId: string) => UserProfile;
 
 async function loadProfiles(database: Database, userIds: string[]): Promise<GetProfile> {
-  const rows = await database
-    .select(profileColumns)
-    .from(users)
-    .where(matchAnyId(users.id, uniq(userIds)));
-  const profiles = new Map(rows.map((row) => [row.id, serializeProfile(row)]));
+  const profiles = keyBy(await listProfiles(database, uniq(userIds)), (profile) => profile.id);
   return (userId) => {
-    const profile = profiles.get(userId);
+    const profile = profiles[userId];
     if (!profile) {
       throw new Error(`The profile of userId ${userId} was not loaded`);
     }

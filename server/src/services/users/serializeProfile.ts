@@ -1,4 +1,4 @@
-import type { UserProfile } from '@tern/protocol';
+import { getAttachmentPath, type UserProfile } from '@tern/protocol';
 
 import { users, type UserRow } from '../../database/schema/accounts';
 
@@ -17,8 +17,8 @@ export function serializeProfile(user: ProfileRow): UserProfile {
     id: user.id,
     numericId: user.numericId,
     displayName: user.displayName,
-    avatarUrl: user.avatarId && `/attachments/${user.avatarId}`,
-    coverUrl: user.coverId && `/attachments/${user.coverId}`,
+    avatarUrl: user.avatarId && getAttachmentPath(user.avatarId),
+    coverUrl: user.coverId && getAttachmentPath(user.coverId),
     isDeleted: user.deletedAt !== null,
   };
 }
