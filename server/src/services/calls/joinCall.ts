@@ -2,11 +2,12 @@ import { ApiError, CALL_MAX_PARTICIPANTS, type CallJoin, type CallMedia, type Jo
 
 import type { Database } from '../../database/connectDatabase';
 import { callParticipants, type CallRow, type NewParticipant } from '../../database/schema/calls';
+import { memberships } from '../../database/schema/conversations';
 import type { Caller, ServiceContext } from '../context';
 import { changeCall } from './changeCall';
 import { getIceConfiguration } from './getIceConfiguration';
 import { countParticipants, findParticipant, matchParticipant, serializeCall, type StoredCall } from './storedCalls';
-import { assertCanSend, requireConversationAccess } from '../conversations/conversationAccess';
+import { assertCanSend, matchMembership, requireConversationAccess } from '../conversations/conversationAccess';
 
 export function createAlreadyInCallError(userId: string): ApiError {
   return new ApiError('already_in_call', `userId ${userId} is already in a call`);
@@ -50,7 +51,12 @@ export async function joinCall(
 ): Promise<JoinedCall> {
   const { userId } = caller;
   const joinedCall = await changeCall(context, callId, async (transaction, call) => {
-    assertCanSend(await requireConversationAccess(transaction, { conversationId: call.conversationId, userId }));
+    const key = { conversationId: call.conversationId, userId };
+    // The error of `requireConversationAccess` would reveal the call's conversationId to a non-member.
+    if ((await transaction.$count(memberships, matchMembership(key))) === 0) {
+      return false;
+    }
+    assertCanSend(await requireConversationAccess(transaction, key));
     await addParticipant(transaction, call, buildJoinedParticipant(call, caller, media));
     return true;
   });
