@@ -37,7 +37,7 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
 
   function openSession(credentials: StoredCredentials): Promise<Session> {
     return createSession(adapters, { ...credentials, apiUrl }, () => {
-      transitions.add(signOut).catch(reportError);
+      transitions.add(() => wipeRevokedSession(credentials.token)).catch(reportError);
     });
   }
 
@@ -60,13 +60,34 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
     }
   }
 
+  function revokeTokens(): void {
+    // The iOS keychain can be unreadable in the background.
+    if (adapters.appState.isForeground()) {
+      sendPendingRevocations(secureStorage, apiUrl).catch(reportError);
+    }
+  }
+
+  async function wipeSession(): Promise<void> {
+    // Without credentials, the next start completes the wipe if the app exits while the session is stopping.
+    await secureStorage.deleteItem(CREDENTIALS_KEY);
+    await disposeSession('signedOut');
+    await deleteLocalData();
+  }
+
+  /** Writes nothing, so that a remote sign-out also wipes a full phone. */
+  async function wipeRevokedSession(token: string): Promise<void> {
+    const state = store.getState();
+    if (state.status === 'signedIn' && state.session.credentials.token === token) {
+      await wipeSession();
+    }
+  }
+
   async function signOut(): Promise<void> {
     const state = store.getState();
     if (state.status === 'signedIn') {
       await addPendingRevocation(secureStorage, state.session.credentials.token);
-      await disposeSession('signedOut');
-      await deleteLocalData();
-      sendPendingRevocations(secureStorage, apiUrl).catch(reportError);
+      await wipeSession();
+      revokeTokens();
     }
   }
 
@@ -81,7 +102,7 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
         await deleteLocalData();
         store.setState({ status: 'signedOut' }, true);
       }
-      sendPendingRevocations(secureStorage, apiUrl).catch(reportError);
+      revokeTokens();
     } catch (error) {
       reportError(error);
       store.setState({ status: 'restoreFailed' }, true);
@@ -90,12 +111,18 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
 
   async function startSession({ token, deviceId, account }: SessionGrant, isNewAccount: boolean): Promise<void> {
     const credentials: StoredCredentials = { token, deviceId, userId: account.id };
+    // Two sign-ins can overlap, as when a QR code is approved during a password request.
+    await signOut();
     await deleteLocalData();
     await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
     const session = await openSession(credentials);
     session.queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
     store.setState({ status: 'signedIn', session, isNewAccount }, true);
   }
+
+  // Until its token is revoked, the server keeps pushing to a signed-out phone. Both last as long as the app.
+  adapters.connectivity.subscribe(revokeTokens);
+  adapters.appState.subscribe(revokeTokens);
 
   return {
     store,

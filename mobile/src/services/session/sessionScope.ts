@@ -1,8 +1,12 @@
 import { ApiError, isRetryableErrorCode } from '@tern/protocol';
+import { noop } from 'es-toolkit';
 
 import type { CancelTimer, DeviceAdapters } from '@/adapters/DeviceAdapters';
 
 import { NetworkError } from '../api/NetworkError';
+
+// A system call, such as the request for a push token, cannot be aborted and may never settle.
+const DISPOSE_TIMEOUT_MS = 3000;
 
 /** Owns a session's timers, subscriptions and background work, so that none of them outlives it. */
 export interface SessionScope {
@@ -49,6 +53,9 @@ export function createSessionScope({ clock, reportError }: DeviceAdapters): Sess
       cleanups.add(cleanup);
     },
     setTimeout(callback, delayMs) {
+      if (signal.aborted) {
+        return noop;
+      }
       const cancelTimer = clock.setTimeout(() => {
         cleanups.delete(cancelTimer);
         callback();
@@ -67,8 +74,10 @@ export function createSessionScope({ clock, reportError }: DeviceAdapters): Sess
     async dispose() {
       abortController.abort();
       runCleanups();
-      await waitUntilIdle();
-      // An aborted task may have scheduled a retry.
+      await new Promise<void>((resolve) => {
+        cleanups.add(clock.setTimeout(resolve, DISPOSE_TIMEOUT_MS));
+        void waitUntilIdle().then(resolve);
+      });
       runCleanups();
     },
   };
