@@ -92,3 +92,12 @@ it('deletes the photos of a discarded draft from the phone', async () => {
 
   expect(device.session.transfers.store.getState().files).toEqual({});
 });
+
+it('keeps the uploaded photo of an unposted draft when the cache is cleared', async () => {
+  const { device } = await createDraft();
+  await postWithLostResponse(device);
+
+  await device.session.transfers.clearCache();
+
+  expect(device.adapters.files.listNames()).toHaveLength(1);
+});

@@ -1,5 +1,7 @@
 import { createTestAdapters } from '@tern/dev/mobile/createTestAdapters';
 
+import { LocalStorageError } from '@/utils/LocalStorageError';
+
 import { draftsTable } from './drafts';
 import { MIGRATIONS } from './migrations';
 import { openLocalDatabase } from './openLocalDatabase';
@@ -32,4 +34,15 @@ it('rolls back only the failed one of two overlapping writes', async () => {
   ]);
 
   expect(await database.read(draftsTable.selectAll)).toEqual(drafts);
+});
+
+it('rejects a write to a full database with a LocalStorageError', async () => {
+  const database = await openLocalDatabase(createTestAdapters().sqlite);
+  await database.read((connection) => connection.runScript('PRAGMA max_page_count = 1'));
+
+  const write = database.write((connection) =>
+    connection.runStatement('INSERT INTO drafts VALUES (?, ?)', ['conversation', 'a'.repeat(100_000)]),
+  );
+
+  await expect(write).rejects.toBeInstanceOf(LocalStorageError);
 });

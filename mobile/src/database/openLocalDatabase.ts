@@ -1,15 +1,19 @@
+import { noop } from 'es-toolkit';
 import PQueue from 'p-queue';
 
 import type { Sqlite, SqliteConnection } from '@/adapters/Sqlite';
+import { throwLocalStorageError } from '@/utils/LocalStorageError';
 
 import { MIGRATIONS } from './migrations';
+
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 type RunQueued = <Result>(operation: (connection: SqliteConnection) => Promise<Result>) => Promise<Result>;
 
 /** One connection behind one queue, because a query on a connection joins whichever transaction is open. */
 export interface LocalDatabase {
   read: RunQueued;
-  /** Runs `operation` in a transaction. */
+  /** Runs `operation` in a transaction. Rejects with a LocalStorageError if the phone is full. */
   write: RunQueued;
   /** Closes the connection after the queued operations. */
   close: () => Promise<void>;
@@ -52,7 +56,11 @@ async function runTransaction<Result>(connection: SqliteConnection, operation: (
     await connection.runScript('COMMIT');
     return result;
   } catch (error) {
-    await connection.runScript('ROLLBACK');
+    // After SQLITE_FULL or an I/O error, SQLite may have rolled back already. ROLLBACK then fails too.
+    await connection.runScript('ROLLBACK').catch(noop);
+    if (String(error).includes(SQLITE_FULL_MESSAGE)) {
+      throwLocalStorageError(error);
+    }
     throw error;
   }
 }

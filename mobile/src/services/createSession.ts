@@ -21,11 +21,13 @@ import { createListSync, type ListSync } from './sync/createListSync';
 import { createNotificationService, type NotificationService } from './notifications/createNotificationService';
 import { createMessageActions, type MessageActions } from './chat/createMessageActions';
 import { loadTransfers, type Transfers } from './transfers/loadTransfers';
+import { watchOrphanedImports } from './transfers/watchOrphanedImports';
 import { loadVoice, type Voice } from './voice/loadVoice';
 import { createTranslations, type Translations } from './translations/createTranslations';
 import { createCalls, type Calls } from './calls/createCalls';
 import { watchGroupEvents } from './groups/watchGroupEvents';
 import { loadMomentComposer, type MomentComposer } from './moments/loadMomentComposer';
+import { watchMomentPhotos } from './moments/watchMomentPhotos';
 import { watchMoments } from './moments/watchMoments';
 
 /** One signed-in device. */
@@ -56,13 +58,30 @@ export async function createSession(
   credentials: Credentials,
   onSessionRevoked: () => void,
 ): Promise<Session> {
-  const core = await createSessionCore(adapters, credentials, onSessionRevoked);
+  const scope = createSessionScope(adapters);
+  const database = await openLocalDatabase(adapters.sqlite);
+
+  async function dispose(): Promise<void> {
+    await scope.dispose();
+    await database.close();
+  }
+
+  try {
+    const core = await createSessionCore({ adapters, credentials, scope, database }, onSessionRevoked);
+    return { ...(await startServices(core)), dispose };
+  } catch (error) {
+    await dispose();
+    throw error;
+  }
+}
+
+async function startServices(core: SessionCore): Promise<Omit<Session, 'dispose'>> {
   const sync = createConversationSync(core);
   const transfers = await loadTransfers(core);
   const outbox = createOutbox(core, sync, transfers);
   const voice = await loadVoice(core, outbox, transfers);
   const notifications = createNotificationService(core);
-  const session: Session = {
+  const services = {
     ...core,
     sync,
     listSync: createListSync(core, sync),
@@ -80,25 +99,20 @@ export async function createSession(
     notifications,
     presenceStore: createPresenceStore(core),
     momentComposer: await loadMomentComposer(core, transfers),
-    async dispose() {
-      await core.scope.dispose();
-      await core.database.close();
-    },
   };
   invalidateQueriesOnEvents(core);
   watchMoments(core);
+  watchMomentPhotos(core, transfers);
   watchGroupEvents(core, sync);
+  watchOrphanedImports(core, transfers);
   core.connection.open();
-  return session;
+  return services;
 }
 
 async function createSessionCore(
-  adapters: DeviceAdapters,
-  credentials: Credentials,
+  { adapters, credentials, scope, database }: Pick<SessionCore, 'adapters' | 'credentials' | 'scope' | 'database'>,
   onSessionRevoked: () => void,
 ): Promise<SessionCore> {
-  const scope = createSessionScope(adapters);
-  const database = await openLocalDatabase(adapters.sqlite);
   const chatStore = await loadChatStore(database);
   const connection = createConnection({ adapters, credentials, scope }, onSessionRevoked);
   const http = createHttpClient(credentials.apiUrl, {

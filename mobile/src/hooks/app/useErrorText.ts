@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/services/api/NetworkError';
-import { LocalStorageError } from '@/services/transfers/LocalStorageError';
+import { LocalStorageError } from '@/utils/LocalStorageError';
 
 function describeRetryDelay(t: TFunction, seconds: number): string {
   if (seconds < 60) {

@@ -1,26 +1,46 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/query-core';
-import type { Moment, MomentPage, UserProfile } from '@tern/protocol';
+import type { Moment, MomentActivityPage, MomentPage, UserProfile } from '@tern/protocol';
+import { uniq } from 'es-toolkit';
 
 export const MOMENTS_QUERY_KEY = ['moments'];
 export const MOMENT_LISTS_QUERY_KEY = ['moments', 'lists'];
 export const MOMENT_ACTIVITY_QUERY_KEY = ['moments', 'activity'];
 export const MOMENT_STATUS_QUERY_KEY = ['moments', 'status'];
+export const MOMENT_TIMELINES_QUERY_KEY = [...MOMENT_LISTS_QUERY_KEY, 'timelines'];
+const MOMENT_DETAILS_QUERY_KEY = ['moments', 'detail'];
 
 /** The key of the feed, or of the timeline of `authorId`. */
 export function getMomentListKey(authorId?: string): QueryKey {
-  return [...MOMENT_LISTS_QUERY_KEY, authorId ?? 'feed'];
+  return authorId ? [...MOMENT_TIMELINES_QUERY_KEY, authorId] : [...MOMENT_LISTS_QUERY_KEY, 'feed'];
 }
 
 /** Its data is null for a post that is deleted or hidden. It is also the key of the post's like mutation. */
 export function getMomentKey(momentId: string): QueryKey {
-  return [...MOMENTS_QUERY_KEY, 'detail', momentId];
+  return [...MOMENT_DETAILS_QUERY_KEY, momentId];
+}
+
+function listPagedMoments(queryClient: QueryClient): Moment[] {
+  return queryClient
+    .getQueriesData<InfiniteData<MomentPage>>({ queryKey: MOMENT_LISTS_QUERY_KEY })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.moments) ?? []);
 }
 
 export function findListedMoment(queryClient: QueryClient, momentId: string): Moment | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<MomentPage>>({ queryKey: MOMENT_LISTS_QUERY_KEY })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.moments) ?? [])
-    .find((moment) => moment.id === momentId);
+  return listPagedMoments(queryClient).find((moment) => moment.id === momentId);
+}
+
+/** The photos of every cached list, opened post and activity row. */
+export function listCachedPhotoIds(queryClient: QueryClient): string[] {
+  const openedMoments = queryClient
+    .getQueriesData<Moment | null>({ queryKey: MOMENT_DETAILS_QUERY_KEY })
+    .flatMap(([, moment]) => moment ?? []);
+  const activityList = queryClient.getQueryData<InfiniteData<MomentActivityPage>>(MOMENT_ACTIVITY_QUERY_KEY);
+  const activities = activityList?.pages.flatMap((page) => page.activities) ?? [];
+  const photos = [
+    ...[...listPagedMoments(queryClient), ...openedMoments].flatMap((moment) => moment.photos),
+    ...activities.flatMap((activity) => activity.moment.photo ?? []),
+  ];
+  return uniq(photos.map((photo) => photo.id));
 }
 
 /** Changes every cached copy of a post. Returning null from `update` removes the post. */

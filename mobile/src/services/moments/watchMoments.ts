@@ -4,6 +4,7 @@ import {
   getMomentListKey,
   MOMENT_ACTIVITY_QUERY_KEY,
   MOMENT_LISTS_QUERY_KEY,
+  MOMENT_TIMELINES_QUERY_KEY,
   trimCachedPages,
   updateCachedMoment,
 } from './momentCache';
@@ -18,6 +19,14 @@ export function watchMoments(core: SessionCore): void {
   const { connection, credentials, queryClient, scope } = core;
   trimCachedPages(queryClient, MOMENT_LISTS_QUERY_KEY, RESTORED_PAGE_COUNT);
   trimCachedPages(queryClient, MOMENT_ACTIVITY_QUERY_KEY, RESTORED_PAGE_COUNT);
+
+  /** A timeline that is not open is not fetched again, so it would keep posts that were deleted or hidden since. */
+  function removeClosedTimelines(): void {
+    queryClient.removeQueries({ queryKey: MOMENT_TIMELINES_QUERY_KEY, type: 'inactive' });
+  }
+
+  connection.onConnect(removeClosedTimelines);
+  connection.onEvent('contacts:changed', removeClosedTimelines);
 
   connection.onEvent('moment:posted', ({ authorId }) => {
     // The feed loads a friend's post only while the user is at its top; see useNewMoments.

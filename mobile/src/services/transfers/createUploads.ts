@@ -12,10 +12,10 @@ import {
 } from '@tern/protocol';
 
 import type { LocalFile, VideoDescription } from '@/adapters/Files';
+import { throwLocalStorageError } from '@/utils/LocalStorageError';
 
 import { getAttachmentLocation, type FileCache } from './createFileCache';
 import type { TransferRunner } from './createTransferRunner';
-import { throwLocalStorageError } from './LocalStorageError';
 import { uploadContent } from './uploadContent';
 import type { SessionCore } from '../session/SessionCore';
 
@@ -43,16 +43,19 @@ export function createUploads(core: SessionCore, cache: FileCache, runner: Trans
       const fileName = truncateGraphemes(normalizeName(file.fileName), FILE_NAME_MAX_LENGTH) || id;
       const attachment = attachmentSchema.parse({ ...file, id, kind, fileName });
       const location = getAttachmentLocation(attachment);
+      const record = { ...location, status: 'imported', createdAt: clock.now() } as const;
       try {
+        // Recorded before the move, so that the next start finds the file if the app exits during the import.
+        await cache.saveRecord({ ...record, sizeBytes: 0 });
         await files.moveFile(file.uri, location.name).catch(throwLocalStorageError);
         // Some document providers report no size, or a wrong one.
         const sizeBytes = files.getFileSize(location.name);
         assertUploadSize({ kind, sizeBytes });
         const videoDescription = isVideo(attachment) ? await describeVideo(location.name) : {};
-        await cache.saveRecord({ ...location, status: 'imported', sizeBytes, createdAt: clock.now() });
+        await cache.saveRecord({ ...record, sizeBytes });
         return attachmentSchema.parse({ ...attachment, ...videoDescription, sizeBytes });
       } catch (error) {
-        await files.deleteFile(location.name);
+        await cache.deleteFiles([location.path]);
         throw error;
       }
     },

@@ -1,9 +1,9 @@
 import { hasErrorCode } from '@tern/protocol';
 
 import type { StoredFile } from '@/database/storedFiles';
+import { throwLocalStorageError } from '@/utils/LocalStorageError';
 
 import type { TransferJob } from './createTransferJob';
-import { throwLocalStorageError } from './LocalStorageError';
 import { sendTransferRequest, throwNetworkError } from './sendTransferRequest';
 import { NetworkError } from '../api/NetworkError';
 import type { SessionCore } from '../session/SessionCore';

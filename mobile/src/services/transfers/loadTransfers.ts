@@ -1,4 +1,5 @@
 import { getAttachmentPath, type Attachment, type AttachmentKind } from '@tern/protocol';
+import { difference } from 'es-toolkit';
 
 import type { LocalFile } from '@/adapters/Files';
 import type { StoredFile } from '@/database/storedFiles';
@@ -8,7 +9,8 @@ import { createDownloads, type Downloads } from './createDownloads';
 import { createFileCache, listAttachmentPaths } from './createFileCache';
 import { createTransferRunner } from './createTransferRunner';
 import { createUploads, type Uploads } from './createUploads';
-import { getOutboxPaths, watchReleasedAttachments } from './watchReleasedAttachments';
+import { loadUnsentPaths } from './loadUnsentPaths';
+import { watchReleasedAttachments } from './watchReleasedAttachments';
 import type { SessionCore } from '../session/SessionCore';
 
 /** Every upload and download, and the files that they leave on the phone. */
@@ -20,6 +22,8 @@ export interface Transfers extends Uploads, Downloads {
   cancelTransfer: (attachmentId: string) => void;
   /** Deletes the phone's copy, also a kept one. */
   deleteFile: (attachmentId: string) => Promise<void>;
+  /** Deletes the files at `paths`, except kept ones and those of an unsent message or a draft. */
+  releaseFiles: (paths: string[]) => Promise<void>;
   /** Deletes every file that can be downloaded again. */
   clearCache: () => Promise<void>;
 }
@@ -31,7 +35,7 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
   const runner = createTransferRunner(core, store);
   const cache = createFileCache(core, store, runner);
   const uploads = createUploads(core, cache, runner);
-  watchReleasedAttachments(core, cache);
+  watchReleasedAttachments(core, releaseFiles);
 
   function getStatus(attachmentId: string): StoredFile['status'] | undefined {
     const path = getAttachmentPath(attachmentId);
@@ -49,6 +53,11 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
     }
   }
 
+  async function releaseFiles(paths: string[]): Promise<void> {
+    const unusedPaths = difference(paths, await loadUnsentPaths(core));
+    await cache.deleteFiles(unusedPaths.filter((path) => !store.getState().files[path]?.isKept));
+  }
+
   function cancelTransfer(attachmentId: string): void {
     if (getStatus(attachmentId) !== 'complete' && !scope.signal.aborted) {
       scope.runInBackground(deleteFile(attachmentId));
@@ -61,6 +70,7 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
     store,
     cancelTransfer,
     deleteFile,
+    releaseFiles,
     async uploadFile(file, kind) {
       const attachment = await uploads.importFile(file, kind);
       try {
@@ -71,9 +81,8 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
       }
     },
     async clearCache() {
-      const outboxPaths = getOutboxPaths(core);
       const clearableFiles = Object.values(store.getState().files).filter(isFileClearable);
-      await cache.deleteFiles(clearableFiles.map((file) => file.path).filter((path) => !outboxPaths.has(path)));
+      await releaseFiles(clearableFiles.map((file) => file.path));
     },
   };
 }

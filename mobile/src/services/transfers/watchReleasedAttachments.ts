@@ -1,20 +1,15 @@
-import { compact } from 'es-toolkit';
 import PQueue from 'p-queue';
 
 import { deleteReleasedAttachments, selectReleasedAttachments } from '@/database/storedFiles';
 
-import { listAttachmentPaths, type FileCache } from './createFileCache';
+import { listAttachmentPaths } from './createFileCache';
 import type { SessionCore } from '../session/SessionCore';
 
-/** The paths of files that an unsent message may still have to upload. */
-export function getOutboxPaths({ chatStore }: SessionCore): Set<string> {
-  const attachmentIds = compact(chatStore.getState().outbox.map((entry) => entry.message.details?.attachment?.id));
-  return new Set(attachmentIds.flatMap(listAttachmentPaths));
-}
-
 /** Deletes the file of a recalled or deleted message, once no cached or unsent message has the same attachment. */
-export function watchReleasedAttachments(core: SessionCore, cache: FileCache): void {
-  const { chatStore, database, scope } = core;
+export function watchReleasedAttachments(
+  { chatStore, database, scope }: SessionCore,
+  releaseFiles: (paths: string[]) => Promise<void>,
+): void {
   const sweeps = new PQueue({ concurrency: 1 });
 
   async function deleteReleasedFiles(): Promise<void> {
@@ -23,12 +18,8 @@ export function watchReleasedAttachments(core: SessionCore, cache: FileCache): v
     if (lastRowId === undefined) {
       return;
     }
-    const outboxPaths = getOutboxPaths(core);
-    const unusedPaths = releasedAttachments
-      .filter((attachment) => !attachment.isReferenced)
-      .flatMap((attachment) => listAttachmentPaths(attachment.id))
-      .filter((path) => !outboxPaths.has(path) && !cache.store.getState().files[path]?.isKept);
-    await cache.deleteFiles(unusedPaths);
+    const unreferencedAttachments = releasedAttachments.filter((attachment) => !attachment.isReferenced);
+    await releaseFiles(unreferencedAttachments.flatMap((attachment) => listAttachmentPaths(attachment.id)));
     await database.write((connection) => deleteReleasedAttachments(connection, lastRowId));
   }
 
