@@ -64,12 +64,13 @@ export function useComposer(conversationId: string): ComposerState {
 
   function sendText(): void {
     const details = takeReply();
-    setInput(createComposerInput());
     session.outbox.sendMessage(conversationId, { ...createTextContent(body), details }).catch((error: Error) => {
       setInput(input);
       saveDraft(session, conversationId, { replyToSeq: details?.replyToSeq });
       showError(error);
     });
+    // Writes run in order, so the text is in the outbox before its draft is deleted.
+    setInput(createComposerInput());
   }
 
   function saveEdit(message: Message): void {

@@ -2,6 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createPhone, getSession, restartApp, signIn, waitUntilSynced, type Phone } from '@/test/phoneFixture';
 
+import { updateOutboxEntries } from './outboxEntries';
+
 let phone: Phone;
 
 beforeEach(async () => {
@@ -49,6 +51,27 @@ describe('offline', () => {
     phone.adapters.advanceSeconds(seconds);
 
     expect(getStatuses()).toEqual([expectedStatus]);
+  });
+
+  it('fails a message after 15 seconds although the clock was set back', async () => {
+    await sendText('hello');
+    const { now } = phone.adapters.clock;
+    jest.spyOn(phone.adapters.clock, 'now').mockImplementation(() => now() - 3_600_000);
+    await restartApp(phone);
+
+    phone.adapters.advanceSeconds(15);
+
+    expect(getStatuses()).toEqual(['failed']);
+  });
+
+  it('clears an acknowledged entry that an earlier run left behind', async () => {
+    await sendText('hello');
+    updateOutboxEntries(getSession(phone), () => true, { status: 'sent' });
+    await restartApp(phone);
+
+    await reconnectPhone();
+
+    expect(getStatuses()).toEqual([]);
   });
 
   it('keeps a sending message over a restart', async () => {
@@ -125,6 +148,41 @@ describe('with a lost ack', () => {
     phone.adapters.advanceSeconds(15);
 
     phone.server.io.emit('messages:changed', phone.server.messages);
+
+    await waitFor(() => expect(getStatuses()).toEqual([]));
+  });
+});
+
+describe('with an ack whose catch-up fails', () => {
+  let isCatchUpFailing: boolean;
+
+  beforeEach(async () => {
+    isCatchUpFailing = true;
+    phone.server.router.post('/conversations/:id/catch-up', (_request, response, next) =>
+      isCatchUpFailing ? response.sendStatus(502) : next(),
+    );
+    phone.server.storeMessage({ body: 'missed' });
+    await sendText('hello');
+    await waitUntilSynced(phone);
+  });
+
+  it('keeps showing the message as sent', () => {
+    phone.adapters.advanceSeconds(15);
+
+    expect(getStatuses()).toEqual(['sent']);
+  });
+
+  it('does not send it again after a restart', async () => {
+    await restartApp(phone);
+    await waitUntilSynced(phone);
+
+    expect(phone.server.receivedSends).toHaveLength(1);
+  });
+
+  it('clears it once a retried catch-up succeeds', async () => {
+    isCatchUpFailing = false;
+
+    phone.adapters.advanceSeconds(10);
 
     await waitFor(() => expect(getStatuses()).toEqual([]));
   });

@@ -33,6 +33,12 @@ export function watchOutboxDeadlines(core: SessionCore): void {
     if (timedEntries.length === 0) {
       return;
     }
+    const maxDeadlineAt = adapters.clock.now() + ACK_TIMEOUT_MS;
+    if (timedEntries.some((entry) => entry.deadlineAt > maxDeadlineAt)) {
+      // The phone's clock was set back. The update calls `scheduleTimer` again.
+      updateOutboxEntries(core, (entry) => entry.deadlineAt > maxDeadlineAt, { deadlineAt: maxDeadlineAt });
+      return;
+    }
     const deadlineAt = Math.min(...timedEntries.map((entry) => entry.deadlineAt));
     cancelTimer = scope.setTimeout(
       () => failOverdueEntries(deadlineAt),
@@ -40,7 +46,6 @@ export function watchOutboxDeadlines(core: SessionCore): void {
     );
   }
 
-  scheduleTimer();
   scope.addCleanup(
     chatStore.subscribe((state, previousState) => {
       if (state.outbox !== previousState.outbox) {
@@ -59,4 +64,5 @@ export function watchOutboxDeadlines(core: SessionCore): void {
       }
     }),
   );
+  scheduleTimer();
 }

@@ -4,7 +4,7 @@ import PQueue from 'p-queue';
 
 import type { CancelTimer } from '@/adapters/DeviceAdapters';
 import { listEntriesTable, serverClockOffsetSetting } from '@/database/conversations';
-import { selectConversation } from '@/stores/chatSelectors';
+import { selectConversation, selectOutboxEntries } from '@/stores/chatSelectors';
 
 import type { ConversationSync } from './createConversationSync';
 import { fetchConversationList } from '../api/conversations';
@@ -54,8 +54,13 @@ export function createListSync(core: SessionCore, sync: ConversationSync): ListS
   }
 
   function needsCatchUp(entry: Conversation): boolean {
-    const { listEntries, syncedConversations } = chatStore.getState();
-    return entry.id in listEntries || !isEqual(entry, syncedConversations[entry.id]?.conversation);
+    const state = chatStore.getState();
+    return (
+      entry.id in state.listEntries ||
+      !isEqual(entry, state.syncedConversations[entry.id]?.conversation) ||
+      // The app exited between an ack and the deletion of its outbox row.
+      selectOutboxEntries(state, entry.id).some(({ status }) => status === 'sent')
+    );
   }
 
   async function catchUpEntries(entries: Conversation[]): Promise<void> {

@@ -110,7 +110,12 @@ export function createVoiceRecorder(context: VoiceContext, drafts: VoiceDrafts):
         if (!attachment) {
           throw new VoiceError('tooShort');
         }
-        await outbox.sendImportedFile(recording.conversationId, attachment, { details: getDetails?.() });
+        try {
+          await outbox.sendImportedFile(recording.conversationId, attachment, { details: getDetails?.() });
+        } catch (error) {
+          await drafts.saveDraft(recording.conversationId, attachment);
+          throw error;
+        }
       }),
     saveRecording,
     discardRecording: () => endRecording(({ source }) => source.discard()),

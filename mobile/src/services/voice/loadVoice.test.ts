@@ -39,6 +39,15 @@ describe('recording', () => {
     expect(getSentDurations()).toEqual([3000]);
   });
 
+  it('keeps a recording as a draft if the outbox cannot store it', async () => {
+    jest.spyOn(getSession(phone).outbox, 'sendImportedFile').mockRejectedValue(new Error('SQLITE_FULL'));
+    await recordSeconds(3);
+
+    await expect(getVoice().sendRecording()).rejects.toThrow();
+
+    expect(getDraft()).toMatchObject({ durationMs: 3000 });
+  });
+
   it('refuses a recording under a second', async () => {
     await recordSeconds(0.9);
 
