@@ -1,4 +1,4 @@
-import { getSearchFields, type Message } from '@tern/protocol';
+import { getSearchFields, type Message, type MessageReference } from '@tern/protocol';
 
 import type { SqliteConnection } from '@/adapters/Sqlite';
 
@@ -34,6 +34,17 @@ export async function deleteMessages(
       [conversationId, JSON.stringify(seqs)],
     );
   }
+}
+
+export async function selectCachedMessage(
+  connection: SqliteConnection,
+  { conversationId, seq }: MessageReference,
+): Promise<Message | null> {
+  const [row] = await connection.selectRows<{ data: string }>(
+    'SELECT data FROM messages WHERE conversation_id = ? AND seq = ?',
+    [conversationId, seq],
+  );
+  return row ? (JSON.parse(row.data) as Message) : null;
 }
 
 interface CachedPageQuery {

@@ -7,29 +7,53 @@ import type { ChatState } from './chatStore';
 
 export type MessageStatus = OutboxEntry['status'] | 'read';
 
+function applyOverrides({ conversationOverrides }: ChatState, conversation: Conversation): Conversation {
+  return conversationOverrides.reduce(
+    (result, { conversationId, applyChange }) => (conversationId === conversation.id ? applyChange(result) : result),
+    conversation,
+  );
+}
+
+/** The conversation without optimistic changes. */
+export function selectStoredConversation(state: ChatState, conversationId: string): Conversation | undefined {
+  return state.listEntries[conversationId] ?? state.syncedConversations[conversationId]?.conversation;
+}
+
 export function selectConversation(state: ChatState, conversationId: string): Conversation | undefined {
-  const conversation = state.listEntries[conversationId] ?? state.syncedConversations[conversationId]?.conversation;
-  const overrides = state.conversationOverrides.filter((override) => override.conversationId === conversationId);
-  return conversation && overrides.reduce((result, { applyChange }) => applyChange(result), conversation);
+  const conversation = selectStoredConversation(state, conversationId);
+  return conversation && applyOverrides(state, conversation);
 }
 
 export function selectAllConversations(state: ChatState): Conversation[] {
-  const conversationIds = new Set([...Object.keys(state.syncedConversations), ...Object.keys(state.listEntries)]);
-  return Array.from(conversationIds).flatMap((conversationId) => selectConversation(state, conversationId) ?? []);
+  const currentConversations = Object.values(state.syncedConversations)
+    .map(({ conversation }) => conversation)
+    .filter(({ id }) => !(id in state.listEntries));
+  return [...currentConversations, ...Object.values(state.listEntries)].map((conversation) =>
+    applyOverrides(state, conversation),
+  );
 }
 
-/** The conversations that belong in a chat list: the pinned ones first, then by latest activity. */
-export function selectListedConversations(state: ChatState): Conversation[] {
-  const unsentTimes = new Map(state.outbox.map(({ message }) => [message.conversationId, message.createdAt]));
+/** The conversations that belong in a chat list, in no particular order. */
+export function selectVisibleConversations(state: ChatState): Conversation[] {
+  return selectAllConversations(state).filter(
+    ({ id, isHidden, lastMessage }) =>
+      !isHidden || lastMessage !== null || id in state.drafts || selectOutboxEntries(state, id).length > 0,
+  );
+}
+
+/** The pinned ones first, then by latest activity. Ties go by id, so that a catch-up cannot reorder them. */
+export function sortConversations(conversations: Conversation[], outbox: OutboxEntry[]): Conversation[] {
+  const unsentTimes = new Map(outbox.map(({ message }) => [message.conversationId, message.createdAt]));
 
   function getActivityTime({ id, lastMessage, lastClearedMessageAt, createdAt }: Conversation): number {
     return Math.max(lastMessage?.createdAt ?? lastClearedMessageAt ?? createdAt, unsentTimes.get(id) ?? 0);
   }
 
-  const listedConversations = selectAllConversations(state).filter(
-    ({ id, isHidden, lastMessage }) => !isHidden || lastMessage !== null || unsentTimes.has(id) || id in state.drafts,
-  );
-  return orderBy(listedConversations, ['isPinned', getActivityTime], ['desc', 'desc']);
+  return orderBy(conversations, ['isPinned', getActivityTime, 'id'], ['desc']);
+}
+
+export function selectListedConversations(state: ChatState): Conversation[] {
+  return sortConversations(selectVisibleConversations(state), state.outbox);
 }
 
 /** The read position, including a read that the server has not confirmed yet. */
@@ -57,6 +81,12 @@ export function selectOutboxEntries(state: ChatState, conversationId: string): O
 /** The status of one's own message after the server has stored it. */
 export function getDeliveryStatus({ seq }: DisplayedMessage, peerReadSeq: number | null): MessageStatus {
   return seq !== undefined && peerReadSeq !== null && seq <= peerReadSeq ? 'read' : 'sent';
+}
+
+/** Changes whenever a message of the conversation may have changed. */
+export function selectCacheVersion(state: ChatState, conversationId: string): string {
+  const conversation = state.syncedConversations[conversationId]?.conversation;
+  return `${conversation?.historyVersion}:${conversation?.changeVersion}`;
 }
 
 /** Changes whenever an existing message is recalled, edited, reacted to or removed, but not with a new message. */

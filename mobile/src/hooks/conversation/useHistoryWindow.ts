@@ -1,12 +1,11 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { HISTORY_PAGE_SIZE, type HistoryPage, type PageCursor } from '@tern/protocol';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useSession } from '@/context/SessionContext';
+import { useRefetchOnChange } from '@/hooks/chats/useRefetchOnChange';
 import { getOldestCachedSeq, readMessagePage } from '@/services/chat/readMessages';
-import { refetchQueries } from '@/services/queries/refetchQueries';
-
-import { selectCacheVersion } from './useMessage';
+import { selectCacheVersion } from '@/stores/chatSelectors';
 
 const QUERY_NAME = 'historyWindow';
 // Every change to the conversation reads each page again, so their number is capped.
@@ -56,15 +55,7 @@ export function useHistoryWindow(
   });
   const { data, hasNextPage, hasPreviousPage } = query;
 
-  useEffect(
-    () =>
-      session.chatStore.subscribe((state, previousState) => {
-        if (selectCacheVersion(state, conversationId) !== selectCacheVersion(previousState, conversationId)) {
-          session.scope.runInBackground(refetchQueries(session.queryClient, [QUERY_NAME, conversationId]));
-        }
-      }),
-    [conversationId, session],
-  );
+  useRefetchOnChange([QUERY_NAME, conversationId], (state) => selectCacheVersion(state, conversationId));
 
   const history = useMemo(() => {
     const messages = data?.pages.flatMap((page) => page.messages).filter(({ seq }) => seq < timelineStartSeq);

@@ -4,18 +4,12 @@ import type { Message, MessageReference } from '@tern/protocol';
 import { useSession } from '@/context/SessionContext';
 import { useChatState } from '@/hooks/chats/useChatState';
 import { readMessage } from '@/services/chat/readMessages';
-import type { ChatState } from '@/stores/chatStore';
+import { selectCacheVersion } from '@/stores/chatSelectors';
 
 interface MessageState {
   /** Undefined until it has loaded, and null if the user may not see it. */
   message: Message | null | undefined;
   hasFailed: boolean;
-}
-
-/** Changes whenever a message of the conversation may have changed. */
-export function selectCacheVersion(state: ChatState, conversationId: string): string {
-  const conversation = state.syncedConversations[conversationId]?.conversation;
-  return `${conversation?.historyVersion}:${conversation?.changeVersion}`;
 }
 
 /** Follows one message, also outside the cache. Key the calling component by `seq`. */

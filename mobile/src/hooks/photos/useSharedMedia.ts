@@ -1,10 +1,10 @@
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { HistoryPage, Message, SharedMediaType } from '@tern/protocol';
-import { useEffect } from 'react';
 
 import { useSession } from '@/context/SessionContext';
-import { selectCacheVersion } from '@/hooks/conversation/useMessage';
+import { useRefetchOnChange } from '@/hooks/chats/useRefetchOnChange';
 import { loadSharedMedia } from '@/services/photos/loadSharedMedia';
+import { selectCacheVersion } from '@/stores/chatSelectors';
 
 interface SharedMediaOptions {
   conversationId: string;
@@ -27,15 +27,7 @@ export function useSharedMedia({
 }: SharedMediaOptions): UseInfiniteQueryResult<Message[]> {
   const session = useSession();
 
-  useEffect(
-    () =>
-      session.chatStore.subscribe((state, previousState) => {
-        if (selectCacheVersion(state, conversationId) !== selectCacheVersion(previousState, conversationId)) {
-          void session.queryClient.invalidateQueries({ queryKey: ['sharedMedia', conversationId] });
-        }
-      }),
-    [conversationId, session],
-  );
+  useRefetchOnChange(['sharedMedia', conversationId], (state) => selectCacheVersion(state, conversationId));
 
   return useInfiniteQuery({
     queryKey: ['sharedMedia', conversationId, type, lastSeq],

@@ -1,11 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { getSearchTerms, type SearchCursor, type SearchHit, type SearchRequest } from '@tern/protocol';
 import { pick } from 'es-toolkit';
-import { useEffect } from 'react';
 
 import { useSession } from '@/context/SessionContext';
+import { useRefetchOnChange } from '@/hooks/chats/useRefetchOnChange';
 import { useTargetLanguage } from '@/hooks/translation/useTargetLanguage';
-import { refetchQueries } from '@/services/queries/refetchQueries';
 import { searchMessages, type SearchResultPage } from '@/services/search/searchMessages';
 import { selectRevisionCount } from '@/stores/chatSelectors';
 
@@ -43,15 +42,7 @@ export function useMessageSearch(request: Omit<SearchRequest, 'cursor'>): Messag
     gcTime: 0,
   });
 
-  useEffect(
-    () =>
-      session.chatStore.subscribe((state, previousState) => {
-        if (hasTerms && selectRevisionCount(state) !== selectRevisionCount(previousState)) {
-          session.scope.runInBackground(refetchQueries(session.queryClient, [...SEARCH_QUERY_KEY, request.scope]));
-        }
-      }),
-    [hasTerms, request.scope, session],
-  );
+  useRefetchOnChange([...SEARCH_QUERY_KEY, request.scope], selectRevisionCount);
 
   const pages = search.data?.pages ?? [];
   return {

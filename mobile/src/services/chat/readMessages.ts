@@ -6,7 +6,7 @@ import {
   type PageCursor,
 } from '@tern/protocol';
 
-import { selectCachedMessages, selectLaterCachedMessages } from '@/database/messages';
+import { selectCachedMessage, selectCachedMessages, selectLaterCachedMessages } from '@/database/messages';
 
 import { fetchHistoryPage, fetchMessage } from '../api/conversations';
 import type { SessionCore } from '../session/SessionCore';
@@ -25,10 +25,7 @@ export async function readMessage(core: SessionCore, reference: MessageReference
   if (seq < getOldestCachedSeq(core, conversationId)) {
     return fetchMessage(core.http, reference);
   }
-  const [message] = await core.database.read((connection) =>
-    selectCachedMessages(connection, { conversationId, beforeSeq: seq + 1, limit: 1 }),
-  );
-  return message?.seq === seq ? message : null;
+  return core.database.read((connection) => selectCachedMessage(connection, reference));
 }
 
 export async function readMessagePage(

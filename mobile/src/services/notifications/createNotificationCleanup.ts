@@ -1,6 +1,6 @@
 import type { NotificationTarget } from '@tern/protocol';
 
-import { selectCachedMessages } from '@/database/messages';
+import { selectCachedMessage } from '@/database/messages';
 import { selectBadgeCount, selectConversation, selectReadSeq } from '@/stores/chatSelectors';
 import type { ChatState } from '@/stores/chatStore';
 
@@ -26,10 +26,10 @@ export function createNotificationCleanup({ adapters, chatStore, database }: Ses
     if (selectUpdateCount(state, conversationId) === selectUpdateCount(previousState, conversationId)) {
       return false;
     }
-    const [message] = await database.read((sqlite) =>
-      selectCachedMessages(sqlite, { conversationId, beforeSeq: seq + 1, limit: 1 }),
-    );
-    return message?.recalledAt !== undefined;
+    const message = await database.read((sqlite) => selectCachedMessage(sqlite, { conversationId, seq }));
+    // The change may have been the recall of a message that is older than the cache.
+    const isBeforeCache = seq < (state.syncedConversations[conversationId]?.oldestLoadedSeq ?? 0);
+    return isBeforeCache || message?.recalledAt !== undefined;
   }
 
   return async () => {
