@@ -3,8 +3,9 @@ import { createTestAdapters } from '@tern/dev/mobile/createTestAdapters';
 import { createUser } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { computeSha256 } from '@tern/server/services/accounts/digests';
+import { ApiError } from '@tern/protocol';
 import { range } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import type { AddressBookEntry } from '@/adapters/AddressBook';
 import { createHttpClient } from '@/services/api/createHttpClient';
@@ -30,8 +31,8 @@ async function matchEntries(entries: AddressBookEntry[]) {
   });
 
   const progressValues: number[] = [];
-  const matches = await matchPhoneBook({ adapters, http }, (progress) => progressValues.push(progress));
-  return { matches, requestBodies, progressValues };
+  const result = await matchPhoneBook({ adapters, http }, (progress) => progressValues.push(progress));
+  return { ...result, requestBodies, progressValues };
 }
 
 it.each(['+44 (0)20 7946 0123', '020 7946 0123', '0044 20 7946 0123'])('matches %j on a UK phone', async (text) => {
@@ -72,4 +73,28 @@ it('reports the progress of 5,000 entries in steps below 10%', async () => {
 
   const steps = [...progressValues, 1].map((progress, index) => progress - (progressValues[index - 1] ?? 0));
   expect(Math.max(...steps)).toBeLessThan(0.1);
+});
+
+describe('at the daily limit', () => {
+  function refuseHashes() {
+    return vi
+      .spyOn(server.context.rateLimiter, 'consumePoints')
+      .mockRejectedValue(new ApiError('rate_limited', 'phoneBookHashes is exhausted', 3600));
+  }
+
+  afterEach(() => vi.restoreAllMocks());
+
+  it('returns the matches of the accepted batches as incomplete', async () => {
+    refuseHashes().mockResolvedValueOnce();
+
+    const result = await matchEntries(LARGE_ADDRESS_BOOK.slice(-1001).toReversed());
+
+    expect(result).toMatchObject({ matches: [{ entryName: 'Zoe' }], isIncomplete: true });
+  });
+
+  it('rejects if no batch is accepted', async () => {
+    refuseHashes();
+
+    await expect(matchEntries(LARGE_ADDRESS_BOOK.slice(-1))).rejects.toMatchObject({ code: 'rate_limited' });
+  });
 });

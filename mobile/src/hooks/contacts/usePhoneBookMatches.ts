@@ -4,14 +4,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { AddressBookAccess } from '@/adapters/AddressBook';
 import { useSession } from '@/context/SessionContext';
 import { useShowError } from '@/hooks/app/useToast';
-import { matchPhoneBook, type PhoneBookMatch } from '@/services/friends/matchPhoneBook';
+import { matchPhoneBook, type PhoneBookMatch, type PhoneBookResult } from '@/services/friends/matchPhoneBook';
 
 const RESULT_QUERY_KEY = ['phoneBookResult'];
 // Four automatic runs a day keep an address book of 5,000 numbers within the server's daily limit.
 const RESULT_LIFETIME_MS = 6 * 60 * 60_000;
 
-interface PhoneBookResult {
-  matches: PhoneBookMatch[];
+interface StoredResult extends PhoneBookResult {
   access: AddressBookAccess;
   matchedAt: number;
 }
@@ -19,6 +18,7 @@ interface PhoneBookResult {
 export interface PhoneBookMatches {
   /** The result of the latest successful run, which is stored on the phone. */
   matches: PhoneBookMatch[] | undefined;
+  isIncomplete: boolean;
   /** From 0 to 1 during a run, and otherwise undefined. */
   progress: number | undefined;
   error: Error | null;
@@ -32,12 +32,16 @@ export function usePhoneBookMatches(access: 'granted' | 'limited'): PhoneBookMat
   const { addressBook, clock } = session.adapters;
   const showError = useShowError();
   const [progress, setProgress] = useState(0);
-  const { data: result } = useQuery<PhoneBookResult>({ queryKey: RESULT_QUERY_KEY, queryFn: skipToken });
+  const { data: result } = useQuery<StoredResult>({ queryKey: RESULT_QUERY_KEY, queryFn: skipToken });
   const { mutate, isPending, error } = useMutation({
     onMutate: () => setProgress(0),
     mutationFn: () => matchPhoneBook(session, setProgress),
-    onSuccess: (matches) =>
-      session.queryClient.setQueryData<PhoneBookResult>(RESULT_QUERY_KEY, { matches, access, matchedAt: clock.now() }),
+    onSuccess: (newResult) =>
+      session.queryClient.setQueryData<StoredResult>(RESULT_QUERY_KEY, {
+        ...newResult,
+        access,
+        matchedAt: clock.now(),
+      }),
   });
 
   const runMatchIfOutdated = useEffectEvent(() => {
@@ -49,6 +53,7 @@ export function usePhoneBookMatches(access: 'granted' | 'limited'): PhoneBookMat
 
   return {
     matches: result?.matches,
+    isIncomplete: result?.isIncomplete ?? false,
     progress: isPending ? progress : undefined,
     error,
     runMatch: () => mutate(),
