@@ -1,7 +1,12 @@
 import type { Conversation } from '@tern/protocol';
 import { partition } from 'es-toolkit';
 
-import { selectListedConversations, selectReadSeq } from './chatSelectors';
+import {
+  selectListedConversations,
+  selectReadSeq,
+  selectVisibleConversations,
+  sortConversations,
+} from './chatSelectors';
 import type { ChatState } from './chatStore';
 
 /** Ascending. Takes account of a read that the server has not confirmed yet. */
@@ -16,8 +21,9 @@ export function selectHasUnreadMention(state: ChatState, conversation: Conversat
 
 /** The groups in the assistant: those with an unread mention first, and otherwise in the order of a chat list. */
 export function selectAssistantGroups(state: ChatState): Conversation[] {
-  const routedGroups = selectListedConversations(state).filter((conversation) => conversation.mode === 'assistant');
-  return partition(routedGroups, (conversation) => selectHasUnreadMention(state, conversation)).flat();
+  const routedGroups = selectVisibleConversations(state).filter((conversation) => conversation.mode === 'assistant');
+  const listedGroups = sortConversations(routedGroups, state.outbox);
+  return partition(listedGroups, (conversation) => selectHasUnreadMention(state, conversation)).flat();
 }
 
 /** The groups that can be moved into the assistant. */

@@ -8,11 +8,13 @@ export type PendingChanges = Record<string, Partial<Message> | null | undefined>
 
 /** A change stops applying as soon as a later version of its message arrives. */
 export function applyPendingChanges(messages: Message[], pendingChanges: PendingChanges): Message[] {
-  return messages.flatMap((message) => {
-    const change = pendingChanges[message.id];
-    if (change === null) {
-      return [];
-    }
-    return change?.changeVersion === message.changeVersion ? { ...message, ...change } : message;
-  });
+  if (Object.keys(pendingChanges).length === 0) {
+    return messages;
+  }
+  return messages
+    .filter((message) => pendingChanges[message.id] !== null)
+    .map((message) => {
+      const change = pendingChanges[message.id];
+      return change?.changeVersion === message.changeVersion ? { ...message, ...change } : message;
+    });
 }

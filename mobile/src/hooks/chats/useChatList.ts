@@ -1,8 +1,10 @@
 import type { Conversation } from '@tern/protocol';
+import { keyBy } from 'es-toolkit';
+import { useMemo } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import { useConnectionStatus } from '@/hooks/app/useConnectionStatus';
-import { selectBadgeCount, selectListedConversations } from '@/stores/chatSelectors';
+import { selectBadgeCount, selectVisibleConversations, sortConversations } from '@/stores/chatSelectors';
 
 import { useChatState } from './useChatState';
 
@@ -14,7 +16,13 @@ interface ChatList {
 }
 
 export function useChatList(): ChatList {
-  const conversations = useChatState(selectListedConversations);
+  // The selector runs for every keystroke and catch-up, so the sort stays outside it.
+  const conversationsById = useChatState((state) => keyBy(selectVisibleConversations(state), ({ id }) => id));
+  const outbox = useChatState((state) => state.outbox);
+  const conversations = useMemo(
+    () => sortConversations(Object.values(conversationsById), outbox),
+    [conversationsById, outbox],
+  );
   const hasList = useChatState((state) => state.serverClockOffsetMs !== null);
   const hasListFailed = useChatState((state) => state.hasListFailed);
   const isOffline = useConnectionStatus() === 'offline';

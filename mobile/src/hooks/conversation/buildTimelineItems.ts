@@ -1,5 +1,5 @@
 import type { HistoryPage } from '@tern/protocol';
-import { isSameDay } from 'date-fns';
+import { endOfDay } from 'date-fns';
 import { shallow } from 'zustand/shallow';
 
 import type { DisplayedMessage, OutboxEntry } from '@/database/outbox';
@@ -66,13 +66,11 @@ export function buildTimelineItems({
 }: TimelineSource): TimelineItem[] {
   const items: TimelineItem[] = [];
   let previousItem: MessageItem | undefined;
+  let dayEndTime = -Infinity;
 
   function addSeparators(message: DisplayedMessage, previousMessage: DisplayedMessage | undefined): void {
     const { id, seq = 0, createdAt } = message;
-    if (
-      !previousMessage ||
-      (createdAt > previousMessage.createdAt && !isSameDay(createdAt, previousMessage.createdAt))
-    ) {
+    if (createdAt > dayEndTime) {
       items.push({ type: 'date', key: `date:${id}`, timestamp: createdAt });
     }
     if (unreadRange.count > 0 && seq > unreadRange.readSeq && (previousMessage?.seq ?? 0) <= unreadRange.readSeq) {
@@ -92,6 +90,9 @@ export function buildTimelineItems({
     }
     items.push(item);
     previousItem = item;
+    if (message.createdAt > dayEndTime) {
+      dayEndTime = endOfDay(message.createdAt).getTime();
+    }
   }
 
   for (const message of timeline.messages) {

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { noop, range, uniq } from 'es-toolkit';
 
 import * as bubbleModule from '@/components/conversation/Bubble';
-import { createPhone, type Phone } from '@/test/phoneFixture';
-import { renderSignedInApp } from '@/test/renderApp';
+import { createPhone, signIn, type Phone } from '@/test/phoneFixture';
+import { renderApp } from '@/test/renderApp';
 
 const renderBubble = jest.spyOn(bubbleModule, 'Bubble');
 
@@ -17,7 +17,9 @@ beforeEach(async () => {
   phone = await createPhone();
   range(4).forEach(() => phone.server.storeMessage());
   phone.server.conversation.lastReadSeq = 4;
-  await renderSignedInApp(phone);
+  await signIn(phone);
+  await phone.sessionManager.closeSession();
+  await Promise.all([new Promise((resolve) => phone.server.io.once('connection', resolve)), renderApp(phone)]);
   fireEvent.press(await screen.findByText('Bob'));
   await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(4));
   renderBubble.mockClear();
@@ -56,11 +58,11 @@ it('re-renders no row for the progress of an upload', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Attach' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Document' }));
   const reportOffset = await uploadRequest;
-  await screen.findByText('notes.bin');
+  await screen.findByText('0 B of 10 B');
   renderBubble.mockClear();
 
   await act(async () => reportOffset(5));
 
-  await screen.findByText(/5 B/);
+  await screen.findByText('5 B of 10 B');
   expect(listRenderedRows()).toEqual([]);
 });

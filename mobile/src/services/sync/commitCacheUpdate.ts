@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import type { HistoryPage, Message } from '@tern/protocol';
 import { omit } from 'es-toolkit';
 
@@ -9,6 +10,7 @@ import {
 } from '@/database/conversations';
 import { deleteConversationMessages, deleteMessages, upsertMessages } from '@/database/messages';
 import { outboxTable } from '@/database/outbox';
+import { selectStoredConversation } from '@/stores/chatSelectors';
 
 import { mergeMessages } from './mergeMessages';
 import type { SessionCore } from '../session/SessionCore';
@@ -31,8 +33,11 @@ export async function commitCacheUpdate(
   { database, chatStore, userDirectory }: SessionCore,
   update: CacheUpdate,
 ): Promise<void> {
-  const { conversation, oldestLoadedSeq, isReset, isCatchUp, storedMessageIds = [] } = update;
-  const { id } = conversation;
+  const { oldestLoadedSeq, isReset, isCatchUp, storedMessageIds = [] } = update;
+  const { id } = update.conversation;
+  const storedConversation = selectStoredConversation(chatStore.getState(), id);
+  // Most catch-ups only confirm their list entry. Keeping its identity spares Chats a render for each of them.
+  const conversation = replaceEqualDeep(storedConversation, update.conversation);
   const messages = update.messages.filter((message) => message.seq >= oldestLoadedSeq);
   const storedIds = new Set([...storedMessageIds, ...update.messages.map((message) => message.id)]);
 
