@@ -41,7 +41,7 @@ export function buildOperations(resources: PrivateResources): Record<string, Ope
     'GET /capabilities': { status: 200, isPublic: true },
     'GET /health/live': { status: 204, isPublic: true },
     'GET /health/ready': { status: 204, isPublic: true },
-    'POST /auth/codes': { status: 204, isPublic: true, body: { address: resources.friend.address } },
+    'POST /auth/codes': { status: 204, isPublic: true, body: { address: resources.friend.address, language: 'en' } },
     'POST /auth/sign-up': { status: 401, isPublic: true, body: buildSignUpRequest(wrongCode) },
     'POST /auth/sign-in/password': { status: 401, isPublic: true, body: { address, ...wrongPassword, device } },
     'POST /auth/sign-in/code': { status: 401, isPublic: true, body: { ...wrongCode, device } },
