@@ -12,6 +12,13 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const DEADLOCK_ERROR_CODE = '40P01';
 const DEADLOCK_RETRY_COUNT = 2;
 
+const PLANNER_OPTIONS = [
+  // JIT compilation takes longer than any of this server's queries.
+  '-c jit=off',
+  // At the default of 4, which models a spinning disk, a history page reads and sorts its whole conversation.
+  '-c random_page_cost=1.1',
+];
+
 /** The pool or a transaction. */
 export type Database = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
 
@@ -31,8 +38,7 @@ export function connectDatabase(config: Config, logger: Logger): DatabasePool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS.join(' '),
   });
 
   // A lost connection emits `error` on the pool if idle and on the client if in use. Unhandled, it ends the process.
