@@ -5,6 +5,7 @@ it.each([
   ['résumé 🎉.txt', 'résumé 🎉.txt'],
   ['../../etc/passwd', '__.._etc_passwd'],
   ['..', '_'],
+  ['report [final].pdf', 'report _final_.pdf'],
   [`${'🎉'.repeat(200)}.PDF`, `${'🎉'.repeat(60)}.PDF`],
 ])('exports %j as %j', (fileName, expectedName) => {
   expect(getExportName(fileName)).toBe(expectedName);

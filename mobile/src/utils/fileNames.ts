@@ -15,6 +15,7 @@ const EXPORT_BASE_NAME_MAX_CODE_POINTS = 60;
 /** Returns the name under which another app receives the file: one valid path segment, close to `fileName`. */
 export function getExportName(fileName: string): string {
   const baseName = getBaseName(fileName);
-  const safeBaseName = baseName.replace(/[/\\:*?"<>|\p{Cc}]/gu, '_').replace(/^\.+|^$/, '_');
+  // expo-file-system leaves square brackets unescaped in a URI, which Android then rejects.
+  const safeBaseName = baseName.replace(/[/\\:*?"<>|[\]\p{Cc}]/gu, '_').replace(/^\.+|^$/, '_');
   return [...safeBaseName].slice(0, EXPORT_BASE_NAME_MAX_CODE_POINTS).join('') + fileName.slice(baseName.length);
 }
