@@ -9,6 +9,7 @@ import type { CallAdapter } from './CallAdapter';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Audio } from './Audio';
 import type { Files } from './Files';
+import type { Localization } from './Localization';
 
 export type Unsubscribe = () => void;
 export type CancelTimer = () => void;
@@ -59,6 +60,7 @@ export interface Links {
 export interface DeviceAdapters {
   description: DeviceDescription;
   locale: DeviceLocale;
+  localization: Localization;
   clock: Clock;
   secureStorage: SecureStorage;
   sqlite: Sqlite;

@@ -23,6 +23,7 @@ import { createNativeCalls } from './nativeCalls';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeAudio } from './nativeAudio';
 import { nativeFiles } from './nativeFiles';
+import { nativeLocalization } from './nativeLocalization';
 
 function reportError(error: unknown): void {
   console.error(error);
@@ -38,6 +39,7 @@ export function createNativeAdapters(): DeviceAdapters {
       isTablet: deviceType === DeviceType.TABLET,
     },
     locale: { languageTag, regionCode, uses24HourClock: uses24hourClock ?? true },
+    localization: nativeLocalization,
     clock: systemClock,
     secureStorage: nativeSecureStorage,
     sqlite: nativeSqlite,
