@@ -22,6 +22,20 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone, text orders its words by its own script, while its margins and alignment follow the layout. */
+[dir='auto'] {
+  direction: inherit;
+  unicode-bidi: plaintext;
+}
+
+[dir='rtl'] .text-left:not(.text-center) {
+  text-align: right;
+}
+
+[dir='rtl'] .text-right {
+  text-align: left;
+}
+
 #phone-frame {
   position: fixed;
   inset: 0;
@@ -32,4 +46,11 @@ textarea {
   box-shadow:
     0 0 0 8px #0f172a,
     0 0 0 100vmax #cbd5e1;
+}
+
+/* react-native-safe-area-context measures its frame only after a transition of this element, so a resize starts one. */
+body > div[style*='safe-area-inset'] {
+  width: 100vw !important;
+  height: 100vh !important;
+  transition: all 1ms !important;
 }

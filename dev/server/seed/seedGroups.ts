@@ -1,7 +1,7 @@
 import { createTextContent, formatMention, type Contact } from '@tern/protocol';
 
 import { createSamplePdf } from './createSampleFiles';
-import { GROUP_CHATS, type GroupChat } from './groupChats';
+import { GROUP_CHATS, GROUP_IDS, type GroupChat } from './groupChats';
 import { DAY_MINUTES, type SeedContext } from './SeedContext';
 import { sendAttachment, uploadAttachment } from '../testing/attachments';
 import { makeFriends } from '../testing/fixtures';

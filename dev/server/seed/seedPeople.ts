@@ -27,7 +27,7 @@ export function drawAvatar(
     hair: [hair],
     brows: ['variant04', 'variant05', 'variant12'],
     eyes: ['variant05'],
-    lips: ['variant03', 'variant22', 'variant23', 'variant25'],
+    lips: ['variant03', 'variant22', 'variant23'],
     beardProbability: hasBeard ? 100 : 0,
     gestureProbability: 0,
     bodyIconProbability: 0,

@@ -5,8 +5,9 @@ import type { SeedContext } from './SeedContext';
 import { updateSettings } from '../testing/chats';
 import { openDirectConversation } from '../testing/fixtures';
 
-/** Machine-made English translations of the seed's messages. */
-const TRANSLATIONS: Record<string, [sourceLanguage: string, text: string]> = {
+/** Machine-made English translations of the seed's messages. A null `text` means that none is needed. */
+const TRANSLATIONS: Record<string, [sourceLanguage: string, text: string | null]> = {
+  'Sierra Nevada 😍': ['es', null],
   '¡Qué alegría! Te preparo la habitación de invitados.': ['es', 'How lovely! I’ll get the guest room ready for you.'],
   'Sí, por la noche hace mucho frío.': ['es', 'Yes, it gets very cold at night.'],
 
@@ -32,8 +33,8 @@ export async function seedTranslations({ server, clients: { maya, lucia } }: See
   const conversations = await maya.listConversations();
   const snapshots = await Promise.all(conversations.map((conversation) => maya.catchUp(conversation.id)));
   for (const message of snapshots.flatMap((snapshot) => snapshot.messages)) {
-    const [sourceLanguage, text] = TRANSLATIONS[message.body ?? ''] ?? [];
-    if (sourceLanguage && text) {
+    const [sourceLanguage, text = null] = TRANSLATIONS[message.body ?? ''] ?? [];
+    if (sourceLanguage) {
       const translation = { sourceLanguage, text };
       await storeTranslation(server.context, { userId: maya.userId, message, targetLanguage: 'en', translation });
     }

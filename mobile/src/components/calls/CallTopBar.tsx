@@ -37,7 +37,7 @@ export function CallTopBar({ title }: { title?: string }): ReactNode {
           >
             {title}
           </Text>
-          <CallStatusText className="shrink-0" />
+          <CallStatusText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} className="shrink-0" />
         </View>
       )}
     </View>

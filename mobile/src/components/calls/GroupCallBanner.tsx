@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BarBackground } from '@/components/ui/BarBackground';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +24,8 @@ export function GroupCallBanner({ conversation }: { conversation: Conversation }
 
   const count = call.participants.filter(({ status }) => status === 'joined').length;
   return (
-    <View className="flex-row items-center gap-3 border-b border-border bg-header-background px-4 py-1.5">
+    <View className="flex-row items-center gap-3 px-4 py-1.5">
+      <BarBackground className="border-b bg-header-background" />
       <IconTile icon={MEDIA_ICONS[call.media]} color="tile-green" size={36} isRound />
       <View className="flex-1 items-start">
         <Text variant="callout" weight="medium" numberOfLines={1}>

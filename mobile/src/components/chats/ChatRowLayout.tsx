@@ -33,7 +33,7 @@ export function ChatRowLayout({
             {title}
           </Text>
           {timestamp !== undefined && (
-            <Text variant="caption" color="text-secondary">
+            <Text variant="caption" color="text-secondary" className="shrink-0">
               {formatListTime(timestamp, now)}
             </Text>
           )}

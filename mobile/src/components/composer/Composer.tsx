@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MentionPicker } from '@/components/groups/MentionPicker';
+import { BarBackground } from '@/components/ui/BarBackground';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
@@ -77,9 +78,10 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       </KeyboardStickyView>
       {panel && (
         <View
-          className="absolute inset-x-0 bottom-0 border-t border-border bg-surface"
+          className="absolute inset-x-0 bottom-0 pt-px"
           style={{ height: panelHeight, paddingBottom: insets.bottom }}
         >
+          <BarBackground className="border-t bg-surface" />
           {panel === 'emoji' ? (
             <EmojiPanel transformInput={composer.transformInput} />
           ) : (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { RemoteImage } from '@/components/ui/RemoteImage';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 import { COVER_PALETTES } from '@/theme/palettes';
 import { pickByKey } from '@/utils/pickByKey';
 
@@ -17,21 +18,25 @@ const RIDGE_PATHS = [
 export function Cover({ user, height }: { user: UserProfile; height: number }): ReactNode {
   const gradientId = useId();
   const { sky, sun, ridges } = pickByKey<(typeof COVER_PALETTES)[number]>(COVER_PALETTES, user.id);
+  // Mirrored with the layout, which keeps the sun away from a white title.
+  const scaleX = useLayoutDirection() === 'rtl' ? -1 : 1;
   return (
     <View aria-hidden style={{ height }}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 200" preserveAspectRatio="xMidYMid slice">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.7">
-            <Stop offset="0" stopColor={sky[0]} />
-            <Stop offset="1" stopColor={sky[1]} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="390" height="200" fill={`url(#${gradientId})`} />
-        <Circle cx="268" cy="76" r="26" fill={sun} />
-        {RIDGE_PATHS.map((path, index) => (
-          <Path key={path} d={path} fill={ridges[index]} />
-        ))}
-      </Svg>
+      <View className="flex-1" style={{ transform: [{ scaleX }] }}>
+        <Svg width="100%" height="100%" viewBox="0 0 390 200" preserveAspectRatio="xMidYMid slice">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.62">
+              <Stop offset="0.4" stopColor={sky[0]} />
+              <Stop offset="1" stopColor={sky[1]} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="390" height="200" fill={`url(#${gradientId})`} />
+          <Circle cx="268" cy="76" r="26" fill={sun} />
+          {RIDGE_PATHS.map((path, index) => (
+            <Path key={path} d={path} fill={ridges[index]} />
+          ))}
+        </Svg>
+      </View>
       {user.coverUrl && <RemoteImage path={user.coverUrl} />}
     </View>
   );

@@ -23,11 +23,7 @@ export function ProfileHeader({ user }: { user: UserProfile }): ReactNode {
   const insets = useSafeAreaInsets();
   const getUserName = useGetUserName();
   const name = getUserName(user);
-  const details = [
-    name !== user.displayName && user.displayName,
-    t('common.userId', { numericId: user.numericId }),
-    usePresenceText(user.id),
-  ];
+  const details = [t('common.userId', { numericId: user.numericId }), usePresenceText(user.id)];
 
   return (
     <View>
@@ -43,6 +39,11 @@ export function ProfileHeader({ user }: { user: UserProfile }): ReactNode {
         <Text role="heading" variant="profileName" weight="bold" className="mt-1.5 text-center">
           {name}
         </Text>
+        {!user.isDeleted && name !== user.displayName && (
+          <Text variant="callout" className="text-center">
+            {user.displayName}
+          </Text>
+        )}
         <Text variant="preview" color="text-secondary" className="mt-0.5 text-center">
           {user.isDeleted ? t('contacts.chatNotice.deleted') : details.filter(Boolean).join(' · ')}
         </Text>

@@ -15,7 +15,7 @@ export function ConversationIntro({ conversation }: { conversation: Conversation
   const isSavedMessages = conversation.type === 'self';
   return (
     <View className="flex-1 items-center justify-center p-6">
-      <View className="max-w-[280px] items-center rounded-3xl bg-card p-6">
+      <View className="w-full max-w-[280px] items-center rounded-3xl bg-card p-6">
         <ConversationAvatar conversation={conversation} size={72} showsPresence={false} />
         <Text role="heading" variant="heading" weight="bold" className="mt-4 text-center">
           {isSavedMessages ? t('me.savedMessages.emptyTitle') : t('conversation.empty.title')}

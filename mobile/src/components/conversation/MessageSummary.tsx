@@ -25,7 +25,7 @@ export function MessageSummary({ getTitle, ...reference }: MessageSummaryProps):
   if (!message) {
     const pendingText = hasFailed ? t('messages.quote.loadFailed') : t('messages.quote.loading');
     return (
-      <Text variant="preview" color="text-secondary" numberOfLines={1} className="py-[9px] italic">
+      <Text variant="preview" color="pill-text" numberOfLines={1} className="py-[9px] italic">
         {message === null ? t('messages.unavailable') : pendingText}
       </Text>
     );

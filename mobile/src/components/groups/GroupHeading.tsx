@@ -27,7 +27,7 @@ export function GroupHeading({ conversationId, group }: { conversationId: string
           <IconButton icon="edit" size={18} label={t('groups.rename.title')} onPress={() => setIsRenaming(true)} />
         )}
       </View>
-      <Text variant="preview" color="text-secondary" className="-mt-1">
+      <Text variant="preview" color="text-secondary" className="-mt-1 text-center">
         {group.status === 'active'
           ? t('groups.memberCount', { count: group.memberCount })
           : t(`groups.status.${group.status}`)}

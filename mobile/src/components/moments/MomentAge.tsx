@@ -24,7 +24,7 @@ export function MomentAge({ createdAt }: { createdAt: number }): ReactNode {
   }
 
   return (
-    <Text variant="caption" color="text-secondary">
+    <Text variant="caption" color="text-secondary" className="shrink-0">
       {formatAge()}
     </Text>
   );

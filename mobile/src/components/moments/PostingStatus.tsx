@@ -21,15 +21,24 @@ export function PostingStatus({ onOpenDraft }: { onOpenDraft?: () => void }): Re
     return (
       <View className="mx-4 mt-3 flex-row items-center gap-3 rounded-2xl bg-danger-soft px-4 py-2.5">
         <Icon name="error" color="danger" />
-        <View accessible role="alert" className="flex-1">
-          <Text variant="preview" weight="medium">
-            {t('moments.compose.failed')}
-          </Text>
-          <Text variant="subtitle" color="text-secondary">
-            {errorText}
-          </Text>
+        <View className="flex-1 items-start">
+          <View accessible role="alert" className="max-w-full">
+            <Text variant="preview" weight="medium">
+              {t('moments.compose.failed')}
+            </Text>
+            <Text variant="subtitle" color="text-secondary">
+              {errorText}
+            </Text>
+          </View>
+          {onOpenDraft && (
+            <TextButton
+              label={t('moments.compose.openDraft')}
+              variant="preview"
+              onPress={onOpenDraft}
+              className="-mb-2.5 -mt-1.5"
+            />
+          )}
         </View>
-        {onOpenDraft && <TextButton label={t('moments.compose.openDraft')} variant="preview" onPress={onOpenDraft} />}
       </View>
     );
   }

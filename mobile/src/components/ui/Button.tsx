@@ -50,7 +50,7 @@ export function Button({
         <View className={`flex-row items-center gap-2 ${isBusy ? 'opacity-0' : ''}`}>
           {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
           <Text
-            maxFontSizeMultiplier={isSmall ? COMPACT_MAX_FONT_SCALE : 2}
+            maxFontSizeMultiplier={isSmall ? COMPACT_MAX_FONT_SCALE : 1.5}
             variant={isSmall ? 'preview' : 'body'}
             weight="medium"
             color={color}

@@ -34,19 +34,24 @@ export function CardRow({
       <View className="w-8 items-center">
         {isDestructive ? <Icon name={icon} color="danger" /> : <IconTile icon={icon} color={tileColor} />}
       </View>
-      <Text color={isDestructive ? 'danger' : 'text-primary'} className="flex-1">
+      <Text
+        color={isDestructive ? 'danger' : 'text-primary'}
+        className={value === undefined ? 'flex-1' : 'max-w-[50%]'}
+      >
         {label}
       </Text>
       {value !== undefined && (
-        <Text
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          variant="preview"
-          color="text-secondary"
-          numberOfLines={1}
-          className="max-w-[50%]"
-        >
-          {value}
-        </Text>
+        <View className="flex-1 items-end">
+          <Text
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            variant="preview"
+            color="text-secondary"
+            numberOfLines={1}
+            className="max-w-full"
+          >
+            {value}
+          </Text>
+        </View>
       )}
       {trailing ?? (onPress && !isDestructive && <Icon name="chevron-right" size={22} />)}
     </>

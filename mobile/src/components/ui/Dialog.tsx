@@ -25,7 +25,7 @@ export function Dialog({ role, title, confirmButton, onClose, children }: Dialog
       <View
         role={role}
         aria-label={role && title}
-        className="w-full max-w-[340px] shrink gap-4 rounded-3xl bg-card p-5"
+        className="w-full max-w-[340px] shrink gap-4 rounded-3xl border border-border bg-card p-5"
         style={{ marginTop: insets.top, marginBottom: Math.max(insets.bottom, keyboardHeight) }}
       >
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3">

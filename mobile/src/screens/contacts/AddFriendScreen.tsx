@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { UserSearchResults } from '@/components/contacts/UserSearchResults';
+import { BarBackground } from '@/components/ui/BarBackground';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { InlineError } from '@/components/ui/InlineError';
@@ -32,7 +33,8 @@ export function AddFriendScreen(): ReactNode {
       background={search.data?.length === 0 ? 'plain' : 'grouped'}
       header={<Header title={t('contacts.addFriend')} />}
     >
-      <View className="border-b border-border bg-header-background px-4 py-2">
+      <View className="px-4 py-2">
+        <BarBackground className="border-b bg-header-background" />
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <SearchField

@@ -8,10 +8,12 @@ const CATEGORIES = [
   { id: 'work', name: 'Work' },
 ];
 
-async function renderContacts() {
+async function renderContacts(contactFields = {}) {
   const phone = await createPhone();
   const { peer, router } = phone.server;
-  router.get('/contacts', (_request, response) => response.json([{ user: peer, nickname: null, categoryId: 'work' }]));
+  router.get('/contacts', (_request, response) =>
+    response.json([{ user: peer, nickname: null, categoryId: 'work', ...contactFields }]),
+  );
   router.get('/categories', (_request, response) => response.json(CATEGORIES));
   await renderSignedInApp(phone);
   await userEvent.press(await screen.findByText('Contacts'));
@@ -41,4 +43,10 @@ it('restores the order of the categories when a move is refused', async () => {
 
   await screen.findByText('Tern is busy right now. Try again in a moment.');
   expect(screen.getAllByText(/^\d contacts?$/)[0]).toHaveTextContent('0 contacts');
+});
+
+it('takes the initials of an avatar from the nickname', async () => {
+  await renderContacts({ nickname: 'Uncle Robert' });
+
+  expect(await screen.findAllByText('UR', { includeHiddenElements: true })).not.toHaveLength(0);
 });
