@@ -24,7 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testIgnore: ['screenshots/**', 'cluster/**'] },
     { name: 'cluster', testDir: './cluster' },
-    { name: 'screenshots-light', testDir: './screenshots', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
-    { name: 'screenshots-dark', testDir: './screenshots', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'screenshots-all', testDir: './screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
 });

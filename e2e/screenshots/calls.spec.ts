@@ -67,10 +67,9 @@ test('video call', async ({ phone: page, people: { lucia } }) => {
   await captureScreen(page, 'call-minimized-video');
 
   await getButton(page, 'Return to call').tap();
-  await page.setViewportSize({ width: 320, height: 568 });
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'Reconnecting…')).toBeVisible();
-  await captureScreen(page, 'call-reconnecting-narrow');
+  await captureScreen(page, 'call-reconnecting');
 });
 
 test('voice call', async ({ phone: page, people: { omar } }) => {

@@ -1,6 +1,6 @@
 import { createDirectConversation, createUser, openDirectConversation } from '@tern/dev/server/testing/fixtures';
 
-import { captureScreen, expect, test } from './fixtures';
+import { captureScreen, expect, test, captureWhileTyping } from './fixtures';
 import { getButton, getField, getVisibleText, openChat, scrollMessages, sendText, signIn } from '../support/actions';
 
 test('chats', async ({ openPhone, people }) => {
@@ -8,10 +8,8 @@ test('chats', async ({ openPhone, people }) => {
   await openChat(page, 'Jonas Weber');
   await getField(page, 'Message').fill('I can bring the tent if');
   await getButton(page, 'Back').tap();
-  await people.chen.sendEvent('conversation:typing', {
-    conversationId: await openDirectConversation(people.chen, people.maya),
-  });
-  await captureScreen(page, 'chats');
+  const conversationId = await openDirectConversation(people.chen, people.maya);
+  await captureWhileTyping(page, 'chats', { client: people.chen, conversationId });
 
   await getButton(page, 'New').tap();
   await expect(page.getByRole('menu')).toBeVisible();
@@ -19,19 +17,23 @@ test('chats', async ({ openPhone, people }) => {
 
   await getButton(page, 'Close').tap();
   await openChat(page, 'Lucía Ortega');
+  await expect(getVisibleText(page, 'Shall we meet at eight in the square?')).toBeVisible();
   await captureScreen(page, 'conversation');
+  await getButton(page, 'Back').tap();
+
+  await openChat(page, 'Launch team');
+  await expect(getVisibleText(page, 'The samples ship tomorrow morning.')).toBeVisible();
+  await captureScreen(page, 'group-conversation');
 });
 
 test('conversation states', async ({ openPhone, people }) => {
   const page = await openPhone(people.maya);
   await openChat(page, 'Omar Haddad');
-  await people.omar.sendEvent('conversation:typing', {
-    conversationId: await openDirectConversation(people.omar, people.maya),
-  });
+  const conversationId = await openDirectConversation(people.omar, people.maya);
   await getField(page, 'Message').fill(
     'Deal. There is a new place by the river that I have been meaning to try, if you like fish',
   );
-  await captureScreen(page, 'conversation-typing');
+  await captureWhileTyping(page, 'conversation-typing', { client: people.omar, conversationId });
 
   await page.clock.install();
   await page.context().setOffline(true);
@@ -52,7 +54,7 @@ test('conversation scrolled up', async ({ openPhone, server }) => {
   await sender.sendNumberedTexts(conversationId, 60);
   const page = await openPhone(recipient);
   await openChat(page, 'Alice');
-  await scrollMessages(page, 10);
+  await scrollMessages(page, -10);
   await expect(getButton(page, 'Jump to latest')).toBeVisible();
   await captureScreen(page, 'conversation-unread');
 });

@@ -10,7 +10,7 @@ test('contacts', async ({ openPhone, people }) => {
   await captureScreen(page, 'contacts');
 
   await getButton(page, 'Family 3').tap();
-  await getButton(page, /^Ingrid/).tap();
+  await getButton(page, /^Mum/).tap();
   await getButton(page, 'Message').tap();
   await expect(getVisibleText(page, 'No messages yet')).toBeVisible();
   await captureScreen(page, 'conversation-empty');

@@ -59,10 +59,9 @@ test('transfers', async ({ openPhone, server }) => {
   await expect(getVisibleText(page, /^1\.\d MB of 3 MB/)).toBeVisible();
   await captureScreen(page, 'devices-transfers');
 
-  await page.setViewportSize({ width: 320, height: 693 });
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'Waiting for network')).toBeVisible();
-  await captureScreen(page, 'devices-offline-narrow');
+  await captureScreen(page, 'devices-offline');
 });
 
 test('link by QR', async ({ openPhone }) => {

@@ -53,9 +53,6 @@ test('QR codes', async ({ openPhone, people }) => {
 
   await getButton(page, 'My QR code').tap();
   await captureScreen(page, 'my-qr-code');
-
-  await page.setViewportSize({ width: 320, height: 640 });
-  await captureScreen(page, 'my-qr-code-narrow');
 });
 
 test('scanner without permission', async ({ openPhone, people }) => {

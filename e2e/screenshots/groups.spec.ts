@@ -3,7 +3,7 @@ import { GROUP_IDS } from '@tern/dev/server/seed/groupChats';
 import { createUser } from '@tern/dev/server/testing/fixtures';
 import { createGroupConversation, sendMention } from '@tern/dev/server/testing/groups';
 
-import { captureScreen, expect, test } from './fixtures';
+import { captureScreen, expect, test, captureWhileTyping } from './fixtures';
 import { getButton, getChatRow, getField, getMessage, getVisibleText, longPress, openChat } from '../support/actions';
 import { getNotificationBanner } from '../support/notifications';
 
@@ -52,8 +52,7 @@ test('group assistant', async ({ openPhone, people }) => {
 test('group conversation', async ({ openPhone, people }) => {
   const page = await openPhone(people.omar);
   await openChat(page, 'Launch team');
-  await people.chen.sendEvent('conversation:typing', { conversationId: GROUP_IDS.launchTeam });
-  await captureScreen(page, 'group-conversation');
+  await captureWhileTyping(page, 'group-typing', { client: people.chen, conversationId: GROUP_IDS.launchTeam });
 
   await getField(page, 'Message').pressSequentially('Thanks @');
   await captureScreen(page, 'group-mention-picker');

@@ -15,10 +15,17 @@ test('me', async ({ openPhone, people }) => {
   await openTab(page, 'Me');
   await captureScreen(page, 'me');
 
-  for (const title of ['Language', 'Notifications', 'Privacy', 'Appearance']) {
+  for (const title of ['Translation', 'Notifications', 'Privacy', 'Appearance']) {
     await openMeRow(page, title);
     await captureAndGoBack(page, `me-${title.toLowerCase()}`);
   }
+
+  await openMeRow(page, 'Language');
+  await captureScreen(page, 'me-language');
+  await page.getByRole('radio', { name: 'Arabic' }).tap();
+  await captureScreen(page, 'me-language-restart');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Back').tap();
 
   await getButton(page, 'Sign out').tap();
   await expect(page.getByRole('alertdialog')).toBeVisible();

@@ -39,11 +39,10 @@ test('moments', async ({ openPhone, people }) => {
   await getButton(page, 'Back').tap();
   await scrollFeed(page, 0);
   await page.getByRole('link', { name: 'Moments of Lucía Ortega' }).tap();
-  await page.setViewportSize({ width: 320, height: 700 });
-  await captureScreen(page, 'moments-timeline-narrow');
+  await captureScreen(page, 'moments-timeline');
 
   await getButton(page, 'Photo 5 of 6').tap();
-  await captureScreen(page, 'moment-photo-narrow');
+  await captureScreen(page, 'moment-photo');
 });
 
 test('new moment', async ({ openPhone, people }) => {
@@ -79,9 +78,13 @@ test('moments without data', async ({ openPhone, server }) => {
   const user = await createUser(server, { displayName: 'Noor Rahman' });
   const friend = await createFriend(server, user, 'Elias Berg');
   const page = await openPhone(user);
-  await page.route('**/moments', (route) => route.abort());
+  await page.route('**/moments', () => undefined);
   await openTab(page, 'Moments');
   await captureScreen(page, 'moments-loading');
+
+  await page.route('**/moments', (route) => route.abort());
+  await page.reload();
+  await openTab(page, 'Moments');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'moments-error');
 

@@ -29,10 +29,9 @@ test('search', async ({ openPhone, people }) => {
 
   await page.unrouteAll();
   await page.context().setOffline(true);
-  await page.setViewportSize({ width: 320, height: 640 });
   await getField(page, 'Search').fill('la');
   await expect(getVisibleText(page, /^Showing only/)).toBeVisible();
-  await captureScreen(page, 'search-offline-narrow');
+  await captureScreen(page, 'search-offline');
 });
 
 test('search on a new account', async ({ openPhone, server }) => {
