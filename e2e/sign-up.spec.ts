@@ -32,7 +32,7 @@ test('a phone number of the chosen country gets an ID', async ({ openPhone, serv
   const page = await openPhone();
   await fillDetails(page, '(202) 555-0142');
 
-  await getButton(page, 'Country: United Kingdom').tap();
+  await getButton(page, 'Country: United Kingdom +44').tap();
   await getField(page, 'Search countries').fill('united states');
   await getButton(page, /^United States/).tap();
   await submitDetails(page);

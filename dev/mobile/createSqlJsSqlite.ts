@@ -5,7 +5,8 @@ import type { Sqlite, SqlValue } from '@/adapters/Sqlite';
 /** Where the bytes of the database are kept between connections. */
 export interface DatabaseFile {
   readBytes: () => Promise<Uint8Array | undefined>;
-  writeBytes: (bytes: Uint8Array) => Promise<void>;
+  /** `exportBytes` copies the whole database. It must not be called during a transaction. */
+  writeBytes: (exportBytes: () => Uint8Array) => Promise<void>;
   deleteBytes: () => Promise<void>;
 }
 
@@ -13,8 +14,8 @@ export function createMemoryDatabaseFile(): DatabaseFile {
   let storedBytes: Uint8Array | undefined;
   return {
     readBytes: async () => storedBytes,
-    async writeBytes(bytes) {
-      storedBytes = bytes;
+    async writeBytes(exportBytes) {
+      storedBytes = exportBytes();
     },
     async deleteBytes() {
       storedBytes = undefined;
@@ -32,7 +33,7 @@ export function createSqlJsSqlite(sqlJs: Promise<SqlJsStatic>, file: DatabaseFil
         async runScript(script) {
           database.exec(script);
           if (script === 'COMMIT') {
-            await file.writeBytes(database.export());
+            await file.writeBytes(() => database.export());
           }
         },
         async runStatement(statement, parameters) {

@@ -15,6 +15,7 @@ import { createFakeCalls, type FakeCalls } from './createFakeCalls';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
 import { createFakeAudio, type FakeAudio } from './createFakeAudio';
 import { createFakeFiles, type FakeFiles } from './createFakeFiles';
+import { createFakeLocalization } from './createFakeLocalization';
 
 export interface TestAdapters extends DeviceAdapters {
   /** Moves the phone's clock, which otherwise stands still, and fires the timers that fall due. */
@@ -55,6 +56,7 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
   return {
     description: { name: 'Test phone', platform: 'ios' },
     locale: { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true },
+    localization: createFakeLocalization(),
     clock: {
       now: () => fakeClock.now,
       setTimeout(callback, delayMs) {

@@ -1,13 +1,10 @@
 import { noop } from 'es-toolkit';
-import { del, get, set } from 'idb-keyval';
 import { io } from 'socket.io-client';
-import initSqlJs from 'sql.js';
-import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DeviceAdapters, Unsubscribe } from '@/adapters/DeviceAdapters';
 import { systemClock } from '@/adapters/systemClock';
 
-import { createSqlJsSqlite } from '../mobile/createSqlJsSqlite';
+import { createBrowserSqlite } from './createBrowserSqlite';
 import { createBrowserAddressBook } from './createBrowserAddressBook';
 import { createBrowserQrScanner } from './createBrowserQrScanner';
 import { createBrowserNotifications } from './createBrowserNotifications';
@@ -15,6 +12,7 @@ import { browserCalls } from './browserCalls';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserAudio } from './browserAudio';
 import { createBrowserFiles } from './createBrowserFiles';
+import { browserLocalization } from './browserLocalization';
 
 function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
   eventNames.forEach((eventName) => window.addEventListener(eventName, listener));
@@ -27,7 +25,6 @@ function getFragmentUrl(): string {
 }
 
 export function createBrowserAdapters(deviceKey: string): DeviceAdapters {
-  const databaseKey = `database:${deviceKey}`;
   return {
     description: { name: 'Browser preview', platform: 'android' },
     locale: {
@@ -35,17 +32,14 @@ export function createBrowserAdapters(deviceKey: string): DeviceAdapters {
       regionCode: new Intl.Locale(navigator.language).region ?? null,
       uses24HourClock: !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
     },
+    localization: browserLocalization,
     clock: systemClock,
     secureStorage: {
       getItem: async (key) => sessionStorage.getItem(key),
       setItem: async (key, value) => sessionStorage.setItem(key, value),
       deleteItem: async (key) => sessionStorage.removeItem(key),
     },
-    sqlite: createSqlJsSqlite(initSqlJs({ locateFile: () => sqliteWasmUrl }), {
-      readBytes: () => get(databaseKey),
-      writeBytes: (bytes) => set(databaseKey, bytes),
-      deleteBytes: () => del(databaseKey),
-    }),
+    sqlite: createBrowserSqlite(deviceKey),
     appState: {
       isForeground: () => !document.hidden,
       subscribe: (listener) => subscribeToEvents(['visibilitychange'], () => listener(!document.hidden)),

@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { claimDeviceKey } from './claimDeviceKey';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { loadRoboto } from './loadRoboto';
+import { BrowserDirectionRoot } from './browserLocalization';
 
 const DEV_API_PORT = 4000;
 
@@ -23,7 +24,11 @@ async function startApp(): Promise<void> {
   const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? DEV_API_PORT);
   const [deviceKey] = await Promise.all([claimDeviceKey(), loadRoboto()]);
   const adapters = createBrowserAdapters(deviceKey);
-  registerRootComponent(() => <App apiUrl={`http://${location.hostname}:${apiPort}`} adapters={adapters} />);
+  registerRootComponent(() => (
+    <BrowserDirectionRoot>
+      <App apiUrl={`http://${location.hostname}:${apiPort}`} adapters={adapters} />
+    </BrowserDirectionRoot>
+  ));
 }
 
 if (window === window.top && matchMedia('(min-width: 520px) and (not (pointer: coarse))').matches) {

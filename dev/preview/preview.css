@@ -13,6 +13,10 @@ body {
   user-select: none;
 }
 
+#root {
+  overflow: clip;
+}
+
 input,
 textarea {
   outline: none;
@@ -50,7 +54,7 @@ textarea {
 
 /* react-native-safe-area-context measures its frame only after a transition of this element, so a resize starts one. */
 body > div[style*='safe-area-inset'] {
-  width: 100vw !important;
-  height: 100vh !important;
+  width: 1vw !important;
+  height: 1vh !important;
   transition: all 1ms !important;
 }

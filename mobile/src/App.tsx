@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
 import { Toast } from '@/components/ui/Toast';
 import { AppContext } from '@/context/AppContext';
-import { createI18n } from '@/i18n/createI18n';
+import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createAppServices } from '@/services/createAppServices';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -19,7 +18,6 @@ interface AppProps {
 
 export function App({ apiUrl, adapters }: AppProps): ReactNode {
   const [appServices] = useState(() => createAppServices(adapters, apiUrl));
-  const [i18n] = useState(createI18n);
 
   useEffect(() => {
     void appServices.sessionManager.restoreSession();
@@ -32,12 +30,12 @@ export function App({ apiUrl, adapters }: AppProps): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppContext value={appServices}>
-            <I18nextProvider i18n={i18n}>
+            <LanguageProvider>
               <ThemeProvider>
                 <RootNavigator />
                 <Toast />
               </ThemeProvider>
-            </I18nextProvider>
+            </LanguageProvider>
           </AppContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -27,7 +27,11 @@ export const deviceDescriptionSchema = z.object({
 });
 export type DeviceDescription = z.infer<typeof deviceDescriptionSchema>;
 
-export const codeRequestSchema = z.object({ address: addressSchema });
+export const codeRequestSchema = z.object({
+  address: addressSchema,
+  /** The language of the e-mail or SMS. */
+  language: languageTagSchema.default('en'),
+});
 
 export const signUpRequestSchema = z.object({
   address: addressSchema,

@@ -4,6 +4,7 @@ import type { Contact } from '@tern/protocol';
 import { fetchContacts } from '../api/friends';
 import { CONTACTS_QUERY_KEY } from '../queries/queryKeys';
 import type { SessionCore } from '../session/SessionCore';
+import { createNameCollator } from '@/i18n/appLanguages';
 
 // Both extend CONTACTS_QUERY_KEY, so whatever invalidates the contacts invalidates them too.
 export const CATEGORIES_QUERY_KEY = [...CONTACTS_QUERY_KEY, 'categories'];
@@ -25,7 +26,7 @@ export function getContactsQueryOptions({
   return {
     queryKey: CONTACTS_QUERY_KEY,
     async queryFn() {
-      const collator = new Intl.Collator(adapters.locale.languageTag);
+      const collator = createNameCollator(adapters);
       const contacts = await fetchContacts(http);
       return contacts.sort((first, second) => collator.compare(getContactName(first), getContactName(second)));
     },

@@ -10,6 +10,7 @@ import { findClosestLanguage } from '@/utils/languages';
 
 import type { SessionManager } from './createSessionManager';
 import { createHttpClient, type HttpClient } from '../api/createHttpClient';
+import { getAppLanguage } from '@/i18n/appLanguages';
 
 /** What a one-time code is being entered for. */
 export type CodeIntent =
@@ -62,7 +63,7 @@ export function createAuthService(
     },
     async requestCode(address) {
       if (clock.now() >= getResendTime(address)) {
-        await http.post('/auth/codes', { address });
+        await http.post('/auth/codes', { address, language: getAppLanguage(adapters.localization) });
         resendTimes.set(address, clock.now() + CODE_RESEND_INTERVAL_SECONDS * 1000);
       }
     },
