@@ -42,6 +42,8 @@ export function getSelectedVariants(): Variant[] {
 /** Changes the phone's settings while the app runs, so that open menus and typed text stay. */
 export async function applyVariant(page: Page, { colorScheme, viewport, language }: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
+  // Chromium drops a media query's change event if a render reads the query before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.evaluate((languageTag) => {
     Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });

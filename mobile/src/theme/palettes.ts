@@ -15,10 +15,10 @@ export const AVATAR_COLORS = [
  * two near ridges lie under white text, and have a contrast of at least 4.5:1 with it.
  */
 export const COVER_PALETTES = [
-  { sky: ['#6D4FB3', '#C084FC'], sun: '#FEF3C7', ridges: ['#7C5CC4', '#55409E', '#352A73'] },
+  { sky: ['#4C3699', '#C084FC'], sun: '#FEF3C7', ridges: ['#7C5CC4', '#55409E', '#352A73'] },
   { sky: ['#BE4238', '#FDBA74'], sun: '#FEF3C7', ridges: ['#C0527A', '#8B3A72', '#532860'] },
   { sky: ['#216CB3', '#BAE6FD'], sun: '#FFFFFF', ridges: ['#6FA3CC', '#34797B', '#14532D'] },
-  { sky: ['#0F766E', '#D9F99D'], sun: '#FFFFFF', ridges: ['#5CBFA0', '#1F7A70', '#134E4A'] },
+  { sky: ['#0F766E', '#BBF7D0'], sun: '#FFFFFF', ridges: ['#5CBFA0', '#1F7A70', '#134E4A'] },
 ] as const;
 
 /** Each has a contrast of at least 4.5:1 with an incoming bubble and with the message list's background. */
