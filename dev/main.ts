@@ -20,6 +20,7 @@ Tern is running.
   Test logins       ${PEOPLE.maya.address} and ${PEOPLE.lucia.address}, password ${TEST_PASSWORD}
   Fakes             E-mail and SMS: one-time codes appear in this log.
                     Translation: a new message comes back as "[es→en] text".
+                    Push: what a phone would get appears in this log.
 `;
 
 async function main(): Promise<void> {

@@ -24,7 +24,7 @@ test('a like reaches the feed of the author', async ({ feed: { page, author }, o
 
   await getButton(page, 'Like').tap();
 
-  await expect(getButton(page, 'Remove like')).toContainText('1');
+  await expect(page.getByTestId('moment').getByText('1', { exact: true })).toHaveAccessibleName('1 like');
   await expect(authorPage.getByTestId('moment')).toContainText('Bob');
 });
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
   '--disable-quic',
   '--use-fake-device-for-media-stream',
   '--allow-loopback-in-peer-connection',

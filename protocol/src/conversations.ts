@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { groupSummarySchema } from './groups';
 import { messageSchema } from './messages';
 import { counterSchema, idSchema, timestampSchema } from './primitives';
 import { userProfileSchema } from './users';
-import { groupSummarySchema } from './groups';
 
 export const CONVERSATION_TYPES = ['direct', 'group', 'self'] as const;
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import type { CallClientEvents, CallServerEvents } from './calls';
 import type { ConversationReference, ReadPosition } from './conversations';
 import type { DeviceTransferProgress } from './deviceTransfers';
 import type { ErrorBody } from './errors';
-import type { Message, SendAck, SendRequest } from './messages';
-import type { Presence, UserProfile } from './users';
-import type { CallClientEvents, CallServerEvents } from './calls';
-import type { MomentServerEvents } from './moments';
 import type { MessageClientEvents } from './messageActions';
+import type { Message, SendAck, SendRequest } from './messages';
+import type { MomentServerEvents } from './moments';
+import type { Presence, UserProfile } from './users';
 
 export const socketAuthSchema = z.object({ token: z.string() });
 

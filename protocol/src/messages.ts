@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { MESSAGE_MAX_LENGTH } from './limits';
-import { counterSchema, idSchema, timestampSchema } from './primitives';
-import { createTextSchema } from './text';
-import { contentDetailsSchema } from './messageContent';
 import { attachmentContentSchema, attachmentDetailsSchema } from './attachmentContent';
 import { callRecordSchema } from './calls';
 import { groupNoticeSchema } from './groups';
+import { MESSAGE_MAX_LENGTH } from './limits';
+import { contentDetailsSchema } from './messageContent';
+import { counterSchema, idSchema, timestampSchema } from './primitives';
+import { createTextSchema } from './text';
 
 export const MESSAGE_KINDS = ['text', 'richtext', 'photo', 'voice', 'file', 'call', 'system'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];

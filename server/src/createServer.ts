@@ -3,19 +3,19 @@ import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createMetrics } from './adapters/metrics';
-import { createMetricsApp } from './routes/createMetricsApp';
-import { shareEventsThroughRedis } from './socket/shareEventsThroughRedis';
 import { createRateLimiter } from './adapters/rateLimiter';
 import { createHttpApp } from './routes/createHttpApp';
+import { createMetricsApp } from './routes/createMetricsApp';
 import { createBackgroundTasks } from './services/backgroundTasks';
+import { CALL_SWEEP_INTERVAL_MS, sweepCalls } from './services/calls/sweepCalls';
 import type { ServerDependencies, ServiceContext } from './services/context';
 import { createMessageWriter } from './services/messages/messageWriter';
+import { createMessagePushQueue } from './services/notifications/messagePushQueue';
 import { createEventPublisher } from './socket/createEventPublisher';
 import { registerSocketHandlers } from './socket/registerSocketHandlers';
+import { shareEventsThroughRedis } from './socket/shareEventsThroughRedis';
 import { attachSocketServer, createSocketServer } from './socket/socketServer';
 import { runWorkers, WORKER_INTERVAL_MS } from './workers/runWorkers';
-import { createMessagePushQueue } from './services/notifications/messagePushQueue';
-import { CALL_SWEEP_INTERVAL_MS, sweepCalls } from './services/calls/sweepCalls';
 
 // Room for the devices of a failed process, which all reconnect within seconds.
 const CONNECTION_BACKLOG = 4096;

@@ -4,15 +4,15 @@ import { pino } from 'pino';
 import { systemClock } from './adapters/clock';
 import { createDiskFileStorage } from './adapters/diskFileStorage';
 import { createSmtpMailer } from './adapters/mailer';
-import { createS3FileStorage } from './adapters/s3FileStorage';
+import { createGatewayPushSender } from './adapters/pushSender';
 import { connectRedis } from './adapters/redis';
+import { createS3FileStorage } from './adapters/s3FileStorage';
 import { createGatewaySmsSender } from './adapters/smsSender';
 import { createLibreTranslator } from './adapters/translator';
 import { ConfigError, parseConfig } from './config';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './migrateDatabase';
-import { createGatewayPushSender } from './adapters/pushSender';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 

@@ -1,15 +1,15 @@
 import type { DeviceDescription } from '@tern/protocol';
 import type { ManagerOptions, Socket, SocketOptions } from 'socket.io-client';
 
-import type { Sqlite } from './Sqlite';
 import type { AddressBook } from './AddressBook';
-import type { QrScanner } from './QrScanner';
-import type { Notifications } from './Notifications';
-import type { CallAdapter } from './CallAdapter';
-import type { PhotoPicker } from './PhotoPicker';
 import type { Audio } from './Audio';
+import type { CallAdapter } from './CallAdapter';
 import type { Files } from './Files';
 import type { Localization } from './Localization';
+import type { Notifications } from './Notifications';
+import type { PhotoPicker } from './PhotoPicker';
+import type { QrScanner } from './QrScanner';
+import type { Sqlite } from './Sqlite';
 
 export type Unsubscribe = () => void;
 export type CancelTimer = () => void;

@@ -5,15 +5,15 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { CallLayer } from '@/components/calls/CallLayer';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useAppServices } from '@/context/AppContext';
 import { SessionContext } from '@/context/SessionContext';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 import { useTheme } from '@/theme/theme';
 
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
-import { CallLayer } from '@/components/calls/CallLayer';
-import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();

@@ -1,24 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { ChooseLanguageScreen } from '@/screens/auth/ChooseLanguageScreen';
-import { ChatOptionsScreen } from '@/screens/chats/ChatOptionsScreen';
-import { ConversationScreen } from '@/screens/chats/ConversationScreen';
-import { AddFriendScreen } from '@/screens/contacts/AddFriendScreen';
-import { FriendRequestsScreen } from '@/screens/contacts/FriendRequestsScreen';
-import { ProfileScreen } from '@/screens/contacts/ProfileScreen';
-import { SearchScreen } from '@/screens/search/SearchScreen';
-
-import { ME_SCREENS } from './meScreens';
-import { Stack, useStackOptions } from './Stack';
-import { Tabs } from './Tabs';
 import { VideoPlayerScreen } from '@/screens/media/VideoPlayerScreen';
-import { BlockedUsersScreen } from '@/screens/contacts/BlockedUsersScreen';
 import { CategoryMembersScreen } from '@/screens/contacts/CategoryMembersScreen';
 import { ManageCategoriesScreen } from '@/screens/contacts/ManageCategoriesScreen';
 import { MyQrCodeScreen } from '@/screens/contacts/MyQrCodeScreen';
 import { PhoneBookScreen } from '@/screens/contacts/PhoneBookScreen';
 import { ScanQrScreen } from '@/screens/contacts/ScanQrScreen';
 import { NewGroupCallScreen } from '@/screens/calls/NewGroupCallScreen';
+import { ChatOptionsScreen } from '@/screens/chats/ChatOptionsScreen';
+import { ConversationScreen } from '@/screens/chats/ConversationScreen';
+import { AddFriendScreen } from '@/screens/contacts/AddFriendScreen';
+import { BlockedUsersScreen } from '@/screens/contacts/BlockedUsersScreen';
+import { FriendRequestsScreen } from '@/screens/contacts/FriendRequestsScreen';
+import { ProfileScreen } from '@/screens/contacts/ProfileScreen';
 import { AddAssistantGroupsScreen } from '@/screens/groups/AddAssistantGroupsScreen';
 import { AddGroupMembersScreen } from '@/screens/groups/AddGroupMembersScreen';
 import { GroupAssistantScreen } from '@/screens/groups/GroupAssistantScreen';
@@ -26,8 +21,13 @@ import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
 import { GroupMembersScreen } from '@/screens/groups/GroupMembersScreen';
 import { MessageReadersScreen } from '@/screens/groups/MessageReadersScreen';
 import { NewGroupScreen } from '@/screens/groups/NewGroupScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
+
+import { ME_SCREENS } from './meScreens';
 import { MOMENT_SCREENS } from './momentScreens';
 import { PHOTO_SCREENS } from './photoScreens';
+import { Stack, useStackOptions } from './Stack';
+import { Tabs } from './Tabs';
 
 export function SignedInStack({ isNewAccount }: { isNewAccount: boolean }): ReactNode {
   return (

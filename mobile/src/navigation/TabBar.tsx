@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { MomentsTabBadge } from '@/components/moments/MomentsBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
@@ -10,7 +11,6 @@ import { useBadgeCount } from '@/hooks/chats/useChatList';
 import { usePendingRequestCount } from '@/hooks/contacts/useFriendRequests';
 
 import type { TabParams } from './routes';
-import { MomentsTabBadge } from '@/components/moments/MomentsBadges';
 
 interface TabDescription {
   name: keyof TabParams;

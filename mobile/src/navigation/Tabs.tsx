@@ -1,15 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useOpenProfileLinks } from '@/hooks/contacts/useOpenProfileLinks';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
+import { MomentsScreen } from '@/screens/moments/MomentsScreen';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
-import { useOpenProfileLinks } from '@/hooks/contacts/useOpenProfileLinks';
-import { useNotifications } from '@/hooks/notifications/useNotifications';
-import { MomentsScreen } from '@/screens/moments/MomentsScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

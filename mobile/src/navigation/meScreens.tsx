@@ -1,6 +1,7 @@
 import { ConfirmDeviceLinkScreen } from '@/screens/devices/ConfirmDeviceLinkScreen';
 import { MyDevicesScreen } from '@/screens/devices/MyDevicesScreen';
 import { AppearanceScreen } from '@/screens/me/AppearanceScreen';
+import { AppLanguageScreen } from '@/screens/me/AppLanguageScreen';
 import { ChangeAddressScreen } from '@/screens/me/ChangeAddressScreen';
 import { ChangePasswordScreen } from '@/screens/me/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/me/DeleteAccountScreen';
@@ -12,7 +13,6 @@ import { PrivacyScreen } from '@/screens/me/PrivacyScreen';
 import { StorageScreen } from '@/screens/me/StorageScreen';
 
 import { Stack } from './Stack';
-import { AppLanguageScreen } from '@/screens/me/AppLanguageScreen';
 
 /** The screens behind the Me tab. A navigator accepts only Screen and Group elements, so this is not a component. */
 export const ME_SCREENS = (

@@ -1,13 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-
-import type { AddressInput, AddressKind } from '@/hooks/auth/addressInput';
-import type { AccountCodeIntent } from '@/services/account/accountActions';
-import type { CodeIntent } from '@/services/session/createAuthService';
 import type { Attachment } from '@tern/protocol';
 import type { CallMedia } from '@tern/protocol';
+
 import type { LocalFile } from '@/adapters/Files';
+import type { AddressInput, AddressKind } from '@/hooks/auth/addressInput';
 import type { ChatPhotoSelection } from '@/hooks/photos/useChatPhotos';
+import type { AccountCodeIntent } from '@/services/account/accountActions';
+import type { CodeIntent } from '@/services/session/createAuthService';
 
 export type TabParams = {
   Chats: undefined;

@@ -5,9 +5,9 @@ import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
 import { createToastStore, type ToastState } from '@/stores/toastStore';
 
 import { createAppearanceStore, type AppearanceState } from './appearance';
+import { createProfileLinks, type ProfileLinks } from './friends/createProfileLinks';
 import { createAuthService, type AuthService } from './session/createAuthService';
 import { createSessionManager, type SessionManager } from './session/createSessionManager';
-import { createProfileLinks, type ProfileLinks } from './friends/createProfileLinks';
 
 /** What exists whether or not anyone is signed in. */
 export interface AppServices {

@@ -3,13 +3,20 @@ import { openLocalDatabase } from '@/database/openLocalDatabase';
 import { loadChatStore } from '@/stores/chatStore';
 
 import { createHttpClient } from './api/createHttpClient';
+import { createCalls, type Calls } from './calls/createCalls';
 import { createConversationSettings, type ConversationSettings } from './chat/createConversationSettings';
+import { createMessageActions, type MessageActions } from './chat/createMessageActions';
 import { createReadPositions, type ReadPositions } from './chat/createReadPositions';
 import { createTimelines, type Timelines } from './chat/createTimelines';
 import { createTyping, type Typing } from './chat/createTyping';
 import { createConnection } from './connection';
 import { createDeviceTransfers, type DeviceTransfers } from './devices/createDeviceTransfers';
 import { loadUserDirectory } from './friends/loadUserDirectory';
+import { watchGroupEvents } from './groups/watchGroupEvents';
+import { loadMomentComposer, type MomentComposer } from './moments/loadMomentComposer';
+import { watchMomentPhotos } from './moments/watchMomentPhotos';
+import { watchMoments } from './moments/watchMoments';
+import { createNotificationService, type NotificationService } from './notifications/createNotificationService';
 import { createOutbox, type Outbox } from './outbox/createOutbox';
 import { createPresenceStore, type PresenceStore } from './presence';
 import { invalidateQueriesOnEvents } from './queries/invalidateQueriesOnEvents';
@@ -18,17 +25,10 @@ import type { Credentials, SessionCore } from './session/SessionCore';
 import { createSessionScope } from './session/sessionScope';
 import { createConversationSync, type ConversationSync } from './sync/createConversationSync';
 import { createListSync, type ListSync } from './sync/createListSync';
-import { createNotificationService, type NotificationService } from './notifications/createNotificationService';
-import { createMessageActions, type MessageActions } from './chat/createMessageActions';
 import { loadTransfers, type Transfers } from './transfers/loadTransfers';
 import { watchOrphanedImports } from './transfers/watchOrphanedImports';
-import { loadVoice, type Voice } from './voice/loadVoice';
 import { createTranslations, type Translations } from './translations/createTranslations';
-import { createCalls, type Calls } from './calls/createCalls';
-import { watchGroupEvents } from './groups/watchGroupEvents';
-import { loadMomentComposer, type MomentComposer } from './moments/loadMomentComposer';
-import { watchMomentPhotos } from './moments/watchMomentPhotos';
-import { watchMoments } from './moments/watchMoments';
+import { loadVoice, type Voice } from './voice/loadVoice';
 
 /** One signed-in device. */
 export interface Session extends SessionCore {

@@ -9,7 +9,7 @@ function formatSnippet(text: string, query: string) {
 
 it.each([
   ['Same time, Sam?', 'sam', '<Sam>e time, <Sam>?'],
-  ['Un cafe\u0301 noir', 'café', 'Un <café> noir'],
+  ['Un cafe\u0301 noir', 'café', 'Un <cafe\u0301> noir'],
   ['Straße frei', 'strasse ei', '<Straße> fr<ei>'],
   ['👍🏽 done', '👍', '<👍🏽> done'],
   ['我们明天去杭州开会', '杭州', '我们明天去<杭州>开会'],

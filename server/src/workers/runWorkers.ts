@@ -1,11 +1,11 @@
 import { deleteExpiredCodes } from '../services/accounts/deleteExpiredCodes';
+import { deleteExpiredAttachments } from '../services/attachments/deleteExpiredAttachments';
 import type { ServiceContext } from '../services/context';
 import { deleteExpiredDeviceLinks } from '../services/deviceLinks/deleteExpiredDeviceLinks';
 import { expireDeviceTransfers } from '../services/deviceTransfers/expireDeviceTransfers';
 import { expireFriendRequests } from '../services/friends/expireFriendRequests';
 import { logUnexpectedError } from '../services/logUnexpectedError';
 import { refreshPresence } from '../services/presence/refreshPresence';
-import { deleteExpiredAttachments } from '../services/attachments/deleteExpiredAttachments';
 import { indexMessages } from '../services/search/indexMessages';
 
 export const WORKER_INTERVAL_MS = 30_000;

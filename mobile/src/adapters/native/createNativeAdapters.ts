@@ -11,19 +11,19 @@ import { io } from 'socket.io-client';
 
 import type { DeviceAdapters } from '../DeviceAdapters';
 import { systemClock } from '../systemClock';
+import { createNativeNotifications } from './createNativeNotifications';
+import { nativeAddressBook } from './nativeAddressBook';
 import { nativeAppState } from './nativeAppState';
+import { nativeAudio } from './nativeAudio';
+import { createNativeCalls } from './nativeCalls';
 import { nativeConnectivity } from './nativeConnectivity';
+import { nativeFiles } from './nativeFiles';
 import { nativeLinks } from './nativeLinks';
+import { nativeLocalization } from './nativeLocalization';
+import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeQrScanner } from './nativeQrScanner';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSqlite } from './nativeSqlite';
-import { nativeAddressBook } from './nativeAddressBook';
-import { nativeQrScanner } from './nativeQrScanner';
-import { createNativeNotifications } from './createNativeNotifications';
-import { createNativeCalls } from './nativeCalls';
-import { nativePhotoPicker } from './nativePhotoPicker';
-import { nativeAudio } from './nativeAudio';
-import { nativeFiles } from './nativeFiles';
-import { nativeLocalization } from './nativeLocalization';
 
 function reportError(error: unknown): void {
   console.error(error);

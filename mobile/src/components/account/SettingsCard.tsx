@@ -8,8 +8,8 @@ import { useAppearance } from '@/hooks/account/useAppearance';
 import { usePhoneStorageUsage } from '@/hooks/account/useStorageUsage';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { formatFileSize } from '@/i18n/formatFileSize';
-import { findClosestLanguage, NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
 import { useAppLanguage } from '@/i18n/LanguageContext';
+import { findClosestLanguage, NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
 
 export function SettingsCard({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();

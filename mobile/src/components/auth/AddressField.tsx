@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useCapabilities } from '@/hooks/app/useCapabilities';
 import { isPhoneInput, type AddressInput, type AddressKind } from '@/hooks/auth/addressInput';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 import { getCountry } from '@/utils/countries';
 
 import { CountrySheet } from './CountrySheet';
-import { useAppLanguage } from '@/i18n/LanguageContext';
 
 interface AddressFieldProps {
   field: { value: AddressInput; onChange: (value: AddressInput) => void; ref?: TextFieldProps['ref'] };

@@ -8,9 +8,9 @@ import { NoResults } from '@/components/ui/NoResults';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 import { listCountries, type Country } from '@/utils/countries';
 import { matchesQuery } from '@/utils/text';
-import { useAppLanguage } from '@/i18n/LanguageContext';
 
 interface CountrySheetProps {
   onSelect: (code: Country['code']) => void;

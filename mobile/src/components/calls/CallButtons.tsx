@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useCanCall, useStartCall, type CallTarget } from '@/hooks/calls/useStartCall';
-
 import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 interface CallButtonsProps {

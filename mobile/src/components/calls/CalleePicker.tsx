@@ -16,8 +16,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/hooks/app/useToast';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
-import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 import { useNameFilter } from '@/hooks/groups/useNameFilter';
+import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 const MAX_CALLEE_COUNT = CALL_MAX_PARTICIPANTS - 1;
 

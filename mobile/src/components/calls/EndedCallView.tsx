@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useCalls, useIsEndedCallClosing } from '@/hooks/calls/useCallState';
 import { useStartCall } from '@/hooks/calls/useStartCall';
+import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 import type { CurrentCall } from '@/stores/callStore';
 
 import { CallControl } from './CallControl';
 import { CallPortrait } from './CallPortrait';
 import { CallPrompt } from './CallPrompt';
 import { CallStatusText } from './CallStatusText';
-import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 export function EndedCallView({ current }: { current: CurrentCall }): ReactNode {
   const { t } = useTranslation();

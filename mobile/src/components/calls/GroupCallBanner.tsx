@@ -9,7 +9,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useCallState, useLiveCall } from '@/hooks/calls/useCallState';
 import { useStartCall } from '@/hooks/calls/useStartCall';
-
 import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 /** Offers a group's live call to a member who is not in it. */

@@ -8,11 +8,11 @@ import { useBackButton } from '@/hooks/app/useBackButton';
 import { useCalls } from '@/hooks/calls/useCallState';
 import { useStartCall } from '@/hooks/calls/useStartCall';
 import { useGetUserName } from '@/hooks/contacts/useGetUserName';
+import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 import { CallControl } from './CallControl';
 import { CallPortrait } from './CallPortrait';
 import { CallPrompt } from './CallPrompt';
-import { MEDIA_ICONS } from '@/i18n/describeCallRecord';
 
 export function IncomingCallView({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { TextInput, View } from 'react-native';
 
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import type { ComposerState } from '@/hooks/conversation/useComposer';
-import { useTheme } from '@/theme/theme';
 import { useInputAlignment } from '@/i18n/LanguageContext';
+import { useTheme } from '@/theme/theme';
 
 interface ComposerFieldProps extends PropsWithChildren {
   ref: Ref<TextInput>;

@@ -6,8 +6,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { parseLinkAddress } from '@/utils/composerFormatting';
 import { useDialogKeyboard } from '@/hooks/app/useDialogKeyboard';
+import { parseLinkAddress } from '@/utils/composerFormatting';
 
 interface LinkDialogProps {
   selectedText: string;

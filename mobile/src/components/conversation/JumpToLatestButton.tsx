@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Badge } from '@/components/ui/Badge';
 import { JumpToMentionButton } from '@/components/groups/JumpToMentionButton';
+import { Badge } from '@/components/ui/Badge';
 import { useUnreadCount } from '@/hooks/conversation/useConversation';
+
 import { JumpButton } from './JumpButton';
 
 interface JumpToLatestButtonProps {

@@ -6,8 +6,8 @@ import { TextInput, View } from 'react-native';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import type { MomentDraftForm } from '@/hooks/moments/useMomentDraft';
-import { useTheme } from '@/theme/theme';
 import { useInputAlignment } from '@/i18n/LanguageContext';
+import { useTheme } from '@/theme/theme';
 
 /** The counter appears only near the limit. */
 const COUNTER_MIN_LENGTH = 0.9 * MOMENT_TEXT_MAX_LENGTH;

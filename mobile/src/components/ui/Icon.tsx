@@ -1,8 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { useTheme, type ColorName } from '@/theme/theme';
 import { useLayoutDirection } from '@/i18n/LanguageContext';
+import { useTheme, type ColorName } from '@/theme/theme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useErrorText } from '@/hooks/app/useErrorText';
 import { useDialogKeyboard } from '@/hooks/app/useDialogKeyboard';
+import { useErrorText } from '@/hooks/app/useErrorText';
 
 import { Dialog } from './Dialog';
 import { Text } from './Text';

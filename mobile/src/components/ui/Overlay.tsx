@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 
-import { useTheme } from '@/theme/theme';
 import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
+import { useTheme } from '@/theme/theme';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;

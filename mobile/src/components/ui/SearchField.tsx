@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useInputAlignment } from '@/i18n/LanguageContext';
 import { useTheme } from '@/theme/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useInputAlignment } from '@/i18n/LanguageContext';
 
 interface SearchFieldProps extends TextInputProps {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useInputAlignment } from '@/i18n/LanguageContext';
 import { useTheme } from '@/theme/theme';
 
 import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
-import { useInputAlignment } from '@/i18n/LanguageContext';
 
 interface SendFieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'autoFocus'> {
   ref?: Ref<TextInput>;

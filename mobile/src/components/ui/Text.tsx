@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type ColorName } from '@/theme/theme';
 import type { Direction } from '@/adapters/Localization';
 import { useLayoutDirection } from '@/i18n/LanguageContext';
+import { useTheme, type ColorName } from '@/theme/theme';
 
 const VARIANT_CLASSES = {
   display: 'text-[32px] leading-[40px]',

@@ -1,12 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useInputAlignment } from '@/i18n/LanguageContext';
 import { useTheme } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
-import { useInputAlignment } from '@/i18n/LanguageContext';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;

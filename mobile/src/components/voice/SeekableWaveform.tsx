@@ -5,9 +5,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { VoicePlayback } from '@/hooks/voice/useVoicePlayback';
 import { formatMediaTime } from '@/i18n/describeFile';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 import { Waveform } from './Waveform';
-import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 const ACCESSIBILITY_STEP_MS = 5000;
 // Less than the distance that starts a swipe to reply, so that a drag here seeks instead.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/AppContext';
 import { useChatState } from '@/hooks/chats/useChatState';
+import { useAppLanguage } from '@/i18n/LanguageContext';
 import { createTimeFormatter, type TimeFormatter } from '@/i18n/timeFormatter';
 
 /** The phone's time, refreshed every `intervalMs`. */
@@ -21,5 +22,6 @@ export function useServerNow(intervalMs = 60_000): number {
 export function useTimeFormatter(): TimeFormatter {
   const { t } = useTranslation();
   const { uses24HourClock } = useAdapters().locale;
-  return useMemo(() => createTimeFormatter(t, uses24HourClock), [t, uses24HourClock]);
+  const { language } = useAppLanguage();
+  return useMemo(() => createTimeFormatter(t, uses24HourClock, language), [t, uses24HourClock, language]);
 }

@@ -1,11 +1,12 @@
+import type { Call } from '@tern/protocol';
 import { noop } from 'es-toolkit';
 import { use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { CallAdapter } from '@/adapters/CallAdapter';
 import { useAdapters } from '@/context/AppContext';
 import { SessionContext, useSession } from '@/context/SessionContext';
-import type { CallAdapter } from '@/adapters/CallAdapter';
 import type { Calls } from '@/services/calls/createCalls';
 import {
   selectIncomingCall,
@@ -14,7 +15,6 @@ import {
   selectLiveCall,
   type CallState,
 } from '@/stores/callStore';
-import type { Call } from '@tern/protocol';
 
 export function useCalls(): Calls {
   return useSession().calls;

@@ -4,9 +4,9 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import { useIsForeground } from '@/hooks/app/useIsForeground';
+import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
 
 import type { TimelineItem } from './buildTimelineItems';
-import { useIsCallScreenOpen } from '@/hooks/calls/useCallState';
 
 type ViewableItemsHandler = (change: { viewableItems: ViewToken<TimelineItem | undefined>[] }) => void;
 

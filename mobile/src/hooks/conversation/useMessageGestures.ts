@@ -1,10 +1,11 @@
 import type { RefObject } from 'react';
-import { I18nManager, Keyboard, type View } from 'react-native';
+import { Keyboard, type View } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAdapters } from '@/context/AppContext';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 import type { MessageItem } from './buildTimelineItems';
 import { useConversationViewStore } from './conversationView';
@@ -32,7 +33,7 @@ export function useMessageGestures(item: MessageItem, bubbleRef: RefObject<View 
   const canReply = useCanRespond(item.message);
   const startReply = useStartReply(item.message);
   const swipeOffset = useSharedValue(0);
-  const direction = I18nManager.getConstants().isRTL ? 1 : -1;
+  const direction = useLayoutDirection() === 'rtl' ? 1 : -1;
 
   function openMenu(): void {
     playHaptic();

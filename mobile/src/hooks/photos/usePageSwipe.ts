@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { I18nManager } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 /** A released swipe counts as if it had continued at its velocity for this long. */
 const PROJECTION_SECONDS = 0.25;
@@ -42,7 +43,7 @@ export function usePageSwipe({
   const position = useSharedValue(index);
   const dismissOffset = useSharedValue(0);
   const axis = useSharedValue<'horizontal' | 'vertical' | null>(null);
-  const pageStep = I18nManager.getConstants().isRTL ? -pageWidth : pageWidth;
+  const pageStep = useLayoutDirection() === 'rtl' ? -pageWidth : pageWidth;
 
   // Only adjacent pages are mounted, so a longer jump is not animated.
   useEffect(() => {

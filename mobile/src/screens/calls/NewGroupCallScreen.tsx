@@ -7,8 +7,8 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnUserId } from '@/hooks/account/useAccount';
 import { useCallState } from '@/hooks/calls/useCallState';
-import { useStartCall } from '@/hooks/calls/useStartCall';
 import { useCallTitle } from '@/hooks/calls/useCallText';
+import { useStartCall } from '@/hooks/calls/useStartCall';
 import { useGroupMembers } from '@/hooks/groups/useGroupMembers';
 import type { ScreenProps } from '@/navigation/routes';
 

@@ -1,10 +1,11 @@
 import type { QueryKey } from '@tanstack/query-core';
 import type { Contact } from '@tern/protocol';
 
+import { createNameCollator } from '@/i18n/appLanguages';
+
 import { fetchContacts } from '../api/friends';
 import { CONTACTS_QUERY_KEY } from '../queries/queryKeys';
 import type { SessionCore } from '../session/SessionCore';
-import { createNameCollator } from '@/i18n/appLanguages';
 
 // Both extend CONTACTS_QUERY_KEY, so whatever invalidates the contacts invalidates them too.
 export const CATEGORIES_QUERY_KEY = [...CONTACTS_QUERY_KEY, 'categories'];

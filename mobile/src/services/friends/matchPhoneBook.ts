@@ -10,12 +10,12 @@ import { chunk, uniqBy } from 'es-toolkit';
 
 import type { AddressBookEntry } from '@/adapters/AddressBook';
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
+import { createNameCollator } from '@/i18n/appLanguages';
 import { getDefaultCountry } from '@/utils/countries';
 
 import type { HttpClient } from '../api/createHttpClient';
 import { matchPhoneHashes } from '../api/users';
 import type { SessionCore } from '../session/SessionCore';
-import { createNameCollator } from '@/i18n/appLanguages';
 
 // Parsing blocks the JavaScript thread, which is free again while a chunk's digests are computed natively.
 const ENTRY_CHUNK_SIZE = 50;

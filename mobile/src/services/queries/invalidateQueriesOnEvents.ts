@@ -2,10 +2,10 @@ import type { QueryKey } from '@tanstack/query-core';
 import type { ServerEventName } from '@tern/protocol';
 
 import { ACCOUNT_QUERY_KEY, CONTACTS_QUERY_KEY, FRIEND_REQUESTS_QUERY_KEY, PROFILES_QUERY_KEY } from './queryKeys';
-import { DEVICE_TRANSFERS_QUERY_KEY, DEVICES_QUERY_KEY } from '../devices/deviceQueryKeys';
-import type { SessionCore } from '../session/SessionCore';
-import { MOMENT_ACTIVITY_QUERY_KEY, MOMENT_STATUS_QUERY_KEY, MOMENTS_QUERY_KEY } from '../moments/momentCache';
 import { refetchQueries } from './refetchQueries';
+import { DEVICE_TRANSFERS_QUERY_KEY, DEVICES_QUERY_KEY } from '../devices/deviceQueryKeys';
+import { MOMENT_ACTIVITY_QUERY_KEY, MOMENT_STATUS_QUERY_KEY, MOMENTS_QUERY_KEY } from '../moments/momentCache';
+import type { SessionCore } from '../session/SessionCore';
 
 const INVALIDATIONS: [ServerEventName, QueryKey][] = [
   ['account:changed', ACCOUNT_QUERY_KEY],

@@ -6,11 +6,11 @@ import {
 } from '@tern/protocol';
 
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
+import { getAppLanguage } from '@/i18n/appLanguages';
 import { findClosestLanguage } from '@/utils/languages';
 
 import type { SessionManager } from './createSessionManager';
 import { createHttpClient, type HttpClient } from '../api/createHttpClient';
-import { getAppLanguage } from '@/i18n/appLanguages';
 
 /** What a one-time code is being entered for. */
 export type CodeIntent =

@@ -1,9 +1,9 @@
 import { CONVERSATION_TYPES, MEMBERSHIP_MODES } from '@tern/protocol';
+import { isNotNull } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { TIMESTAMP_OPTIONS } from '../columns';
 import { users } from './accounts';
-import { isNotNull } from 'drizzle-orm';
 
 export const conversations = pgTable('conversations', {
   id: uuid().primaryKey().defaultRandom(),

@@ -1,17 +1,17 @@
 import type { IdentityProof } from '@tern/protocol';
 import { eq, inArray } from 'drizzle-orm';
 
+import { anonymizeMentions } from './anonymizeMentions';
+import { lockAccount } from './lockAccount';
+import { verifyIdentity } from './verifyIdentity';
 import type { Database } from '../../database/connectDatabase';
 import { devices, users } from '../../database/schema/accounts';
 import { attachments } from '../../database/schema/attachments';
 import { memberships } from '../../database/schema/conversations';
 import { releaseAttachments } from '../attachments/releaseAttachments';
 import type { ServiceContext } from '../context';
-import { removeDeviceTransfers } from '../deviceTransfers/removeDeviceTransfers';
-import { anonymizeMentions } from './anonymizeMentions';
-import { lockAccount } from './lockAccount';
-import { verifyIdentity } from './verifyIdentity';
 import { deleteSelfConversation } from '../conversations/deleteSelfConversation';
+import { removeDeviceTransfers } from '../deviceTransfers/removeDeviceTransfers';
 import { deleteUserRelations } from '../friends/deleteUserRelations';
 import { leaveAllGroups } from '../groups/leaveAllGroups';
 import { deleteUserMoments } from '../moments/deleteUserMoments';

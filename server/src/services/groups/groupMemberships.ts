@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { matchCurrentMembers } from '../conversations/conversationAccess';
 import { updateGroupRow, type GroupChange } from './changeGroup';
 import { buildCurrentSnapshotQuery } from './currentGroupSnapshot';
 import { matchAnyId } from '../../database/columns';
 import { requireRow } from '../../database/requireRow';
 import { conversations, memberships } from '../../database/schema/conversations';
+import { matchCurrentMembers } from '../conversations/conversationAccess';
 
 /** The history of `userIds` starts with the next message, also for those who were members before. */
 export async function startMemberships(change: GroupChange, userIds: string[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { isAttachmentContent, type SendAck, type SendRequest } from '@tern/protocol';
 
-import type { Caller, ServiceContext } from '../context';
 import { resolveMessageAttachment } from '../attachments/resolveMessageAttachment';
+import type { Caller, ServiceContext } from '../context';
 
 export async function sendMessage(
   context: ServiceContext,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SenderName } from '@/components/groups/SenderName';
 import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { MessageMeta } from '../MessageMeta';
-import { SenderName } from '@/components/groups/SenderName';
 
 export function EmojiMessage({ item }: { item: MessageItem }): ReactNode {
   return (

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { useAutoTranslation } from '@/hooks/translation/useMessageTranslation';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 import { getTextDirection } from '@/utils/text';
 
 import { Bubble } from '../Bubble';
 import { MessageMeta, MessageMetaSpacer } from '../MessageMeta';
 import { MessageTranslation } from '../MessageTranslation';
 import { RichText } from '../RichText';
-import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 export function TextMessage({ item }: { item: MessageItem }): ReactNode {
   const { translation, isVisible: hasTranslation } = useAutoTranslation(item.message);
