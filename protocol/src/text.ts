@@ -35,7 +35,7 @@ export function normalizeDigits(text: string): string {
     });
 }
 
-// Unicode does not decompose these, but users type them either way.
+// Unicode does not decompose these, but users enter both forms.
 const SEARCH_EQUIVALENTS: Record<string, string> = {
   đ: 'd',
   ł: 'l',

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { ChooseLanguageScreen } from '@/screens/auth/ChooseLanguageScreen';
-import { VideoPlayerScreen } from '@/screens/media/VideoPlayerScreen';
-import { CategoryMembersScreen } from '@/screens/contacts/CategoryMembersScreen';
-import { ManageCategoriesScreen } from '@/screens/contacts/ManageCategoriesScreen';
-import { MyQrCodeScreen } from '@/screens/contacts/MyQrCodeScreen';
-import { PhoneBookScreen } from '@/screens/contacts/PhoneBookScreen';
-import { ScanQrScreen } from '@/screens/contacts/ScanQrScreen';
 import { NewGroupCallScreen } from '@/screens/calls/NewGroupCallScreen';
 import { ChatOptionsScreen } from '@/screens/chats/ChatOptionsScreen';
 import { ConversationScreen } from '@/screens/chats/ConversationScreen';
 import { AddFriendScreen } from '@/screens/contacts/AddFriendScreen';
 import { BlockedUsersScreen } from '@/screens/contacts/BlockedUsersScreen';
+import { CategoryMembersScreen } from '@/screens/contacts/CategoryMembersScreen';
 import { FriendRequestsScreen } from '@/screens/contacts/FriendRequestsScreen';
+import { ManageCategoriesScreen } from '@/screens/contacts/ManageCategoriesScreen';
+import { MyQrCodeScreen } from '@/screens/contacts/MyQrCodeScreen';
+import { PhoneBookScreen } from '@/screens/contacts/PhoneBookScreen';
 import { ProfileScreen } from '@/screens/contacts/ProfileScreen';
+import { ScanQrScreen } from '@/screens/contacts/ScanQrScreen';
 import { AddAssistantGroupsScreen } from '@/screens/groups/AddAssistantGroupsScreen';
 import { AddGroupMembersScreen } from '@/screens/groups/AddGroupMembersScreen';
 import { GroupAssistantScreen } from '@/screens/groups/GroupAssistantScreen';
@@ -21,6 +20,7 @@ import { GroupInfoScreen } from '@/screens/groups/GroupInfoScreen';
 import { GroupMembersScreen } from '@/screens/groups/GroupMembersScreen';
 import { MessageReadersScreen } from '@/screens/groups/MessageReadersScreen';
 import { NewGroupScreen } from '@/screens/groups/NewGroupScreen';
+import { VideoPlayerScreen } from '@/screens/media/VideoPlayerScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 
 import { ME_SCREENS } from './meScreens';

@@ -61,16 +61,16 @@ export async function createSession(
   const scope = createSessionScope(adapters);
   const database = await openLocalDatabase(adapters.sqlite);
 
-  async function dispose(): Promise<void> {
+  async function disposeSession(): Promise<void> {
     await scope.dispose();
     await database.close();
   }
 
   try {
     const core = await createSessionCore({ adapters, credentials, scope, database }, onSessionRevoked);
-    return { ...(await startServices(core)), dispose };
+    return { ...(await startServices(core)), dispose: disposeSession };
   } catch (error) {
-    await dispose();
+    await disposeSession();
     throw error;
   }
 }

@@ -35,7 +35,7 @@ it('keeps only the latest shared copy', async () => {
   expect(getExportDirectory().list()).toHaveLength(1);
 });
 
-it('opens a file in a viewer on Android, and in the share sheet on iOS', async () => {
+it('opens a file through the mechanism of its platform', async () => {
   await nativeFiles.openFile(file);
 
   expect(Platform.OS === 'android' ? startActivityAsync : shareAsync).toHaveBeenCalledTimes(1);

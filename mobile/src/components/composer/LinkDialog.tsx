@@ -2,7 +2,6 @@ import { formatLink } from '@tern/protocol';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
@@ -17,7 +16,6 @@ interface LinkDialogProps {
 
 export function LinkDialog({ selectedText, onAdd, onClose }: LinkDialogProps): ReactNode {
   const { t } = useTranslation();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const addressRef = useRef<TextInput>(null);
   const [label, setLabel] = useState(selectedText);
   const [address, setAddress] = useState('');

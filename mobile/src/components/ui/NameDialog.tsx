@@ -1,7 +1,6 @@
 import { countGraphemes, isWithinLength, normalizeName } from '@tern/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDialogKeyboard } from '@/hooks/app/useDialogKeyboard';
 import { useErrorText } from '@/hooks/app/useErrorText';
@@ -31,7 +30,6 @@ export interface NameDialogProps {
 export function NameDialog(props: NameDialogProps): ReactNode {
   const { title, maxLength, mutation, onClose } = props;
   const { t } = useTranslation();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const [text, setText] = useState(props.initialName ?? '');
   const requestError = useErrorText(mutation.error);
   useDialogKeyboard();

@@ -52,7 +52,6 @@ function SheetHandle(): ReactNode {
 /** Opens when mounted. Unmount it in `onClose`. */
 export function Sheet({ title, height = '90%', isContentDraggable = true, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef<BottomSheetModal>(null);

@@ -7,24 +7,16 @@ import { Header } from '@/components/ui/Header';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/context/SessionContext';
-import { APP_LANGUAGES, getLanguageDirection, getSystemLanguage, type AppLanguage } from '@/i18n/appLanguages';
+import { useLanguageSetting } from '@/hooks/account/useLanguageSetting';
+import { APP_LANGUAGES, getLanguageDirection, type AppLanguage } from '@/i18n/appLanguages';
 import { useAppLanguage } from '@/i18n/LanguageContext';
-import { CONTACTS_QUERY_KEY } from '@/services/queries/queryKeys';
 import { NATIVE_LANGUAGE_NAMES } from '@/utils/languages';
 
 export function AppLanguageScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, queryClient } = useSession();
-  const { language, languageOverride, setLanguageOverride } = useAppLanguage();
+  const { systemLanguage, saveOverride } = useLanguageSetting();
+  const { language, languageOverride } = useAppLanguage();
   const [unconfirmedOverride, setUnconfirmedOverride] = useState<AppLanguage | null>();
-  const systemLanguage = getSystemLanguage(adapters.localization);
-
-  function saveOverride(override: AppLanguage | null): void {
-    setLanguageOverride(override);
-    // The order of the contacts depends on the language.
-    void queryClient.invalidateQueries({ queryKey: CONTACTS_QUERY_KEY });
-  }
 
   function selectOverride(override: AppLanguage | null): void {
     if (getLanguageDirection(override ?? systemLanguage) === getLanguageDirection(language)) {

@@ -33,27 +33,23 @@ const STEPS = {
     ) with ordinality as requested (id, conversation_id, sender_id, kind, body, attachment_id, details, batch_index)`,
 
   // Lock in id order to avoid deadlocks between batches. A locked row has its latest values, whereas every
-  // other read in the statement uses the snapshot from before the lock was granted.
+  // other read in the statement uses the snapshot from before the lock was granted. Equal lock versions
+  // prove that the snapshot's memberships are still current.
   locked: sql`
-    select id, last_seq, change_version, lock_version from conversations
+    select id, last_seq, change_version from conversations
     where id = any(array(select conversation_id from requested))
+      and lock_version = (select lock_version from conversations snapshot where snapshot.id = conversations.id)
     order by id
     for no key update`,
 
-  // Equal lock versions prove that the snapshot's memberships are still current. Numbering follows the
-  // filter, so that a refused or duplicate message consumes no seq.
+  // Numbering follows the filter, so that a refused or duplicate message consumes no seq.
   accepted: sql`
     select requested.*,
       locked.last_seq + row_number() over batch_order as seq,
-      locked.change_version + row_number() over batch_order as change_version,
-      (
-        select blocker_id from memberships join blocks on blocker_id = peer_id and blocked_id = user_id
-        where conversation_id = requested.conversation_id and user_id = requested.sender_id
-      ) as blocker_id
+      locked.change_version + row_number() over batch_order as change_version
     from requested
     join locked on locked.id = requested.conversation_id
-    where locked.lock_version = (select lock_version from conversations where id = locked.id)
-      and (
+    where (
         select ${canMemberSend} from memberships
         where conversation_id = requested.conversation_id and user_id = requested.sender_id
       )
@@ -64,12 +60,15 @@ const STEPS = {
     insert into messages (id, conversation_id, seq, change_version, sender_id, kind, body, attachment_id, details, created_at)
     select id, conversation_id, seq, change_version, sender_id, kind, body, attachment_id, details, ${sql.placeholder('now')}
     from accepted
-    returning id, ${messageJson} as message`,
+    returning conversation_id, seq, ${messageJson} as message, (
+      select blocker_id from memberships join blocks on blocker_id = peer_id and blocked_id = user_id
+      where conversation_id = messages.conversation_id and user_id = messages.sender_id
+    ) as blocker_id`,
 
   // A direct message from a blocked user is stored as already deleted for the blocker.
   hidden: sql`
     insert into hidden_messages (user_id, conversation_id, seq)
-    select blocker_id, conversation_id, seq from accepted where blocker_id is not null`,
+    select blocker_id, conversation_id, seq from inserted where blocker_id is not null`,
 
   advanced_conversations: sql`
     update conversations
@@ -91,12 +90,12 @@ const executeInsert = definePreparedStatement('insert_messages', (database) =>
       messages: sql<Message[]>`json_agg(message order by seq)`,
       recipientIds: sql<string[]>`(
         select json_agg(user_id) from memberships
-        where conversation_id = accepted.conversation_id
+        where conversation_id = inserted.conversation_id
           and history_end_seq is null
-          and user_id is distinct from accepted.blocker_id
+          and user_id is distinct from inserted.blocker_id
       )`,
     })
-    .from(sql`inserted join accepted using (id)`)
+    .from(sql`inserted`)
     .groupBy(sql`conversation_id, blocker_id`),
 );
 

@@ -9,7 +9,7 @@ import { insertMessages, type Delivery, type NewMessage } from './insertMessages
 import { publishDelivery } from './publishDelivery';
 import { writeSingleMessage } from './writeSingleMessage';
 
-const PARTITION_COUNT = 4;
+const PARTITION_COUNT = 3;
 const MAX_BATCH_SIZE = 100;
 const MAX_PENDING_SEND_COUNT = 10_000;
 

@@ -10,7 +10,7 @@ import { buildMessagePushes } from './buildMessagePushes';
 import { loadPushAudience } from './loadPushAudience';
 import type { Delivery } from '../messages/insertMessages';
 
-const BATCH_INTERVAL_MS = 50;
+const BATCH_INTERVAL_MS = 200;
 const PUSH_SLICE_SIZE = 1000;
 export const MAX_BACKLOG_MESSAGE_COUNT = 10_000;
 const MAX_BACKLOG_RECIPIENT_COUNT = 100_000;
