@@ -2,8 +2,8 @@ import { createFakeAddressBook } from '@tern/dev/mobile/createFakeAddressBook';
 import { createTestAdapters } from '@tern/dev/mobile/createTestAdapters';
 import { createUser } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
-import { computeSha256 } from '@tern/server/services/accounts/digests';
 import { ApiError } from '@tern/protocol';
+import { computeSha256 } from '@tern/server/services/accounts/digests';
 import { range } from 'es-toolkit';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 

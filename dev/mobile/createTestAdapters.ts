@@ -7,15 +7,15 @@ import initSqlJs from 'sql.js';
 
 import type { DeviceAdapters, SecureStorage } from '@/adapters/DeviceAdapters';
 
-import { createListenerSet } from './createListenerSet';
-import { createMemoryDatabaseFile, createSqlJsSqlite } from './createSqlJsSqlite';
 import { createFakeAddressBook } from './createFakeAddressBook';
-import { createFakeNotifications, type FakeNotifications } from './createFakeNotifications';
-import { createFakeCalls, type FakeCalls } from './createFakeCalls';
-import { createFakePhotoPicker } from './createFakePhotoPicker';
 import { createFakeAudio, type FakeAudio } from './createFakeAudio';
+import { createFakeCalls, type FakeCalls } from './createFakeCalls';
 import { createFakeFiles, type FakeFiles } from './createFakeFiles';
 import { createFakeLocalization } from './createFakeLocalization';
+import { createFakeNotifications, type FakeNotifications } from './createFakeNotifications';
+import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createListenerSet } from './createListenerSet';
+import { createMemoryDatabaseFile, createSqlJsSqlite } from './createSqlJsSqlite';
 
 export interface TestAdapters extends DeviceAdapters {
   /** Moves the phone's clock, which otherwise stands still, and fires the timers that fall due. */

@@ -4,15 +4,15 @@ import { io } from 'socket.io-client';
 import type { DeviceAdapters, Unsubscribe } from '@/adapters/DeviceAdapters';
 import { systemClock } from '@/adapters/systemClock';
 
-import { createBrowserSqlite } from './createBrowserSqlite';
-import { createBrowserAddressBook } from './createBrowserAddressBook';
-import { createBrowserQrScanner } from './createBrowserQrScanner';
-import { createBrowserNotifications } from './createBrowserNotifications';
-import { browserCalls } from './browserCalls';
-import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserAudio } from './browserAudio';
-import { createBrowserFiles } from './createBrowserFiles';
+import { browserCalls } from './browserCalls';
 import { browserLocalization } from './browserLocalization';
+import { browserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserAddressBook } from './createBrowserAddressBook';
+import { createBrowserFiles } from './createBrowserFiles';
+import { createBrowserNotifications } from './createBrowserNotifications';
+import { createBrowserQrScanner } from './createBrowserQrScanner';
+import { createBrowserSqlite } from './createBrowserSqlite';
 
 function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
   eventNames.forEach((eventName) => window.addEventListener(eventName, listener));

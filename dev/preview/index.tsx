@@ -4,10 +4,10 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
+import { BrowserDirectionRoot } from './browserLocalization';
 import { claimDeviceKey } from './claimDeviceKey';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { loadRoboto } from './loadRoboto';
-import { BrowserDirectionRoot } from './browserLocalization';
 
 const DEV_API_PORT = 4000;
 

@@ -9,9 +9,9 @@ import createPrettyStream from 'pino-pretty';
 
 import { BASE_ENVIRONMENT } from './environment';
 import { createFakeCodeSender, type FakeCodeSender } from './fakes/fakeCodeSender';
+import { createFakePushSender, type FakePushSender } from './fakes/fakePushSender';
 import { createFakeTranslator, type FakeTranslator } from './fakes/fakeTranslator';
 import { createOffsetClock, type OffsetClock } from './fakes/offsetClock';
-import { createFakePushSender, type FakePushSender } from './fakes/fakePushSender';
 
 export interface ServerWithFakes {
   url: string;

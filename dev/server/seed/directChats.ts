@@ -1,6 +1,6 @@
+import type { LandscapeName } from './drawLandscape';
 import type { PersonKey } from './people';
 import { DAY_MINUTES, HOUR_MINUTES } from './SeedContext';
-import type { LandscapeName } from './drawLandscape';
 
 /** Messages a minute apart. They are unread from the other person's last line on, unless `isRead` is set. */
 export interface Exchange {

@@ -1,8 +1,9 @@
+import { createTextContent } from '@tern/protocol';
+
 import { EXCHANGES, type Exchange } from './directChats';
+import { sendLandscapeAlbum } from './landscapePhotos';
 import type { SeedContext } from './SeedContext';
 import { openDirectConversation } from '../testing/fixtures';
-import { createTextContent } from '@tern/protocol';
-import { sendLandscapeAlbum } from './landscapePhotos';
 
 async function seedExchange(
   { clients, setMinutesAgo }: SeedContext,

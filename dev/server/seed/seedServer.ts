@@ -1,15 +1,15 @@
 import type { ServerWithFakes } from '../startServerWithFakes';
+import { seedCalls } from './seedCalls';
 import { DAY_MINUTES, type SeedContext } from './SeedContext';
 import { seedDevices } from './seedDevices';
 import { seedDirectChats } from './seedDirectChats';
-import { seedFriends } from './seedFriends';
-import { seedPeople } from './seedPeople';
-import { seedMessageActions } from './seedMessageActions';
 import { seedFiles } from './seedFiles';
+import { seedFriends } from './seedFriends';
 import { seedGroups } from './seedGroups';
-import { seedTranslations } from './seedTranslations';
-import { seedCalls } from './seedCalls';
+import { seedMessageActions } from './seedMessageActions';
 import { seedMoments } from './seedMoments';
+import { seedPeople } from './seedPeople';
+import { seedTranslations } from './seedTranslations';
 
 /** Spreads "last seen" from minutes to days ago. */
 async function seedLastSeenTimes({ clients, setMinutesAgo }: SeedContext): Promise<void> {

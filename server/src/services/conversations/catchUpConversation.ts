@@ -17,13 +17,13 @@ import { defineMessagePageQuery, defineMessageQuery } from '../messages/selectMe
 
 const selectLatestPage = defineMessagePageQuery('select_latest_messages', INITIAL_MESSAGE_COUNT);
 
-// The subquery makes every plan use the index on `changeVersion`, instead of filtering the history in seq order.
+// `offset 0` keeps the visible seq range out of the subquery, so that it uses the index on `changeVersion`.
 const selectChangedMessages = defineMessageQuery('select_changed_messages', {
-  filter: sql`${messages.seq} = any(array(
-    select changed.seq from ${messages} changed
-    where changed.conversation_id = ${sql.placeholder('conversationId')}
-      and changed.change_version > ${sql.placeholder('afterVersion')}
-  ))`,
+  source: sql`(
+    select * from ${messages}
+    where conversation_id = ${sql.placeholder('conversationId')} and change_version > ${sql.placeholder('afterVersion')}
+    offset 0
+  ) messages`,
 });
 
 /** Deletes any `deletedSeqs` for the member, then returns what a device at `versions` lacks. */

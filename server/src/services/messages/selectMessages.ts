@@ -15,6 +15,8 @@ import {
 } from '../conversations/conversationAccess';
 
 interface MessageQueryOptions {
+  /** A subquery to read instead of the table, under the alias `messages`. */
+  source?: SQL;
   /** A condition on `messages`. */
   filter?: SQL;
   /** Keeps only this many matches: the newest, or with `keepsOldest` the oldest. */
@@ -30,10 +32,13 @@ type MessageQuery = (
 type MessagePageQuery = (database: Database, key: MembershipKey, beforeSeq?: number) => Promise<HistoryPage>;
 
 /** The query returns the matches that the member may see, oldest first. It throws `not_found` for a non-member. */
-export function defineMessageQuery(name: string, { filter, limit, keepsOldest }: MessageQueryOptions): MessageQuery {
+export function defineMessageQuery(
+  name: string,
+  { source, filter, limit, keepsOldest }: MessageQueryOptions,
+): MessageQuery {
   // The limit is a literal, because a cached plan cannot take a parameter's value into account.
   const matches = sql<Message[]>`array_to_json(array(
-    select ${messageJson} from ${messages}
+    select ${messageJson} from ${source ?? messages}
     where ${and(isMessageVisible, filter)}
     order by ${keepsOldest ? asc(messages.seq) : desc(messages.seq)}
     limit ${sql.raw(String(limit ?? 'all'))}
