@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { passwordSchema } from '@tern/protocol';
+import { noop } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -32,12 +33,16 @@ export function useSignInForm(): SignInForm {
     onMutate: codeRequest.reset,
   });
 
-  function requestCodeForAddress(): void {
+  function requestCode(): void {
     signIn.reset();
-    form.clearErrors('password');
     const address = addressInputSchema.safeParse(form.getValues('address')).data;
     if (address) {
+      form.clearErrors('password');
       codeRequest.mutate({ type: 'signIn', address });
+    } else {
+      // Unlike `trigger`, a failed submit makes the form validate the address again on each change.
+      const showErrors = form.handleSubmit(noop);
+      void showErrors().then(() => form.clearErrors('password'));
     }
   }
 
@@ -46,11 +51,7 @@ export function useSignInForm(): SignInForm {
     submitForm: () => void form.handleSubmit((values) => signIn.mutate(values))(),
     isSubmitting: signIn.isPending,
     errorText: useErrorText(signIn.error ?? codeRequest.error),
-    // Submitting shows the address's error, and validates it again on each change. A code needs no password.
-    requestCode: () =>
-      void form
-        .handleSubmit(() => undefined)()
-        .then(requestCodeForAddress),
+    requestCode,
     isRequestingCode: codeRequest.isPending,
   };
 }

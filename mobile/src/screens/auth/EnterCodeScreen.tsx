@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/auth/CodeForm';
+import { FormScreen } from '@/components/auth/FormScreen';
 import { Button } from '@/components/ui/Button';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { useCodeSubmission } from '@/hooks/auth/useCodeSubmission';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -17,23 +15,21 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactNode 
   const submission = useCodeSubmission();
 
   return (
-    <Screen header={<Header />}>
-      <FormScrollView className="max-w-form p-6">
-        <CodeForm
-          address={address}
-          signUpStep={intent.type === 'signUp' ? 2 : undefined}
-          submission={submission}
-          onSubmit={(code) => submission.mutate({ intent, code })}
+    <FormScreen>
+      <CodeForm
+        address={address}
+        signUpStep={intent.type === 'signUp' ? 2 : undefined}
+        submission={submission}
+        onSubmit={(code) => submission.mutate({ intent, code })}
+      />
+      {submission.isError && hasErrorCode(submission.error, 'address_taken') && (
+        <Button
+          label={t('auth.code.signInInstead')}
+          variant="secondary"
+          onPress={() => submission.mutate({ intent: { type: 'signIn', address }, code: submission.variables.code })}
+          className="mt-5"
         />
-        {submission.isError && hasErrorCode(submission.error, 'address_taken') && (
-          <Button
-            label={t('auth.code.signInInstead')}
-            variant="secondary"
-            onPress={() => submission.mutate({ intent: { type: 'signIn', address }, code: submission.variables.code })}
-            className="mt-5"
-          />
-        )}
-      </FormScrollView>
-    </Screen>
+      )}
+    </FormScreen>
   );
 }

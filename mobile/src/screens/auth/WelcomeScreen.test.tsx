@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createPhone } from '@/test/phoneFixture';
 import { renderApp } from '@/test/renderApp';
@@ -35,4 +36,15 @@ it('offers the country of the phone for a national number', async () => {
   fireEvent.changeText(await screen.findByLabelText('Phone or e-mail'), '020');
 
   expect(await screen.findByRole('button', { name: 'Country: United Kingdom +44' })).toBeOnTheScreen();
+});
+
+it('does not focus the empty password field when a code is requested', async () => {
+  await renderApp(await createPhone());
+  fireEvent.changeText(await screen.findByLabelText('Phone or e-mail'), 'alice@example.org');
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  fireEvent.press(screen.getByLabelText('Get a code'));
+
+  await screen.findByText('Check your e-mail');
+  expect(focusInput).not.toHaveBeenCalled();
 });

@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AddressField } from '@/components/auth/AddressField';
-import { PasswordField } from '@/components/auth/PasswordField';
+import { AddressAndPasswordFields } from '@/components/auth/AddressAndPasswordFields';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { InlineError } from '@/components/ui/InlineError';
@@ -34,27 +33,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </Text>
         </View>
 
-        <View className="gap-3">
-          <Controller
-            control={form.control}
-            name="address"
-            render={({ field, fieldState }) => (
-              <AddressField field={field} isInvalid={fieldState.invalid} onSubmit={() => form.setFocus('password')} />
-            )}
-          />
-          <Controller
-            control={form.control}
-            name="password"
-            render={({ field, fieldState }) => (
-              <PasswordField
-                label={t('auth.password')}
-                field={field}
-                isInvalid={fieldState.invalid}
-                onSubmit={submitForm}
-              />
-            )}
-          />
-        </View>
+        <FormProvider {...form}>
+          <AddressAndPasswordFields passwordLabel={t('auth.password')} onSubmit={submitForm} />
+        </FormProvider>
         <InlineError text={errorText} />
         <TextButton
           label={t('auth.forgotPassword')}

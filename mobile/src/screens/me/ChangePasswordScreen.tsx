@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CredentialField } from '@/components/account/CredentialField';
 import { AuthHeading } from '@/components/auth/AuthHeading';
+import { FormScreen } from '@/components/auth/FormScreen';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { Button } from '@/components/ui/Button';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { Header } from '@/components/ui/Header';
 import { InlineError } from '@/components/ui/InlineError';
-import { Screen } from '@/components/ui/Screen';
 import { useChangePasswordForm } from '@/hooks/account/useChangePasswordForm';
 
 export function ChangePasswordScreen(): ReactNode {
@@ -17,41 +15,30 @@ export function ChangePasswordScreen(): ReactNode {
   const { form, submitForm, isSubmitting, errorText } = useChangePasswordForm();
 
   return (
-    <Screen header={<Header />}>
-      <FormScrollView className="max-w-form p-6">
-        <AuthHeading title={t('account.changePassword.title')}>{t('account.changePassword.description')}</AuthHeading>
-        <Controller
-          control={form.control}
-          name="credential"
-          render={({ field, fieldState }) => (
-            <CredentialField
-              field={field}
-              isInvalid={fieldState.invalid}
-              onSubmit={() => form.setFocus('newPassword')}
-            />
-          )}
-        />
-        <Controller
-          control={form.control}
-          name="newPassword"
-          render={({ field, fieldState }) => (
-            <PasswordField
-              label={t('auth.newPassword')}
-              isNew
-              field={field}
-              isInvalid={fieldState.invalid}
-              onSubmit={submitForm}
-            />
-          )}
-        />
-        <InlineError text={errorText} />
-        <Button
-          label={t('account.changePassword.action')}
-          isBusy={isSubmitting}
-          onPress={submitForm}
-          className="mt-6"
-        />
-      </FormScrollView>
-    </Screen>
+    <FormScreen>
+      <AuthHeading title={t('account.changePassword.title')}>{t('account.changePassword.description')}</AuthHeading>
+      <Controller
+        control={form.control}
+        name="credential"
+        render={({ field, fieldState }) => (
+          <CredentialField field={field} isInvalid={fieldState.invalid} onSubmit={() => form.setFocus('newPassword')} />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="newPassword"
+        render={({ field, fieldState }) => (
+          <PasswordField
+            label={t('auth.newPassword')}
+            isNew
+            field={field}
+            isInvalid={fieldState.invalid}
+            onSubmit={submitForm}
+          />
+        )}
+      />
+      <InlineError text={errorText} />
+      <Button label={t('account.changePassword.action')} isBusy={isSubmitting} onPress={submitForm} className="mt-6" />
+    </FormScreen>
   );
 }

@@ -6,12 +6,10 @@ import { View } from 'react-native';
 import { CredentialField } from '@/components/account/CredentialField';
 import { WarningList } from '@/components/account/WarningList';
 import { AuthHeading } from '@/components/auth/AuthHeading';
+import { FormScreen } from '@/components/auth/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { Header } from '@/components/ui/Header';
 import { InlineError } from '@/components/ui/InlineError';
-import { Screen } from '@/components/ui/Screen';
 import { useDeleteAccountForm } from '@/hooks/account/useDeleteAccountForm';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -24,34 +22,32 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<Header />}>
-      <FormScrollView className="max-w-form p-6">
-        <AuthHeading title={t('account.deleteAccount.title')}>{t('account.deleteAccount.description')}</AuthHeading>
-        <WarningList
-          warnings={[
-            { icon: 'person-off', text: t('account.deleteAccount.profileWarning') },
-            { icon: 'devices', text: t('account.deleteAccount.devicesWarning') },
-            { icon: 'chat', text: t('account.deleteAccount.messagesWarning') },
-          ]}
+    <FormScreen>
+      <AuthHeading title={t('account.deleteAccount.title')}>{t('account.deleteAccount.description')}</AuthHeading>
+      <WarningList
+        warnings={[
+          { icon: 'person-off', text: t('account.deleteAccount.profileWarning') },
+          { icon: 'devices', text: t('account.deleteAccount.devicesWarning') },
+          { icon: 'chat', text: t('account.deleteAccount.messagesWarning') },
+        ]}
+      />
+      <View className="mt-6">
+        <Controller
+          control={form.control}
+          name="credential"
+          render={({ field, fieldState }) => (
+            <CredentialField field={field} isInvalid={fieldState.invalid} onSubmit={requestConfirmation} />
+          )}
         />
-        <View className="mt-6">
-          <Controller
-            control={form.control}
-            name="credential"
-            render={({ field, fieldState }) => (
-              <CredentialField field={field} isInvalid={fieldState.invalid} onSubmit={requestConfirmation} />
-            )}
-          />
-        </View>
-        <InlineError text={errorText} />
-        <Button
-          label={t('account.deleteAccount.action')}
-          variant="destructive"
-          isBusy={isSubmitting}
-          onPress={requestConfirmation}
-          className="mt-4"
-        />
-      </FormScrollView>
+      </View>
+      <InlineError text={errorText} />
+      <Button
+        label={t('account.deleteAccount.action')}
+        variant="destructive"
+        isBusy={isSubmitting}
+        onPress={requestConfirmation}
+        className="mt-4"
+      />
       {isConfirming && (
         <ConfirmDialog
           title={t('account.deleteAccount.confirmTitle')}
@@ -61,6 +57,6 @@ export function DeleteAccountScreen(): ReactNode {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
