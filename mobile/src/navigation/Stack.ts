@@ -1,4 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { StackParams } from './routes';
@@ -6,5 +7,11 @@ import type { StackParams } from './routes';
 export const Stack = createStackNavigator<StackParams>();
 
 export function useStackOptions(): StackNavigationOptions {
-  return { headerShown: false, cardStyle: { flex: 1 }, animation: useReducedMotion() ? 'none' : undefined };
+  return {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    animation: useReducedMotion() ? 'none' : undefined,
+    // By default, `animation: 'none'` also disables the swipe-back gesture.
+    gestureEnabled: Platform.OS === 'ios',
+  };
 }

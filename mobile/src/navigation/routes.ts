@@ -64,7 +64,7 @@ export type StackParams = {
   DeleteAccount: undefined;
   EnterAccountCode: { intent: AccountCodeIntent };
   AppLanguage: undefined;
-  Language: undefined;
+  TranslationLanguage: undefined;
   NotificationSettings: undefined;
   Privacy: undefined;
   Appearance: undefined;

@@ -28,9 +28,9 @@ export function SettingsCard({ account }: { account: Account }): ReactNode {
       <CardRow
         icon="translate"
         tileColor="tile-amber"
-        label={t('me.language.title')}
+        label={t('me.translationLanguage.title')}
         value={NATIVE_LANGUAGE_NAMES[findClosestLanguage(account.preferredLanguage)]}
-        onPress={() => navigation.navigate('Language')}
+        onPress={() => navigation.navigate('TranslationLanguage')}
       />
       <CardRow
         icon="notifications"

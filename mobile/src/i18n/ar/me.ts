@@ -8,7 +8,7 @@ export const me = {
     emptyTitle: 'مساحتك الخاصة',
     emptyDescription: 'احتفظ هنا بالملاحظات والروابط والملفات. تجدها على كل أجهزتك ولا يراها أحد غيرك.',
   },
-  language: { title: 'الترجمة', description: 'يترجم Tern الرسائل واللحظات إلى هذه اللغة.' },
+  translationLanguage: { title: 'الترجمة', description: 'يترجم Tern الرسائل واللحظات إلى هذه اللغة.' },
   notifications: {
     title: 'الإشعارات',
     on: 'مفعّلة',

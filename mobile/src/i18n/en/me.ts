@@ -17,7 +17,10 @@ export const me = {
       'This language reads in the other direction, so Tern has to restart. A call in progress will end.',
     restart: 'Restart',
   },
-  language: { title: 'Translation', description: 'Tern translates messages and moments into this language.' },
+  translationLanguage: {
+    title: 'Translation',
+    description: 'Tern translates messages and moments into this language.',
+  },
   notifications: {
     title: 'Notifications',
     on: 'On',

@@ -9,7 +9,7 @@ export const me = {
     emptyDescription:
       'Guarda aquí notas, enlaces y archivos. Estarán en todos tus dispositivos y solo tú podrás verlos.',
   },
-  language: { title: 'Traducción', description: 'Tern traduce los mensajes y los momentos a este idioma.' },
+  translationLanguage: { title: 'Traducción', description: 'Tern traduce los mensajes y los momentos a este idioma.' },
   notifications: {
     title: 'Notificaciones',
     on: 'Sí',

@@ -8,7 +8,7 @@ export const me = {
     emptyTitle: 'आपकी अपनी जगह',
     emptyDescription: 'नोट, लिंक और फ़ाइलें यहाँ रखें। ये आपके सभी डिवाइस पर रहेंगे और सिर्फ़ आपको दिखेंगे।',
   },
-  language: { title: 'अनुवाद', description: 'Tern मैसेज और मोमेंट्स का अनुवाद इस भाषा में करता है।' },
+  translationLanguage: { title: 'अनुवाद', description: 'Tern मैसेज और मोमेंट्स का अनुवाद इस भाषा में करता है।' },
   notifications: {
     title: 'नोटिफ़िकेशन',
     on: 'चालू',

@@ -8,7 +8,7 @@ export const me = {
     emptyTitle: 'Không gian của riêng bạn',
     emptyDescription: 'Lưu ghi chú, liên kết và tệp ở đây. Chúng có trên mọi thiết bị của bạn và chỉ bạn xem được.',
   },
-  language: { title: 'Bản dịch', description: 'Tern sẽ dịch tin nhắn và khoảnh khắc sang ngôn ngữ này.' },
+  translationLanguage: { title: 'Bản dịch', description: 'Tern sẽ dịch tin nhắn và khoảnh khắc sang ngôn ngữ này.' },
   notifications: {
     title: 'Thông báo',
     on: 'Bật',

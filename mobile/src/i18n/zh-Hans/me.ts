@@ -8,7 +8,7 @@ export const me = {
     emptyTitle: '你的专属空间',
     emptyDescription: '在这里保存笔记、链接和文件。内容会同步到你的所有设备，仅自己可见。',
   },
-  language: { title: '翻译', description: 'Tern 会将消息和动态翻译成这种语言。' },
+  translationLanguage: { title: '翻译', description: 'Tern 会将消息和动态翻译成这种语言。' },
   notifications: {
     title: '通知',
     on: '已开启',

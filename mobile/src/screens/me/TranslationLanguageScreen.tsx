@@ -9,14 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { useAccountSetting } from '@/hooks/account/useAccountSetting';
 import { findClosestLanguage } from '@/utils/languages';
 
-export function LanguageScreen(): ReactNode {
+export function TranslationLanguageScreen(): ReactNode {
   const { t } = useTranslation();
   const [languageTag = '', setLanguageTag] = useAccountSetting('preferredLanguage');
   return (
-    <Screen header={<Header title={t('me.language.title')} />}>
+    <Screen header={<Header title={t('me.translationLanguage.title')} />}>
       <ScrollView>
         <Text variant="preview" color="text-secondary" className="bg-surface px-4 py-3">
-          {t('me.language.description')}
+          {t('me.translationLanguage.description')}
         </Text>
         <LanguageOptions selectedTag={findClosestLanguage(languageTag)} onSelect={setLanguageTag} />
       </ScrollView>
