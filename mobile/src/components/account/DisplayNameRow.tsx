@@ -13,7 +13,6 @@ export function DisplayNameRow({ displayName }: { displayName: string }): ReactN
 
   function closeDialog(): void {
     setIsEditing(false);
-    update.reset();
   }
 
   return (

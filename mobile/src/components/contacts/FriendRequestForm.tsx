@@ -1,5 +1,5 @@
 import { countGraphemes, FRIEND_REQUEST_NOTE_MAX_LENGTH, friendRequestNoteSchema } from '@tern/protocol';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -8,11 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { useSendFriendRequest } from '@/hooks/contacts/useFriendRequests';
+import { useStoredDraft } from '@/hooks/drafts/useStoredDraft';
 
 export function FriendRequestForm({ toUserId }: { toUserId: string }): ReactNode {
   const { t } = useTranslation();
-  const [note, setNote] = useState('');
-  const { mutate: sendRequest, isPending, error } = useSendFriendRequest();
+  const [note, setNote] = useStoredDraft('friendRequestNote', toUserId);
+  const { mutate: sendRequest, isPending, error } = useSendFriendRequest(() => setNote(''));
   const isNoteValid = friendRequestNoteSchema.safeParse(note).success;
 
   return (

@@ -13,7 +13,6 @@ export function NicknameRow({ contact }: { contact: Contact }): ReactNode {
 
   function closeDialog(): void {
     setIsEditing(false);
-    update.reset();
   }
 
   return (

@@ -51,7 +51,6 @@ export function DeviceRow({ device }: { device: Device }): ReactNode {
 
   function closeDialog(): void {
     setDialog(null);
-    rename.reset();
   }
 
   return (

@@ -13,8 +13,9 @@ import { useMomentTranslation } from '@/hooks/moments/useMomentTranslation';
 
 import { AvatarLink } from './AvatarLink';
 import { CommentAuthors } from './CommentAuthors';
+import { InlineAction } from './InlineAction';
 import { MomentAge } from './MomentAge';
-import { InlineAction, TranslateButton } from './TranslateButton';
+import { TranslateButton } from './TranslateButton';
 
 interface CommentRowProps {
   moment: Moment;

@@ -1,13 +1,12 @@
 import { countGraphemes, MOMENT_TEXT_MAX_LENGTH } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
+import { TextInput } from '@/components/ui/TextInput';
 import type { MomentDraftForm } from '@/hooks/moments/useMomentDraft';
-import { useInputAlignment } from '@/i18n/LanguageContext';
-import { useTheme } from '@/theme/theme';
 
 /** The counter appears only near the limit. */
 const COUNTER_MIN_LENGTH = 0.9 * MOMENT_TEXT_MAX_LENGTH;
@@ -18,18 +17,12 @@ export function DraftTextField({
   form: MomentDraftForm;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const alignment = useInputAlignment();
   const length = countGraphemes(draft.text.trim());
   const max = MOMENT_TEXT_MAX_LENGTH;
   return (
     <View className="px-4">
       <TextInput
-        aria-label={t('moments.compose.placeholder')}
-        placeholder={t('moments.compose.placeholder')}
-        placeholderTextColor={colors['text-secondary']}
-        keyboardAppearance={scheme}
-        style={alignment}
+        label={t('moments.compose.placeholder')}
         multiline
         readOnly={status !== 'editing'}
         textAlignVertical="top"

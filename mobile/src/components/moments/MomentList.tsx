@@ -1,18 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Moment } from '@tern/protocol';
-import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Header, HEADER_HEIGHT } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { COVER_SCROLL_DISTANCE, CoverControls } from '@/components/contacts/CoverControls';
+import { Header } from '@/components/ui/Header';
 import { loadNextPage, PagedListFooter } from '@/components/ui/PagedListFooter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Text } from '@/components/ui/Text';
 import { useOwnUserId } from '@/hooks/account/useAccount';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useShowError } from '@/hooks/app/useToast';
@@ -21,13 +18,10 @@ import { useMomentList, useRefreshMomentList } from '@/hooks/moments/useMomentLi
 
 import { EmptyMoments } from './EmptyMoments';
 import { MomentRow } from './MomentRow';
-import { MOMENTS_COVER_HEIGHT, MomentsCover } from './MomentsCover';
+import { MomentsCover } from './MomentsCover';
 import { MomentsHeaderActions } from './MomentsHeaderActions';
 import { NewMomentsButton } from './NewMomentsButton';
 import { PostingStatus } from './PostingStatus';
-
-/** Past this scroll offset, a plain header replaces the controls on the cover. */
-const COVER_SCROLL_DISTANCE = MOMENTS_COVER_HEIGHT - 2 * HEADER_HEIGHT;
 
 function renderMoment({ item }: { item: Moment }): ReactElement {
   return <MomentRow moment={item} />;
@@ -38,7 +32,7 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const showError = useShowError();
   const ownUserId = useOwnUserId();
   const authorName = useUserName(authorId);
@@ -56,33 +50,11 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
       onUserPress={() => navigation.navigate(isFeed ? 'UserMoments' : 'Profile', { userId }, { pop: true })}
     >
       {isAtTop && (
-        <>
-          <View className="h-14 flex-row items-center gap-1.5 px-2.5">
-            {!isFeed && (
-              <IconButton
-                icon="arrow-back"
-                variant="overlay"
-                label={t('common.back')}
-                onPress={() => navigation.goBack()}
-              />
-            )}
-            <Text
-              role="heading"
-              variant="profileName"
-              weight="bold"
-              color="white"
-              numberOfLines={1}
-              className="me-auto shrink px-1.5"
-            >
-              {t('moments.title')}
-            </Text>
-            {isOwnList && <MomentsHeaderActions variant="overlay" />}
-          </View>
-          <View className="ms-4 self-start overflow-hidden rounded-full">
-            <OfflineBanner />
-          </View>
-          {isFocused && <StatusBar style="light" />}
-        </>
+        <CoverControls
+          title={t('moments.title')}
+          hasBackButton={!isFeed}
+          actions={isOwnList && <MomentsHeaderActions variant="overlay" />}
+        />
       )}
     </MomentsCover>
   );
@@ -126,7 +98,10 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
           />
         )}
         {isFeed && (
-          <NewMomentsButton isAtTop={isAtTop} onPress={() => listRef.current?.scrollToTop({ animated: true })} />
+          <NewMomentsButton
+            isAtTop={isAtTop}
+            onPress={() => listRef.current?.scrollToTop({ animated: !isMotionReduced })}
+          />
         )}
       </View>
     </View>

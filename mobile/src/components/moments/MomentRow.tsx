@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { FeedbackSummary } from './FeedbackSummary';
 import { MomentCard } from './MomentCard';
 
-function MomentRowContent({ moment }: { moment: Moment }): ReactNode {
+export const MomentRow = memo(function MomentRow({ moment }: { moment: Moment }): ReactNode {
   const navigation = useAppNavigation();
   const momentId = moment.id;
   return (
@@ -18,6 +18,4 @@ function MomentRowContent({ moment }: { moment: Moment }): ReactNode {
       <FeedbackSummary moment={moment} onPress={() => navigation.navigate('MomentDetail', { momentId })} />
     </MomentCard>
   );
-}
-
-export const MomentRow = memo(MomentRowContent);
+});

@@ -8,7 +8,8 @@ import { TranslatedText } from '@/components/translation/TranslatedText';
 import { useMomentTranslation } from '@/hooks/moments/useMomentTranslation';
 import { foldText } from '@/utils/foldText';
 
-import { InlineAction, TranslateButton } from './TranslateButton';
+import { InlineAction } from './InlineAction';
+import { TranslateButton } from './TranslateButton';
 
 /** Holds state, so a recycled row keys it by the post's id. */
 export function MomentText({ moment, isFoldable }: { moment: Moment; isFoldable: boolean }): ReactNode {

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Moment, MomentComment } from '@tern/protocol';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +14,7 @@ import { useGetUserName } from '@/hooks/contacts/useGetUserName';
 import { useCommentForm } from '@/hooks/moments/useCommentForm';
 
 import { CommentRow } from './CommentRow';
-import { LikerNames } from './FeedbackSummary';
+import { LikerNames } from './LikerNames';
 import { MomentCard } from './MomentCard';
 
 /** A post with all of its likers and comments, above the comment field. */
@@ -22,16 +23,14 @@ export function MomentThread({ moment, isCommenting }: { moment: Moment; isComme
   const getUserName = useGetUserName();
   const listRef = useRef<FlashListRef<MomentComment>>(null);
   const inputRef = useRef<TextInput>(null);
-  const [replyToCommentId, setReplyToCommentId] = useState<string>();
-  const originalComment = moment.comments.find(({ id }) => id === replyToCommentId);
-  const form = useCommentForm(moment.id, originalComment?.id, () => {
-    setReplyToCommentId(undefined);
+  const isMotionReduced = useReducedMotion();
+  const { originalComment, setOriginalComment, ...form } = useCommentForm(moment, () => {
     Keyboard.dismiss();
-    listRef.current?.scrollToEnd();
+    listRef.current?.scrollToEnd({ animated: !isMotionReduced });
   });
 
-  function startComment(commentId?: string): void {
-    setReplyToCommentId(commentId);
+  function startComment(comment?: MomentComment): void {
+    setOriginalComment(comment);
     inputRef.current?.focus();
   }
 
@@ -53,7 +52,7 @@ export function MomentThread({ moment, isCommenting }: { moment: Moment; isComme
           </MomentCard>
         }
         renderItem={({ item }) => (
-          <CommentRow key={item.id} moment={moment} comment={item} onReply={() => startComment(item.id)} />
+          <CommentRow key={item.id} moment={moment} comment={item} onReply={() => startComment(item)} />
         )}
         ListEmptyComponent={
           <Text variant="preview" color="text-secondary" className="px-10 pt-8 text-center">
@@ -73,7 +72,7 @@ export function MomentThread({ moment, isCommenting }: { moment: Moment; isComme
               icon="close"
               size={20}
               label={t('moments.comments.cancelReply')}
-              onPress={() => setReplyToCommentId(undefined)}
+              onPress={() => setOriginalComment(undefined)}
             />
           </View>
         )}

@@ -3,13 +3,11 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cover } from '@/components/contacts/Cover';
+import { COVER_HEIGHT } from '@/components/contacts/CoverControls';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useUserName } from '@/hooks/contacts/useUserName';
 import { useUserProfile } from '@/hooks/contacts/useUserProfile';
-
-/** Below the status bar. */
-export const MOMENTS_COVER_HEIGHT = 168;
 
 interface MomentsCoverProps extends PropsWithChildren {
   userId: string;
@@ -21,15 +19,14 @@ export function MomentsCover({ userId, onUserPress, children }: MomentsCoverProp
   const { top } = useSafeAreaInsets();
   const user = useUserProfile(userId);
   const name = useUserName(userId);
-  const height = MOMENTS_COVER_HEIGHT + top;
+  const height = COVER_HEIGHT + top;
   return (
     <View>
       <View className="bg-tile-slate" style={{ height }}>
         {user && <Cover user={user} height={height} />}
         {/* The scrim keeps white text readable on a bright photo. */}
-        <View className={`absolute inset-0 ${user?.coverUrl ? 'bg-black/30' : ''}`} style={{ paddingTop: top }}>
-          {children}
-        </View>
+        {user?.coverUrl && <View className="absolute inset-0 bg-black/30" />}
+        {children}
       </View>
       <Pressable
         role="link"

@@ -2,21 +2,17 @@ import { hasLetters, type Moment } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextButton } from '@/components/ui/TextButton';
 import { useOwnUserId } from '@/hooks/account/useAccount';
 import type { MomentTranslation } from '@/hooks/moments/useMomentTranslation';
 import type { ColorName } from '@/theme/theme';
+
+import { InlineAction } from './InlineAction';
 
 interface TranslateButtonProps {
   /** A post or a comment. */
   source: Pick<Moment, 'author' | 'text'>;
   state: MomentTranslation;
   color?: ColorName;
-}
-
-/** A text action under a paragraph. Its target keeps its height, although the line takes less. */
-export function InlineAction(props: { label: string; color?: ColorName; onPress: () => void }): ReactNode {
-  return <TextButton {...props} variant="subtitle" className="-my-2.5 min-w-11" />;
 }
 
 /** Renders nothing for one's own text, or for one without words. */

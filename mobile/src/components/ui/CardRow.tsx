@@ -34,25 +34,17 @@ export function CardRow({
       <View className="w-8 items-center">
         {isDestructive ? <Icon name={icon} color="danger" /> : <IconTile icon={icon} color={tileColor} />}
       </View>
-      <Text
-        color={isDestructive ? 'danger' : 'text-primary'}
-        className={value === undefined ? 'flex-1' : 'max-w-[50%]'}
-      >
-        {label}
-      </Text>
-      {value !== undefined && (
-        <View className="flex-1 items-end">
-          <Text
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            variant="preview"
-            color="text-secondary"
-            numberOfLines={1}
-            className="max-w-full"
-          >
+      {/* A value that does not fit beside the label wraps under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text color={isDestructive ? 'danger' : 'text-primary'} className="max-w-full">
+          {label}
+        </Text>
+        {value !== undefined && (
+          <Text variant="preview" color="text-secondary" numberOfLines={1} className="max-w-full">
             {value}
           </Text>
-        </View>
-      )}
+        )}
+      </View>
       {trailing ?? (onPress && !isDestructive && <Icon name="chevron-right" size={22} />)}
     </>
   );

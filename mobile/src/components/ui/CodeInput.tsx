@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
+import { getBoxClasses } from './TextField';
 
 interface CodeInputProps {
   label: string;
@@ -14,13 +15,6 @@ interface CodeInputProps {
 
 /** One transparent input over the digit boxes, so that pasting and the system's code autofill work. */
 export function CodeInput({ label, value, onChange, hasError }: CodeInputProps): ReactNode {
-  function getBoxClasses(index: number): string {
-    if (hasError) {
-      return 'border-danger bg-danger-soft';
-    }
-    return index === value.length ? 'border-accent bg-background' : 'border-input-background bg-input-background';
-  }
-
   return (
     <View>
       {/* Digits run left to right in every language. */}
@@ -28,7 +22,7 @@ export function CodeInput({ label, value, onChange, hasError }: CodeInputProps):
         {range(CODE_LENGTH).map((index) => (
           <View
             key={index}
-            className={`min-h-[58px] flex-1 items-center justify-center rounded-xl border ${getBoxClasses(index)}`}
+            className={`min-h-[58px] flex-1 items-center justify-center rounded-xl border ${getBoxClasses(index === value.length, hasError)}`}
           >
             <Text variant="headline" weight="medium" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {value[index]}

@@ -12,16 +12,22 @@ interface DialogProps extends PropsWithChildren {
   role?: 'alertdialog';
   title: string;
   confirmButton: ButtonProps;
+  hasUnsavedInput?: boolean;
   onClose: () => void;
 }
 
 /** Stays above the keyboard. The title and `children` scroll when they do not fit, so the buttons stay in view. */
-export function Dialog({ role, title, confirmButton, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ role, title, confirmButton, hasUnsavedInput, onClose, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (
-    <Overlay label={title} className="items-center justify-center p-4" onClose={onClose}>
+    <Overlay
+      label={title}
+      className="items-center justify-center p-4"
+      hasUnsavedInput={hasUnsavedInput}
+      onClose={onClose}
+    >
       <View
         role={role}
         aria-label={role && title}

@@ -28,15 +28,15 @@ export interface NameDialogProps {
 
 /** Asks for one short line of text. */
 export function NameDialog(props: NameDialogProps): ReactNode {
-  const { title, maxLength, mutation, onClose } = props;
+  const { title, initialName = '', maxLength, mutation, onClose } = props;
   const { t } = useTranslation();
-  const [text, setText] = useState(props.initialName ?? '');
+  const [text, setText] = useState(initialName);
   const requestError = useErrorText(mutation.error);
   useDialogKeyboard();
   const name = normalizeName(text);
   const nameError = isWithinLength(name, maxLength)
     ? props.validateName?.(name)
-    : t('contacts.nameTooLong', { max: maxLength });
+    : t('common.nameTooLong', { max: maxLength });
   const canSubmit = !nameError && (props.isOptional || name !== '');
 
   function changeText(changedText: string): void {
@@ -52,16 +52,22 @@ export function NameDialog(props: NameDialogProps): ReactNode {
     }
   }
 
+  function cancelEditing(): void {
+    mutation.reset();
+    onClose();
+  }
+
   return (
     <Dialog
       title={title}
       confirmButton={{
-        label: props.confirmLabel ?? t('contacts.save'),
+        label: props.confirmLabel ?? t('common.save'),
         isDisabled: !canSubmit,
         isBusy: mutation.isPending,
         onPress: submitName,
       }}
-      onClose={onClose}
+      hasUnsavedInput={text !== initialName}
+      onClose={cancelEditing}
     >
       <TextField
         label={props.label}

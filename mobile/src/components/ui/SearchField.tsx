@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
-
-import { useInputAlignment } from '@/i18n/LanguageContext';
-import { useTheme } from '@/theme/theme';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput, type TextInputProps } from './TextInput';
 
 interface SearchFieldProps extends TextInputProps {
-  label: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ value, onChangeText, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const alignment = useInputAlignment();
   return (
     <View className="min-h-11 flex-row items-center ps-3">
       {/* The pill is 38 tall inside a touch target of 44. */}
@@ -25,11 +20,6 @@ export function SearchField({ label, value, onChangeText, ...inputProps }: Searc
       <Icon name="search" size={20} />
       <TextInput
         role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors['text-secondary']}
-        keyboardAppearance={scheme}
-        style={alignment}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

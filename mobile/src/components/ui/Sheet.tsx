@@ -28,6 +28,15 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+/** Keeps VoiceOver from reaching the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -75,6 +84,7 @@ export function Sheet({ title, height = '90%', isContentDraggable = true, onClos
       topInset={insets.top}
       onDismiss={onClose}
       {...DECORATIVE_PROPS}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -22,7 +22,7 @@ const VARIANT_CLASSES = {
 };
 
 /** How far the phone's text size setting enlarges a variant. Headings are large already. */
-const MAX_FONT_SCALES: Record<keyof typeof VARIANT_CLASSES, number | undefined> = {
+export const MAX_FONT_SCALES: Record<keyof typeof VARIANT_CLASSES, number | undefined> = {
   display: 1.3,
   headline: 1.5,
   profileName: 1.5,

@@ -1,34 +1,28 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-
-import { useInputAlignment } from '@/i18n/LanguageContext';
-import { useTheme } from '@/theme/theme';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
-  label: string;
   icon?: IconName;
   /** Replaces the icon. */
   leading?: ReactNode;
   trailing?: ReactNode;
   hint?: string;
   error?: string;
-  ref?: Ref<TextInput>;
 }
 
-function getBoxClasses(isFocused: boolean, hasError: boolean): string {
+export function getBoxClasses(isFocused: boolean, hasError: boolean): string {
   if (hasError) {
     return 'border-danger bg-danger-soft';
   }
   return isFocused ? 'border-accent bg-background' : 'border-input-background bg-input-background';
 }
 
-export function TextField({ label, icon, leading, trailing, hint, error, ...inputProps }: TextFieldProps): ReactNode {
-  const { colors, scheme } = useTheme();
-  const alignment = useInputAlignment();
+export function TextField({ icon, leading, trailing, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
@@ -37,11 +31,6 @@ export function TextField({ label, icon, leading, trailing, hint, error, ...inpu
       >
         {leading ?? (icon && <Icon name={icon} size={20} />)}
         <TextInput
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors['text-secondary']}
-          keyboardAppearance={scheme}
-          style={alignment}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className="min-w-0 flex-1 self-stretch px-2.5 py-2 text-[16px] text-text-primary"

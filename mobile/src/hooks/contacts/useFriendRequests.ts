@@ -23,9 +23,13 @@ export function usePendingRequestCount(direction: FriendRequest['direction'] = '
   return requests.filter((request) => request.direction === direction && request.status === 'pending').length;
 }
 
-export function useSendFriendRequest(): UseMutationResult<void, Error, NewFriendRequest> {
+export function useSendFriendRequest(onSuccess?: () => void): UseMutationResult<void, Error, NewFriendRequest> {
   const { http } = useSession();
-  return useMutation({ mutationFn: (request) => sendFriendRequest(http, request), onSettled: useRefetchRelations() });
+  return useMutation({
+    mutationFn: (request) => sendFriendRequest(http, request),
+    onSuccess,
+    onSettled: useRefetchRelations(),
+  });
 }
 
 export function useCloseFriendRequest(

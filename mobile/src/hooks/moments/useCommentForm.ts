@@ -1,41 +1,39 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { isWithinLength, MOMENT_COMMENT_MAX_LENGTH, type NewMomentComment } from '@tern/protocol';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import {
+  isWithinLength,
+  MOMENT_COMMENT_MAX_LENGTH,
+  type Moment,
+  type MomentComment,
+  type NewMomentComment,
+} from '@tern/protocol';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
 import { useErrorText } from '@/hooks/app/useErrorText';
+import { useStoredDraft } from '@/hooks/drafts/useStoredDraft';
 import { addMomentComment } from '@/services/api/moments';
 import { refreshMoment } from '@/services/moments/momentQueries';
-
-const UNSENT_TEXT_LIFETIME_MS = 24 * 60 * 60_000;
 
 interface CommentForm {
   text: string;
   changeText: (text: string) => void;
+  /** The comment that is being answered. */
+  originalComment: MomentComment | undefined;
+  setOriginalComment: (comment: MomentComment | undefined) => void;
   errorText: string | undefined;
   canSend: boolean;
   sendComment: () => void;
 }
 
-/** Unsent text survives a failed request, and returns when the post is opened again. */
-export function useCommentForm(
-  momentId: string,
-  replyToCommentId: string | undefined,
-  onSent: () => void,
-): CommentForm {
+/** An unsent comment survives a failed request, leaving the post and a restart. */
+export function useCommentForm({ id: momentId, comments }: Moment, onSent: () => void): CommentForm {
   const { t } = useTranslation();
   const session = useSession();
-  const { adapters, http, queryClient } = session;
-  const queryKey = ['unsentComment', momentId];
-  const { data: unsentText = '' } = useQuery<string>({ queryKey, queryFn: skipToken, gcTime: UNSENT_TEXT_LIFETIME_MS });
-  const [text, setText] = useState(unsentText);
+  const { adapters, http } = session;
+  const [text, changeText] = useStoredDraft('commentText', momentId);
+  const [originalCommentId, setOriginalCommentId] = useStoredDraft('originalCommentId', momentId);
+  const originalComment = comments.find(({ id }) => id === originalCommentId);
   const isTooLong = !isWithinLength(text.trim(), MOMENT_COMMENT_MAX_LENGTH);
-
-  function changeText(changedText: string): void {
-    setText(changedText);
-    queryClient.setQueryData(queryKey, changedText);
-  }
 
   const send = useMutation({
     mutationFn: (comment: NewMomentComment) =>
@@ -43,6 +41,7 @@ export function useCommentForm(
     onSuccess(_result, comment) {
       // Keeps what was typed during the request.
       changeText(text.replace(comment.text, ''));
+      setOriginalCommentId('');
       onSent();
     },
   });
@@ -51,12 +50,14 @@ export function useCommentForm(
   return {
     text,
     changeText,
+    originalComment,
+    setOriginalComment: (comment) => setOriginalCommentId(comment?.id ?? ''),
     errorText: isTooLong ? t('moments.comments.tooLong', { max: MOMENT_COMMENT_MAX_LENGTH }) : sendErrorText,
     canSend: text.trim() !== '' && !isTooLong && !send.isPending,
     sendComment() {
       // A retry keeps its id, in case only the response was lost.
       const id = send.isError && send.variables.text === text ? send.variables.id : adapters.crypto.createUuid();
-      send.mutate({ id, text, replyToCommentId });
+      send.mutate({ id, text, replyToCommentId: originalComment?.id });
     },
   };
 }

@@ -1,11 +1,10 @@
+import { parseDeviceLinkPayload, parseProfileLink } from '@tern/protocol';
 import { useEffect, useRef, useState } from 'react';
 
 import type { QrScanner } from '@/adapters/QrScanner';
 import { useAdapters } from '@/context/AppContext';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useShowError } from '@/hooks/app/useToast';
-
-import { QR_ACTIONS } from './qrActions';
 
 const UNKNOWN_CODE_NOTICE_MS = 3000;
 
@@ -44,16 +43,18 @@ export function useQrScanner(): QrScannerState {
     if (hasAcceptedCodeRef.current) {
       return;
     }
-    for (const { parsePayload, openScreen } of QR_ACTIONS) {
-      const value = parsePayload(payload);
-      if (value !== null) {
-        hasAcceptedCodeRef.current = true;
-        playHaptic();
-        openScreen(navigation, value);
-        return;
-      }
+    const userId = parseProfileLink(payload);
+    const code = parseDeviceLinkPayload(payload);
+    if (userId !== null) {
+      navigation.replace('Profile', { userId });
+    } else if (code !== null) {
+      navigation.replace('ConfirmDeviceLink', { code });
+    } else {
+      setHasUnknownCode(true);
+      return;
     }
-    setHasUnknownCode(true);
+    hasAcceptedCodeRef.current = true;
+    playHaptic();
   }
 
   return { Camera: qrScanner.Camera, hasPermission, hasUnknownCode, handleScan };

@@ -5,6 +5,7 @@ export const common = {
   close: 'إغلاق',
   continue: 'متابعة',
   delete: 'حذف',
+  save: 'حفظ',
   retry: 'إعادة المحاولة',
   search: 'بحث',
   clearSearch: 'مسح البحث',
@@ -14,6 +15,8 @@ export const common = {
   loadMoreFailed: 'تعذّر تحميل المزيد. اضغط لإعادة المحاولة',
   noResults: 'لا نتائج',
   noResultsFor: 'لا شيء يطابق «{{query}}».',
+  nameTooLong: 'الحد الأقصى لعدد الأحرف هو {{max}}.',
+  discardChanges: { title: 'تجاهل التغييرات؟', description: 'لم تُحفظ تغييراتك.', confirm: 'تجاهل' },
   userId: 'المعرّف {{numericId}}',
   deletedUser: 'مستخدم محذوف',
 };

@@ -3,8 +3,6 @@ export const contacts = {
   friends: 'الأصدقاء',
   addFriend: 'إضافة صديق',
   message: 'مراسلة',
-  save: 'حفظ',
-  nameTooLong: 'الحد الأقصى لعدد الأحرف هو {{max}}.',
   empty: { title: 'أضف صديقك الأول', description: 'اعثر على من تعرفهم بالمعرّف أو رمز QR أو من دفتر هاتفك.' },
   search: {
     label: 'المعرّف أو الهاتف أو البريد',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  save: 'Save',
   retry: 'Retry',
   search: 'Search',
   clearSearch: 'Clear search',
@@ -14,6 +15,8 @@ export const common = {
   loadMoreFailed: 'Couldn’t load more. Tap to retry',
   noResults: 'No results',
   noResultsFor: 'Nothing matches “{{query}}”.',
+  nameTooLong: 'Use up to {{max}} characters.',
+  discardChanges: { title: 'Discard changes?', description: 'Your changes haven’t been saved.', confirm: 'Discard' },
   userId: 'ID {{numericId}}',
   deletedUser: 'Deleted user',
 } as const;

@@ -3,8 +3,6 @@ export const contacts = {
   friends: 'Friends',
   addFriend: 'Add friend',
   message: 'Message',
-  save: 'Save',
-  nameTooLong: 'Use up to {{max}} characters.',
   empty: {
     title: 'Add your first friend',
     description: 'Find people you know by their ID, their QR code or your phone book.',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Cerrar',
   continue: 'Continuar',
   delete: 'Eliminar',
+  save: 'Guardar',
   retry: 'Reintentar',
   search: 'Buscar',
   clearSearch: 'Borrar búsqueda',
@@ -14,6 +15,12 @@ export const common = {
   loadMoreFailed: 'No se pudo cargar más. Toca para reintentar',
   noResults: 'Sin resultados',
   noResultsFor: 'No hay coincidencias con «{{query}}».',
+  nameTooLong: 'Usa hasta {{max}} caracteres.',
+  discardChanges: {
+    title: '¿Descartar los cambios?',
+    description: 'Tus cambios no se han guardado.',
+    confirm: 'Descartar',
+  },
   userId: 'ID {{numericId}}',
   deletedUser: 'Usuario eliminado',
 };

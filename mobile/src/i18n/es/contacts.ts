@@ -3,8 +3,6 @@ export const contacts = {
   friends: 'Amigos',
   addFriend: 'Añadir amigo',
   message: 'Mensaje',
-  save: 'Guardar',
-  nameTooLong: 'Usa hasta {{max}} caracteres.',
   empty: {
     title: 'Añade a tu primer amigo',
     description: 'Encuentra a tus conocidos por su ID, su código QR o tu agenda.',

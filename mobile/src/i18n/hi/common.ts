@@ -5,6 +5,7 @@ export const common = {
   close: 'बंद करें',
   continue: 'जारी रखें',
   delete: 'डिलीट करें',
+  save: 'सेव करें',
   retry: 'फिर से कोशिश करें',
   search: 'खोजें',
   clearSearch: 'खोज मिटाएँ',
@@ -14,6 +15,8 @@ export const common = {
   loadMoreFailed: 'और लोड नहीं हो सका। दोबारा कोशिश के लिए टैप करें',
   noResults: 'कोई नतीजा नहीं',
   noResultsFor: '“{{query}}” से मिलता कुछ नहीं मिला।',
+  nameTooLong: 'ज़्यादा से ज़्यादा {{max}} अक्षर इस्तेमाल करें।',
+  discardChanges: { title: 'बदलाव छोड़ दें?', description: 'आपके बदलाव सेव नहीं हुए हैं।', confirm: 'छोड़ दें' },
   userId: 'ID {{numericId}}',
   deletedUser: 'डिलीट किया गया यूज़र',
 };

@@ -3,8 +3,6 @@ export const contacts = {
   friends: 'दोस्त',
   addFriend: 'दोस्त जोड़ें',
   message: 'मैसेज',
-  save: 'सेव करें',
-  nameTooLong: 'ज़्यादा से ज़्यादा {{max}} अक्षर इस्तेमाल करें।',
   empty: { title: 'अपना पहला दोस्त जोड़ें', description: 'पहचान के लोगों को उनकी ID, QR कोड या अपनी फ़ोन बुक से ढूँढें।' },
   search: {
     label: 'ID, फ़ोन या ईमेल',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Đóng',
   continue: 'Tiếp tục',
   delete: 'Xóa',
+  save: 'Lưu',
   retry: 'Thử lại',
   search: 'Tìm kiếm',
   clearSearch: 'Xóa nội dung tìm kiếm',
@@ -14,6 +15,8 @@ export const common = {
   loadMoreFailed: 'Không tải thêm được. Chạm để thử lại',
   noResults: 'Không có kết quả',
   noResultsFor: 'Không có gì khớp với “{{query}}”.',
+  nameTooLong: 'Dùng tối đa {{max}} ký tự.',
+  discardChanges: { title: 'Bỏ các thay đổi?', description: 'Các thay đổi của bạn chưa được lưu.', confirm: 'Bỏ' },
   userId: 'ID {{numericId}}',
   deletedUser: 'Người dùng đã xóa',
 };

@@ -3,8 +3,6 @@ export const contacts = {
   friends: 'Bạn bè',
   addFriend: 'Thêm bạn',
   message: 'Nhắn tin',
-  save: 'Lưu',
-  nameTooLong: 'Dùng tối đa {{max}} ký tự.',
   empty: {
     title: 'Thêm người bạn đầu tiên',
     description: 'Tìm người quen bằng ID, mã QR của họ hoặc danh bạ máy của bạn.',

@@ -5,6 +5,7 @@ export const common = {
   close: '关闭',
   continue: '继续',
   delete: '删除',
+  save: '保存',
   retry: '重试',
   search: '搜索',
   clearSearch: '清除搜索内容',
@@ -14,6 +15,8 @@ export const common = {
   loadMoreFailed: '未能加载更多，轻点重试',
   noResults: '无结果',
   noResultsFor: '没有找到与“{{query}}”相关的内容。',
+  nameTooLong: '最多 {{max}} 个字符。',
+  discardChanges: { title: '放弃更改？', description: '你的更改尚未保存。', confirm: '放弃' },
   userId: 'ID {{numericId}}',
   deletedUser: '已注销用户',
 };

@@ -3,8 +3,6 @@ export const contacts = {
   friends: '好友',
   addFriend: '添加好友',
   message: '发消息',
-  save: '保存',
-  nameTooLong: '最多 {{max}} 个字符。',
   empty: { title: '添加第一位好友', description: '通过 ID、二维码或手机通讯录找到你认识的人。' },
   search: {
     label: 'ID、手机号或邮箱',

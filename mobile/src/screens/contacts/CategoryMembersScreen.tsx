@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { InlineError } from '@/components/ui/InlineError';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { useCategories } from '@/hooks/contacts/useCategories';
 import { useSetCategoryMembers } from '@/hooks/contacts/useCategoryMutations';
@@ -24,7 +26,9 @@ export function CategoryMembersScreen({ navigation, route }: ScreenProps<'Catego
   const [editedUserIds, setEditedUserIds] = useState<string[]>();
   const contacts = contactsQuery.data;
   const members = contacts?.filter((contact) => contact.categoryId === categoryId) ?? [];
-  const selectedUserIds = editedUserIds ?? members.map((member) => member.user.id);
+  const memberUserIds = members.map((member) => member.user.id);
+  const selectedUserIds = editedUserIds ?? memberUserIds;
+  const hasChanges = xor(selectedUserIds, memberUserIds).length > 0;
 
   return (
     <Screen
@@ -34,9 +38,9 @@ export function CategoryMembersScreen({ navigation, route }: ScreenProps<'Catego
           subtitle={t('contacts.categories.selectedCount', { count: selectedUserIds.length })}
           actions={
             <Button
-              label={t('contacts.save')}
+              label={t('common.save')}
               isSmall
-              isDisabled={!editedUserIds}
+              isDisabled={!hasChanges}
               isBusy={assignment.isPending}
               onPress={() => assignment.mutate(selectedUserIds, { onSuccess: () => navigation.goBack() })}
               className="me-2.5"
@@ -53,6 +57,7 @@ export function CategoryMembersScreen({ navigation, route }: ScreenProps<'Catego
       {contacts && contacts.length > 0 && (
         <CategoryMemberOptions contacts={contacts} selectedUserIds={selectedUserIds} onChange={setEditedUserIds} />
       )}
+      <UnsavedChangesGuard hasChanges={hasChanges && !assignment.isPending && !assignment.isSuccess} />
     </Screen>
   );
 }

@@ -50,3 +50,26 @@ it('takes the initials of an avatar from the nickname', async () => {
 
   expect(await screen.findAllByText('UR', { includeHiddenElements: true })).not.toHaveLength(0);
 });
+
+it('keeps a typed category name after a tap outside its dialog', async () => {
+  await renderContacts();
+  await userEvent.press(await screen.findByText('Manage categories'));
+  await userEvent.press(await screen.findByLabelText('New category'));
+  await userEvent.paste(screen.getByLabelText('Category name'), 'Book club');
+
+  await userEvent.press(screen.getByLabelText('Close'));
+
+  expect(screen.getByLabelText('Category name')).toHaveDisplayValue('Book club');
+});
+
+it('asks before discarding an unsaved selection of category members', async () => {
+  await renderContacts();
+  await userEvent.press(await screen.findByText('Manage categories'));
+  await userEvent.press(await screen.findByText('1 contact'));
+  await userEvent.press(await screen.findByText('Choose contacts'));
+  await userEvent.press(await screen.findByRole('checkbox'));
+
+  await userEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
