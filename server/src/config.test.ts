@@ -12,6 +12,7 @@ it.each(['DATABASE_URL', 'SECRET_KEY', 'SMTP_URL'])('names %s when it is empty',
 it.each([
   ['PORT', 'eighty'],
   ['SECRET_KEY', 'short'],
+  ['S3_ENDPOINT', 'localhost'],
   ['RATE_LIMITS', 'unknown=1/1'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => parseConfig({ ...environment, [name]: value })).toThrow(name);
@@ -19,4 +20,8 @@ it.each([
 
 it('allows no browser origin by default', () => {
   expect(parseConfig(environment).allowedOrigins).toEqual([]);
+});
+
+it('ignores white space around a value', () => {
+  expect(parseConfig({ ...environment, SECRET_KEY: ` ${environment.SECRET_KEY}\r` })).toEqual(parseConfig(environment));
 });

@@ -1,5 +1,5 @@
 import { CODE_RESEND_INTERVAL_SECONDS } from '@tern/protocol';
-import { camelCase, constantCase, mapKeys, pickBy } from 'es-toolkit';
+import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const MINUTE_SECONDS = 60;
@@ -14,6 +14,7 @@ export interface RateLimit {
 export const DEFAULT_RATE_LIMITS = {
   sends: { count: 200, seconds: 10 },
   uploads: { count: 300, seconds: 5 * MINUTE_SECONDS },
+  readEvents: { count: 1000, seconds: 10 },
   typingEvents: { count: 30, seconds: 10 },
   presenceUpdates: { count: 60, seconds: MINUTE_SECONDS },
   callStarts: { count: 20, seconds: MINUTE_SECONDS },
@@ -54,7 +55,6 @@ const rateLimitOverrideSchema = z
   })
   .refine(({ name }) => name in DEFAULT_RATE_LIMITS, `names must be in: ${Object.keys(DEFAULT_RATE_LIMITS).join(' ')}`);
 
-/** Each key is read from the environment variable of the same name in upper snake case. */
 const configSchema = z
   .object({
     databaseUrl: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -109,14 +109,19 @@ export type Config = z.infer<typeof configSchema>;
 
 export class ConfigError extends Error {}
 
-/** Throws a ConfigError that names every missing or invalid variable. An empty variable counts as unset. */
+/** `s3Bucket` is read from `S3_BUCKET`. */
+function getVariableName(key: string): string {
+  return key.replace(/[A-Z]/g, '_$&').toUpperCase();
+}
+
+/** Throws a ConfigError that names every missing or invalid variable. A blank variable counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const values = mapKeys(pickBy(environment, Boolean), (_value, name) => camelCase(name));
-  const result = configSchema.safeParse(values, {
+  const values = mapValues(configSchema.shape, (_schema, key) => environment[getVariableName(key)]?.trim());
+  const result = configSchema.safeParse(pickBy(values, Boolean), {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (!result.success) {
-    const lines = result.error.issues.map((issue) => `${constantCase(String(issue.path[0]))}: ${issue.message}`);
+    const lines = result.error.issues.map((issue) => `${getVariableName(String(issue.path[0]))}: ${issue.message}`);
     throw new ConfigError(`Invalid configuration:\n${lines.join('\n')}`);
   }
   return result.data;

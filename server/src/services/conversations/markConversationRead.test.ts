@@ -3,7 +3,7 @@ import { addGroupMembers, createFriend, createGroupConversation } from '@tern/de
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { expect, it } from 'vitest';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ environment: { RATE_LIMITS: 'readEvents=2/60' } });
 
 async function createUnreadConversation() {
   const chat = await createDirectConversation(server);
@@ -33,7 +33,7 @@ it('advances the read position on a send', async () => {
   expect(await recipient.getConversation(conversationId)).toMatchObject({ lastReadSeq: 4, unreadCount: 0 });
 });
 
-it('tells the sender', async () => {
+it('publishes the read position to the sender', async () => {
   const { sender, recipient, conversationId } = await createUnreadConversation();
 
   await recipient.sendEvent('conversation:read', { conversationId, seq: 2 });
@@ -41,7 +41,7 @@ it('tells the sender', async () => {
   expect(await sender.getEvents('conversation:peer-read')).toEqual([{ conversationId, seq: 2 }]);
 });
 
-it('tells the other devices of the reader', async () => {
+it('notifies the other devices of the reader', async () => {
   const { recipient, conversationId } = await createUnreadConversation();
   const secondDevice = await addDevice(recipient);
 
@@ -57,4 +57,11 @@ it('does not count a new member as a reader of earlier messages', async () => {
   await addGroupMembers(owner, conversationId, [await createFriend(server, owner, 'Dave')]);
 
   expect(await owner.getConversation(conversationId)).toMatchObject({ peerReadSeq: 0 });
+});
+
+it('refuses a read event over the rate limit', async () => {
+  const { recipient, conversationId } = await createUnreadConversation();
+  await Promise.all([1, 2].map((seq) => recipient.callEvent('conversation:read', { conversationId, seq })));
+
+  await expect(recipient.callEvent('conversation:read', { conversationId, seq: 3 })).rejects.toThrow('rate_limited');
 });

@@ -30,10 +30,11 @@ const selectReceiptRecipient = definePreparedStatement('select_receipt_recipient
 
 /** Advances the member's read position. It never falls, and never passes the last seq. */
 export async function markConversationRead(
-  { database, events }: ServiceContext,
+  { database, events, rateLimiter }: ServiceContext,
   userId: string,
   position: ReadPosition,
 ): Promise<void> {
+  await rateLimiter.consumePoints('readEvents', userId);
   const { conversationId } = position;
   const { conversation, membership } = await requireConversationAccess(database, { conversationId, userId });
   const seq = Math.min(position.seq, membership.historyEndSeq ?? conversation.lastSeq);
