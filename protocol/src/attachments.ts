@@ -13,6 +13,7 @@ export const PHOTO_MAX_PIXELS = 50_000_000;
 export const PHOTO_MAX_EDGE = 2560;
 export const PLACEHOLDER_MAX_LENGTH = 20_000;
 
+export const VOICE_MAX_BYTES = 10 * 1024 ** 2;
 export const VOICE_MIN_DURATION_MS = 1000;
 export const VOICE_MAX_DURATION_MS = 60_000;
 export const WAVEFORM_BAR_COUNT = 32;
@@ -21,6 +22,12 @@ export const WAVEFORM_MAX_LEVEL = 100;
 /** The server re-encodes a `photo`. The other kinds are stored byte for byte, and a video is a `file`. */
 export const ATTACHMENT_KINDS = ['photo', 'voice', 'file'] as const;
 export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
+
+const MAX_BYTES_BY_KIND: Record<AttachmentKind, number> = {
+  photo: PHOTO_MAX_BYTES,
+  voice: VOICE_MAX_BYTES,
+  file: FILE_MAX_BYTES,
+};
 
 /** Only a photo has a thumbnail. */
 export type AttachmentVariant = 'full' | 'thumbnail';
@@ -77,11 +84,10 @@ export function assertUploadSize({ kind, sizeBytes }: Pick<Attachment, 'kind' | 
   if (sizeBytes === 0) {
     throw new ApiError('file_empty', 'sizeBytes must be at least 1');
   }
-  if (kind === 'photo' && sizeBytes > PHOTO_MAX_BYTES) {
-    throw new ApiError('image_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${PHOTO_MAX_BYTES} for a photo`);
-  }
-  if (sizeBytes > FILE_MAX_BYTES) {
-    throw new ApiError('file_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${FILE_MAX_BYTES}`);
+  const maxBytes = MAX_BYTES_BY_KIND[kind];
+  if (sizeBytes > maxBytes) {
+    const code = kind === 'photo' ? 'image_too_large' : 'file_too_large';
+    throw new ApiError(code, `sizeBytes ${sizeBytes} exceeds the limit of ${maxBytes} for kind ${kind}`);
   }
 }
 

@@ -1,7 +1,16 @@
-import { downloadAttachment, fetchAsClient, uploadAttachment } from '@tern/dev/server/testing/attachments';
+import {
+  createImage,
+  downloadAttachment,
+  fetchAsClient,
+  uploadAttachment,
+  uploadBytes,
+} from '@tern/dev/server/testing/attachments';
 import { createUser } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
-import { expect, it } from 'vitest';
+import { range } from 'es-toolkit';
+import { expect, it, vi } from 'vitest';
+
+import { MAX_CONCURRENT_FINALIZATIONS } from './attachments';
 
 const server = await startSuiteServer();
 const client = await createUser(server);
@@ -65,4 +74,16 @@ it('drops a placeholder that would make recipients send a request', async () => 
 
 it('has no thumbnail for a document', async () => {
   expect((await downloadAttachment(client, attachment.id, 'thumbnail')).status).toBe(404);
+});
+
+it('limits the photo uploads that concurrent requests read into memory', async () => {
+  const attachmentId = await uploadBytes(client, {
+    kind: 'photo',
+    content: await createImage({ width: 2000, height: 2000 }),
+  });
+  const readRange = vi.spyOn(server.context.fileStorage, 'readRange');
+
+  await Promise.all(range(30).map(() => client.sendRequest('POST /attachments', { attachmentId })));
+
+  expect(readRange.mock.calls.length).toBeLessThanOrEqual(MAX_CONCURRENT_FINALIZATIONS);
 });

@@ -1,18 +1,21 @@
 import { pipeline } from 'node:stream/promises';
 
 import { ApiError, attachmentReferenceSchema } from '@tern/protocol';
+import { limitAsync } from 'es-toolkit/promise';
 import { Router, type Request, type Response } from 'express';
 
 import { parseAttachmentKey } from './parseAttachmentKey';
 import { createUploadsRouter } from './uploads';
 import { finalizeUpload } from '../services/attachments/finalizeUpload';
-import { getAttachmentContent, type AttachmentContent } from '../services/attachments/getAttachmentContent';
+import { getAttachmentContent, type DownloadableFile } from '../services/attachments/getAttachmentContent';
 import type { ServiceContext } from '../services/context';
 
 const UNSATISFIABLE_RANGE = -1;
+// Finalising a photo holds its upload, of up to PHOTO_MAX_BYTES, in memory.
+export const MAX_CONCURRENT_FINALIZATIONS = 8;
 
 /** Sends the one requested range, or the whole file for a request with no range or with several. */
-async function sendContent(request: Request, response: Response, content: AttachmentContent): Promise<void> {
+async function sendContent(request: Request, response: Response, content: DownloadableFile): Promise<void> {
   const { fileName, mimeType, sizeBytes } = content;
   const ranges = request.range(sizeBytes, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) {
@@ -36,12 +39,13 @@ async function sendContent(request: Request, response: Response, content: Attach
 }
 
 export function createAttachmentsRouter(context: ServiceContext): Router {
+  const finalizeUploadWithLimit = limitAsync(finalizeUpload, MAX_CONCURRENT_FINALIZATIONS);
   const router = Router();
   router.use(createUploadsRouter(context));
 
   router.post('/attachments', async (request, response) => {
     const { attachmentId } = attachmentReferenceSchema.parse(request.body);
-    response.json(await finalizeUpload(context, { userId: request.caller.userId, attachmentId }));
+    response.json(await finalizeUploadWithLimit(context, { userId: request.caller.userId, attachmentId }));
   });
 
   router.get('/attachments/:attachmentId', async (request, response) => {

@@ -1,4 +1,5 @@
 import { and, lte, not } from 'drizzle-orm';
+import { shuffle } from 'es-toolkit';
 
 import { isAttachmentReferenced } from './attachmentReferences';
 import { deleteAttachmentBytes, deleteAttachmentRows } from './deleteAttachments';
@@ -26,7 +27,8 @@ export async function deleteExpiredAttachments(context: ServiceContext): Promise
     await transaction.update(attachments).set({ expiresAt: null }).where(isExpired);
   });
 
-  for (const { storageKey } of await database.select().from(fileDeletions).limit(BATCH_SIZE)) {
+  // A storage error ends the run. In a fixed order, one undeletable file would block all later ones in every run.
+  for (const { storageKey } of shuffle(await database.select().from(fileDeletions).limit(BATCH_SIZE))) {
     await deleteAttachmentBytes(context, storageKey);
   }
 }

@@ -8,7 +8,7 @@ import { getPhotoKey } from './storageKeys';
 import type { ByteRange } from '../../adapters/fileStorage';
 import type { ServiceContext } from '../context';
 
-export interface AttachmentContent {
+export interface DownloadableFile {
   fileName: string;
   mimeType: string;
   sizeBytes: number;
@@ -19,7 +19,7 @@ export async function getAttachmentContent(
   { database, fileStorage, logger }: ServiceContext,
   key: AttachmentKey,
   variant: AttachmentVariant,
-): Promise<AttachmentContent> {
+): Promise<DownloadableFile> {
   const attachment = await requireAttachmentAccess(database, key, 'read');
   const sizeBytes = variant === 'full' ? attachment.sizeBytes : attachment.thumbnailSizeBytes;
   if (sizeBytes === null) {

@@ -11,10 +11,11 @@ import {
 } from '@tern/dev/server/testing/attachments';
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
-import { FILE_MAX_BYTES } from '@tern/protocol';
+import { FILE_MAX_BYTES, VOICE_MAX_BYTES } from '@tern/protocol';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { UPLOAD_LIFETIME_MS } from './startUpload';
+import { fileDeletions } from '../../database/schema/attachments';
 
 const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
 const { sender, recipient, conversationId } = await createDirectConversation(server);
@@ -145,6 +146,11 @@ it('keeps a file that was sent', async () => {
 describe.each([
   ['an empty file', { sizeBytes: 0 }, 'file_empty'],
   ['a file over 1 GiB', { sizeBytes: FILE_MAX_BYTES + 1 }, 'file_too_large'],
+  [
+    'a voice message over 10 MiB',
+    { kind: 'voice', durationMs: 1000, sizeBytes: VOICE_MAX_BYTES + 1 },
+    'file_too_large',
+  ],
   ['a voice message over 60 seconds', { kind: 'voice', durationMs: 60_001 }, 'invalid_request'],
 ] as const)('%s', (_title, fields, expectedCode) => {
   it(`is refused with ${expectedCode}`, async () => {
@@ -225,4 +231,17 @@ it('deletes the bytes after a storage outage', async () => {
   await server.runWorkers();
 
   expect(await listStoredFiles(server)).toEqual(initialFiles);
+});
+
+it('deletes the files that are queued after an undeletable one', async () => {
+  await Promise.all([uploadAttachment(sender, { content }), uploadAttachment(sender, { content })]);
+  const { database, fileStorage } = server.context;
+  const { deleteFile } = fileStorage;
+  let undeletableKey: string | undefined;
+  vi.spyOn(fileStorage, 'deleteFile').mockImplementation((key) => {
+    undeletableKey ??= key;
+    return key === undeletableKey ? Promise.reject(new Error('EACCES')) : deleteFile(key);
+  });
+
+  await expect.poll(() => expireUploads().then(() => database.$count(fileDeletions))).toBe(1);
 });
