@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { addressSchema } from './addresses';
 import { CODE_LENGTH, DEVICE_NAME_MAX_LENGTH, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './limits';
-import { idSchema } from './primitives';
+import { hasAnyField, idSchema } from './primitives';
 import { countGraphemes, createNameSchema, normalizeDigits } from './text';
 import { displayNameSchema, languageTagSchema, userProfileSchema } from './users';
 
@@ -83,25 +83,28 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const accountUpdateSchema = accountSettingsSchema
   .partial()
-  .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
+  .refine(hasAnyField, 'at least one field is required');
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 
 /** `avatarId` and `coverId` are ids of photos that the user has uploaded; null removes the picture. */
 export const profileUpdateSchema = z
   .object({ displayName: displayNameSchema, avatarId: idSchema.nullable(), coverId: idSchema.nullable() })
   .partial()
-  .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
+  .refine(hasAnyField, 'at least one field is required');
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 /** The account's password, or one of its addresses. */
-export const credentialSchema = z.union([z.object({ password: passwordSchema }), z.object({ address: addressSchema })]);
+export const credentialSchema = z.union(
+  [z.object({ password: passwordSchema }), z.object({ address: addressSchema })],
+  'needs a password or a valid address',
+);
 export type Credential = z.infer<typeof credentialSchema>;
 
 /** The account's password, or a code that was sent to one of its addresses. */
-export const identityProofSchema = z.union([
-  z.object({ password: passwordSchema }),
-  z.object({ address: addressSchema, code: codeSchema }),
-]);
+export const identityProofSchema = z.union(
+  [z.object({ password: passwordSchema }), z.object({ address: addressSchema, code: codeSchema })],
+  `needs a password, or a valid address and a code of ${CODE_LENGTH} digits`,
+);
 export type IdentityProof = z.infer<typeof identityProofSchema>;
 
 /** `code` was sent to `address`, which is the new one. */

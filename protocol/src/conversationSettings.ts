@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { conversationSchema } from './conversations';
-import { counterSchema } from './primitives';
+import { counterSchema, hasAnyField } from './primitives';
 
 /** One member's preferences for a conversation. They apply on all of that member's devices. */
 export const conversationSettingsUpdateSchema = conversationSchema
   .pick({ mode: true, isPinned: true, isMarkedUnread: true, autoTranslates: true })
   .partial()
-  .refine((update) => Object.keys(update).length > 0, 'at least one field is required');
+  .refine(hasAnyField, 'at least one field is required');
 export type ConversationSettingsUpdate = z.infer<typeof conversationSettingsUpdateSchema>;
 
 export const clearHistoryRequestSchema = z.object({

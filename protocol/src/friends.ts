@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema, phoneHashSchema } from './addresses';
 import { FRIEND_REQUEST_NOTE_MAX_LENGTH } from './limits';
-import { idSchema, timestampSchema } from './primitives';
+import { hasAnyField, idSchema, timestampSchema } from './primitives';
 import { createNameSchema } from './text';
 import { numericIdSchema, userProfileSchema } from './users';
 
@@ -24,7 +24,7 @@ export type PhoneMatch = z.infer<typeof phoneMatchSchema>;
 export const userLookupSchema = z
   .object({ numericId: numericIdSchema, email: emailSchema, phoneHash: phoneHashSchema })
   .partial()
-  .refine((lookup) => Object.keys(lookup).length > 0, 'one of numericId, email and phoneHash is required');
+  .refine(hasAnyField, 'one of numericId, email and phoneHash is required');
 export type UserLookup = z.infer<typeof userLookupSchema>;
 
 export const friendRequestNoteSchema = createNameSchema(FRIEND_REQUEST_NOTE_MAX_LENGTH);
@@ -66,5 +66,5 @@ export const contactUpdateSchema = z
     categoryId: idSchema.nullable(),
   })
   .partial()
-  .refine((update) => Object.keys(update).length > 0, 'one of nickname and categoryId is required');
+  .refine(hasAnyField, 'one of nickname and categoryId is required');
 export type ContactUpdate = z.infer<typeof contactUpdateSchema>;

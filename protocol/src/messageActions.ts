@@ -27,7 +27,10 @@ export const reactionRequestSchema = messageReferenceSchema.extend({
 export type ReactionRequest = z.infer<typeof reactionRequestSchema>;
 
 /** Selects the page of messages next to a seq, which it excludes. */
-export const pageCursorSchema = z.union([historyQuerySchema, z.object({ afterSeq: seqParameterSchema })]);
+export const pageCursorSchema = z.union(
+  [historyQuerySchema, z.object({ afterSeq: seqParameterSchema })],
+  'needs a non-negative integer in beforeSeq or afterSeq',
+);
 export type PageCursor = z.infer<typeof pageCursorSchema>;
 
 type MessageState = Pick<Message, 'kind' | 'senderId' | 'createdAt' | 'recalledAt' | 'details'>;

@@ -11,3 +11,8 @@ export const timestampSchema = z.number();
 
 /** A timestamp from a device, limited to what both `Date` and PostgreSQL accept. */
 export const requestTimestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
+
+/** A refinement for an object whose fields are all optional. */
+export function hasAnyField(value: object): boolean {
+  return Object.keys(value).length > 0;
+}

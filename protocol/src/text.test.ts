@@ -17,9 +17,12 @@ describe('displayNameSchema', () => {
     expect(displayNameSchema.parse(input)).toBe(expected);
   });
 
-  it.each(['', ' \u200B ', 'a'.repeat(31), `a${'\u0301'.repeat(1000)}`])('rejects input %#', (input) => {
-    expect(displayNameSchema.safeParse(input).success).toBe(false);
-  });
+  it.each(['', ' \u200B ', '\u3164 \u2060', 'a'.repeat(31), `a${'\u0301'.repeat(1000)}`])(
+    'rejects input %#',
+    (input) => {
+      expect(displayNameSchema.safeParse(input).success).toBe(false);
+    },
+  );
 });
 
 describe('messageBodySchema', () => {
@@ -50,4 +53,13 @@ it.each([
   ['杭州', '杭州'],
 ])('folds %s to %s for search', (input, expected) => {
   expect(foldForSearch(input)).toBe(expected);
+});
+
+it.each([
+  ['ज़रूर', 'जरूर'],
+  ['مصطفى', 'مصطفي'],
+  ['فاطمة', 'فاطمه'],
+  ['\u2764\uFE0F', '\u2764'],
+])('folds %s like its other spelling %s', (firstSpelling, secondSpelling) => {
+  expect(foldForSearch(firstSpelling)).toBe(foldForSearch(secondSpelling));
 });

@@ -6,6 +6,7 @@ export { countGraphemes };
 // With the `u` flag a valid surrogate pair is one code point, so only unpaired surrogates match.
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 const CONTROL_AND_DIRECTION_CHARACTERS = /[\p{Cc}\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/gu;
+const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
 const NON_LATIN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F]/g;
 const ZERO_DIGIT_CODE_POINTS = [0x0966, 0x06f0, 0x0660];
 
@@ -21,7 +22,8 @@ export function normalizeText(text: string): string {
 
 /** Normalises single-line text: also collapses white space and removes control and direction characters. */
 export function normalizeName(name: string): string {
-  return normalizeText(name.replace(/\s+/g, ' ').replace(CONTROL_AND_DIRECTION_CHARACTERS, '')).normalize('NFC');
+  const line = name.replace(/\s+/g, ' ').replace(CONTROL_AND_DIRECTION_CHARACTERS, '');
+  return INVISIBLE_TEXT.test(line) ? '' : normalizeText(line).normalize('NFC');
 }
 
 /** Converts full-width, Arabic and Devanagari digits to ASCII, and removes spaces, dashes and format characters. */
@@ -35,6 +37,8 @@ export function normalizeDigits(text: string): string {
     });
 }
 
+// Latin accents, Arabic vowel signs, the Devanagari nukta and the emoji variation selector.
+const OPTIONAL_MARKS = /[\u0300-\u036F]|[\u064B-\u065F]|\u0670|\u093C|\uFE0F/g;
 // Unicode does not decompose these, but users enter both forms.
 const SEARCH_EQUIVALENTS: Record<string, string> = {
   đ: 'd',
@@ -45,6 +49,8 @@ const SEARCH_EQUIVALENTS: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ς: 'σ',
+  ى: 'ي',
+  ة: 'ه',
   '‘': "'",
   '’': "'",
   '“': '"',
@@ -56,7 +62,7 @@ const SEARCH_VARIANTS = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}
 export function foldForSearch(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036F]|[\u064B-\u065F]/g, '')
+    .replace(OPTIONAL_MARKS, '')
     .normalize('NFC')
     .toLowerCase()
     .replace(SEARCH_VARIANTS, (character) => SEARCH_EQUIVALENTS[character] ?? character);

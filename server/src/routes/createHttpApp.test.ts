@@ -38,12 +38,16 @@ it('answers malformed JSON with 400', async () => {
   expect(response.status).toBe(400);
 });
 
-it('names the invalid field of a request', async () => {
+it.each([
+  { route: 'POST /friend-requests', body: { toUserId: 'x' }, field: 'toUserId' },
+  { route: 'POST /account/deletion', body: { proof: {} }, field: 'password' },
+  { route: 'GET /conversations/:id/messages', body: undefined, field: 'beforeSeq' },
+])('names the invalid field $field of $route', async ({ route, body, field }) => {
   const user = await createUser(server);
 
-  const response = await user.sendRequest('POST /friend-requests', { toUserId: 'x' });
+  const response = await user.sendRequest(route.replace(':id', user.userId), body);
 
-  expect(response).toMatchObject({ status: 400, body: { message: expect.stringContaining('toUserId') } });
+  expect(response).toMatchObject({ status: 400, body: { message: expect.stringContaining(field) } });
 });
 
 it('allows no cross-origin request from an unlisted origin', async () => {
