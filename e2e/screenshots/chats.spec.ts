@@ -59,6 +59,29 @@ test('conversation scrolled up', async ({ openPhone, server }) => {
   await captureScreen(page, 'conversation-unread');
 });
 
+test('conversation without data', async ({ openPhone, server }) => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  await sender.sendNumberedTexts(conversationId, 210);
+  const page = await openPhone();
+  await page.route('**/catch-up', (route) => route.abort());
+  await page.route('**/messages?*', (route) => route.abort());
+  await signIn(page, recipient.address);
+  await openChat(page, 'Alice');
+  await captureScreen(page, 'conversation-loading');
+
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'conversation-error');
+
+  await page.unroute('**/catch-up');
+  await page.context().setOffline(false);
+  await expect(getButton(page, /earlier messages/)).toBeVisible();
+  await captureScreen(page, 'conversation-older-failed');
+
+  await getField(page, 'Message').fill('Far too long. '.repeat(800));
+  await captureScreen(page, 'conversation-too-long');
+});
+
 test('chats without data', async ({ openPhone, server }) => {
   const user = await createUser(server);
   const page = await openPhone();

@@ -58,6 +58,13 @@ test('group conversation', async ({ openPhone, people }) => {
   await captureScreen(page, 'group-mention-picker');
 
   await getField(page, 'Message').clear();
+  await longPress(getMessage(page, 'Final numbers are in'), page.getByRole('menu'));
+  await captureScreen(page, 'group-message-menu');
+
+  await page.getByRole('menuitem', { name: 'Delete for me' }).tap();
+  await captureScreen(page, 'group-message-delete');
+
+  await getButton(page, 'Cancel').tap();
   await openReaders(page, 'Great, I’ll tell the warehouse');
   await captureScreen(page, 'group-readers');
 });

@@ -32,6 +32,10 @@ test('photo messages', async ({ openPhone, people }) => {
   await getField(page, 'Add a caption').fill('The same lake last autumn');
   await captureScreen(page, 'photo-preview');
 
+  await getButton(page, 'Close').tap();
+  await captureScreen(page, 'photo-discard');
+
+  await getButton(page, 'Cancel').tap();
   await page.context().setOffline(true);
   await getButton(page, 'Send').tap();
   await expect(getButton(page, 'Cancel upload')).toHaveCount(3);

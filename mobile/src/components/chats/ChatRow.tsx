@@ -47,7 +47,7 @@ export const ChatRow = memo(function ChatRow({ conversation }: { conversation: C
         accessibilityActions={[{ name: 'longpress', label: t('chats.actions.openMenu') }]}
         onAccessibilityAction={openMenu}
       >
-        <View className="flex-1 flex-row items-center gap-1">
+        <View className="flex-1 flex-row items-center gap-1.5">
           {hasMention && <MentionMarker />}
           <ChatPreview conversation={conversation} message={message} draftText={draftText} />
         </View>

@@ -19,10 +19,10 @@ export function UnsentBanner(): ReactNode {
     <Pressable
       role="button"
       onPress={() => outbox.retryFailedMessages()}
-      className="min-h-11 flex-row items-center justify-center gap-2 bg-danger-soft px-4 active:opacity-70"
+      className="min-h-11 flex-row items-center justify-center gap-2 bg-danger-soft px-4 py-1 active:opacity-70"
     >
       <Icon name="refresh" size={18} color="danger-strong" />
-      <Text variant="preview" weight="medium" color="danger-strong">
+      <Text variant="preview" weight="medium" color="danger-strong" className="shrink">
         {t('chats.retryAll', { count: failedCount })}
       </Text>
     </Pressable>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { CallPanelTiles } from '@/components/calls/CallPanelTiles';
+import { DocumentTile } from '@/components/media/DocumentTile';
+import { PhotoTiles } from '@/components/photos/ComposerPhotoControls';
+import { AutoTranslateTile } from '@/components/translation/AutoTranslateTile';
+
 import type { AttachmentTileProps } from './PanelTile';
-import { CallPanelTiles } from '../calls/CallPanelTiles';
-import { DocumentTile } from '../media/DocumentTile';
-import { PhotoTiles } from '../photos/ComposerPhotoControls';
-import { AutoTranslateTile } from '../translation/AutoTranslateTile';
 
 export function AttachmentPanel(props: AttachmentTileProps): ReactNode {
   return (

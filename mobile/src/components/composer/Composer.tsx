@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MentionPicker } from '@/components/groups/MentionPicker';
+import { PhotoButton } from '@/components/photos/ComposerPhotoControls';
 import { BarBackground } from '@/components/ui/BarBackground';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,7 +21,6 @@ import { ComposerBanner } from './ComposerBanner';
 import { ComposerField } from './ComposerField';
 import { EmojiPanel } from './EmojiPanel';
 import { FormattingBar } from './FormattingBar';
-import { PhotoButton } from '../photos/ComposerPhotoControls';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 
+import { TextInput } from '@/components/ui/TextInput';
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import type { ComposerState } from '@/hooks/conversation/useComposer';
-import { useInputAlignment } from '@/i18n/LanguageContext';
-import { useTheme } from '@/theme/theme';
 
 interface ComposerFieldProps extends PropsWithChildren {
-  ref: Ref<TextInput>;
+  ref: Ref<NativeTextInput>;
   composer: ComposerState;
   onFocus: () => void;
 }
@@ -16,8 +15,6 @@ interface ComposerFieldProps extends PropsWithChildren {
 /** The rounded text field. `children` sit inside it, at the end. */
 export function ComposerField({ ref, composer, onFocus, children }: ComposerFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const alignment = useInputAlignment();
   // A selection that stays controlled during typing fights the keyboard's composing text on Android.
   const isSelectionControlled = useConversationView((view) => view.isSelectionControlled);
   return (
@@ -25,18 +22,14 @@ export function ComposerField({ ref, composer, onFocus, children }: ComposerFiel
       <View className="absolute inset-x-0 inset-y-0.5 rounded-[20px] bg-input-background" />
       <TextInput
         ref={ref}
-        aria-label={t('conversation.message')}
-        placeholder={t('conversation.message')}
-        placeholderTextColor={colors['text-secondary']}
-        keyboardAppearance={scheme}
-        style={alignment}
+        label={t('conversation.message')}
         multiline
         value={composer.text}
         selection={isSelectionControlled ? composer.selection : undefined}
         onChangeText={composer.changeText}
         onSelectionChange={({ nativeEvent }) => composer.changeSelection(nativeEvent.selection)}
         onFocus={onFocus}
-        className="relative my-0.5 max-h-32 min-h-10 min-w-0 flex-1 py-[9px] pe-0 ps-3.5 text-[16px] leading-[22px] text-text-primary"
+        className="relative my-0.5 max-h-32 min-h-10 min-w-0 flex-1 py-[9px] pe-0 ps-3.5 text-[16px] leading-[22px]"
       />
       {children}
     </View>

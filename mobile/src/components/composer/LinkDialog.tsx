@@ -1,7 +1,7 @@
 import { formatLink } from '@tern/protocol';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
@@ -35,6 +35,7 @@ export function LinkDialog({ selectedText, onAdd, onClose }: LinkDialogProps): R
     <Dialog
       title={t('messages.link.addTitle')}
       confirmButton={{ label: t('messages.link.add'), onPress: submitLink }}
+      hasUnsavedInput={label !== selectedText || address !== ''}
       onClose={onClose}
     >
       <TextField

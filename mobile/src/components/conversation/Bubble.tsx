@@ -14,21 +14,21 @@ const JOINED_CORNER_RADIUS = 6;
 const TOP_END_RADIUS = Platform.OS === 'android' ? 'borderEndStartRadius' : 'borderStartEndRadius';
 const BOTTOM_START_RADIUS = Platform.OS === 'android' ? 'borderStartEndRadius' : 'borderEndStartRadius';
 
-export function getCornerStyle({ status, isRunStart, isRunEnd }: MessageItem): ViewStyle {
+export function getCornerStyle({ isOutgoing, isRunStart, isRunEnd }: MessageItem): ViewStyle {
   const topRadius = isRunStart ? CORNER_RADIUS : JOINED_CORNER_RADIUS;
   const bottomRadius = isRunEnd ? CORNER_RADIUS : JOINED_CORNER_RADIUS;
   return {
-    borderStartStartRadius: status ? CORNER_RADIUS : topRadius,
-    [BOTTOM_START_RADIUS]: status ? CORNER_RADIUS : bottomRadius,
-    [TOP_END_RADIUS]: status ? topRadius : CORNER_RADIUS,
-    borderEndEndRadius: status ? bottomRadius : CORNER_RADIUS,
+    borderStartStartRadius: isOutgoing ? CORNER_RADIUS : topRadius,
+    [BOTTOM_START_RADIUS]: isOutgoing ? CORNER_RADIUS : bottomRadius,
+    [TOP_END_RADIUS]: isOutgoing ? topRadius : CORNER_RADIUS,
+    borderEndEndRadius: isOutgoing ? bottomRadius : CORNER_RADIUS,
   };
 }
 
 export function Bubble({ item, children }: PropsWithChildren<{ item: MessageItem }>): ReactNode {
   return (
     <View
-      className={`border px-3 py-2 ${item.status ? OUTGOING_CLASSES : INCOMING_CLASSES}`}
+      className={`border px-3 py-2 ${item.isOutgoing ? OUTGOING_CLASSES : INCOMING_CLASSES}`}
       style={getCornerStyle(item)}
     >
       <SenderName item={item} />

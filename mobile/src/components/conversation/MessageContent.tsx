@@ -43,7 +43,7 @@ export function MessageContent({ item }: { item: MessageItem }): ReactNode {
   // A photo has no bubble to hold its quote or label, so an otherwise empty one precedes it.
   if (item.message.kind === 'photo' && findMessageWithOrigin(item)) {
     return (
-      <View className={`gap-[3px] ${item.status ? 'items-end' : 'items-start'}`}>
+      <View className={`gap-[3px] ${item.isOutgoing ? 'items-end' : 'items-start'}`}>
         <View className="max-w-full">
           <Bubble item={{ ...item, isRunEnd: false }} />
         </View>

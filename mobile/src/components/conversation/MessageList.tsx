@@ -60,11 +60,11 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   // The list opens again for a history window, and if its unread messages arrive from a catch-up after the cached ones.
   const sourceKey = anchorSeq ?? (openingIndex === undefined ? 'latest' : 'unread');
   const { listKey, jumpIndex, handleLoad } = useJumpToMessage(listRef, { items, sourceKey, isJumpPending });
-  const { isScrolledUp, handleScroll, handleLayout, followEnd, scrollToLatest } = useScrollToLatest(
-    listRef,
-    conversation.id,
-    anchorSeq !== undefined,
-  );
+  const scroll = useScrollToLatest(listRef, {
+    conversationId: conversation.id,
+    listKey,
+    isHistoryWindow: anchorSeq !== undefined,
+  });
   const handleViewableItems = useMarkVisibleRead(conversation.id);
   useRefreshSelectedItem(items);
 
@@ -90,8 +90,9 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         onStartReachedThreshold={1}
         onEndReached={displayedHistory.loadNewerMessages}
         onEndReachedThreshold={1}
-        onLayout={handleLayout}
-        onScroll={handleScroll}
+        onLayout={scroll.handleLayout}
+        onContentSizeChange={scroll.handleContentSizeChange}
+        onScroll={scroll.handleScroll}
         // An open composer panel shifts the list's top out of view, so scrolling closes it.
         onScrollEndDrag={() => viewStore.setState({ panel: null })}
         viewabilityConfig={VIEWABILITY}
@@ -105,15 +106,15 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
             onRetry={loadOlderMessages}
           />
         }
-        ListFooterComponent={<TypingIndicator conversation={conversation} onAppear={followEnd} />}
+        ListFooterComponent={<TypingIndicator conversation={conversation} />}
       />
       {isJumpPending && (
         <View pointerEvents="none" className="absolute inset-x-0 top-2">
           <Pill>{t('messages.quote.loading')}</Pill>
         </View>
       )}
-      {(isScrolledUp || hasNewerMessages) && (
-        <JumpToLatestButton conversation={conversation} onPress={scrollToLatest} />
+      {(scroll.isScrolledUp || hasNewerMessages) && (
+        <JumpToLatestButton conversation={conversation} onPress={scroll.scrollToLatest} />
       )}
     </>
   );

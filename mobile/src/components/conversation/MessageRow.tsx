@@ -15,7 +15,7 @@ import { SwipeToReply } from './SwipeToReply';
 
 function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
   const { t } = useTranslation();
-  const { status, isRunEnd } = item;
+  const { isOutgoing, status, isRunEnd } = item;
   const bubbleRef = useRef<View>(null);
   const { gesture, swipeOffset, openMenu, startReply } = useMessageGestures(item, bubbleRef);
   const isHighlighted = useConversationView((view) => containsSeq(item, view.highlightedSeq));
@@ -33,7 +33,7 @@ function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
           />
         )}
         <SwipeToReply offset={swipeOffset}>
-          <View className={`flex-row items-end ${status ? 'justify-end' : ''}`}>
+          <View className={`flex-row items-end ${isOutgoing ? 'justify-end' : ''}`}>
             <SenderAvatar item={item} />
             <View ref={bubbleRef} collapsable={false} className="max-w-[78%]" style={{ opacity: isLifted ? 0 : 1 }}>
               {status === 'failed' ? <FailedMessageFrame item={item}>{content}</FailedMessageFrame> : content}
@@ -49,7 +49,7 @@ function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
               onAccessibilityAction={({ nativeEvent }) =>
                 nativeEvent.actionName === 'reply' ? startReply?.() : openMenu()
               }
-              className={`absolute inset-y-0 w-6 ${status ? 'start-0' : 'end-0'}`}
+              className={`absolute inset-y-0 w-6 ${isOutgoing ? 'start-0' : 'end-0'}`}
             />
           </View>
         </SwipeToReply>

@@ -15,7 +15,7 @@ interface OlderMessagesStatusProps {
 export function OlderMessagesStatus({ hasOlderMessages, hasFailed, onRetry }: OlderMessagesStatusProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="h-11 items-center justify-center">
+    <View className="min-h-11 items-center justify-center px-4">
       {hasOlderMessages && hasFailed && (
         <TextButton label={t('conversation.olderFailed')} variant="subtitle" onPress={onRetry} />
       )}

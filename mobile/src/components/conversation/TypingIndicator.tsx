@@ -10,11 +10,6 @@ import { useUserProfile } from '@/hooks/contacts/useUserProfile';
 
 const DOT_DELAYS_MS = [0, 160, 320];
 
-interface TypingIndicatorProps {
-  conversation: Conversation;
-  onAppear: () => void;
-}
-
 function TypingDot({ delayMs }: { delayMs: number }): ReactNode {
   const pulse = usePulse(480, delayMs);
   const style = useAnimatedStyle(() => ({
@@ -29,14 +24,14 @@ function TypingDot({ delayMs }: { delayMs: number }): ReactNode {
 }
 
 /** Hidden from screen readers, which get "typing…" from the header. */
-export function TypingIndicator({ conversation, onAppear }: TypingIndicatorProps): ReactNode {
+export function TypingIndicator({ conversation }: { conversation: Conversation }): ReactNode {
   const [userId] = useTypingUserIds(conversation.id);
   const user = useUserProfile(userId);
   if (userId === undefined) {
     return null;
   }
   return (
-    <View aria-hidden onLayout={onAppear} className="mx-3 mb-2.5 flex-row items-end">
+    <View aria-hidden className="mx-3 mb-2.5 flex-row items-end">
       {conversation.group && <View className="w-10">{user && <Avatar user={user} size={32} />}</View>}
       <View className="h-9 flex-row items-center gap-1 rounded-[18px] border border-bubble-incoming-border bg-bubble-incoming px-3.5">
         {DOT_DELAYS_MS.map((delayMs) => (

@@ -2,6 +2,7 @@ import type { UserProfile } from '@tern/protocol';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AvatarButton } from '@/components/ui/AvatarButton';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +17,7 @@ interface SelectionTrayProps {
 export function SelectionTray({ users, onRemove }: SelectionTrayProps): ReactNode {
   const { t } = useTranslation();
   const getUserName = useGetUserName();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<UserProfile>>(null);
   return (
     <FlatList
@@ -39,7 +41,7 @@ export function SelectionTray({ users, onRemove }: SelectionTrayProps): ReactNod
           </View>
         </View>
       )}
-      onContentSizeChange={() => listRef.current?.scrollToEnd()}
+      onContentSizeChange={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="flex-1"

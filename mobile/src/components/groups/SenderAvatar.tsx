@@ -17,8 +17,10 @@ export function SenderAvatar({ item }: { item: MessageItem }): ReactNode {
   if (!senderId) {
     return null;
   }
+  // The margin is the height that the reactions add below the bubble.
+  const hasReactions = Boolean(item.message.reactions?.length);
   return (
-    <View className="w-10 items-start">
+    <View className={`w-10 items-start ${hasReactions ? 'mb-[19px]' : ''}`}>
       {sender && item.isRunEnd && (
         <AvatarButton
           user={sender}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PanelTile, type AttachmentTileProps } from '@/components/composer/PanelTile';
 import { useSendDocuments } from '@/hooks/files/useSendDocuments';
-
-import { PanelTile, type AttachmentTileProps } from '../composer/PanelTile';
 
 export function DocumentTile({ conversation, closePanel }: AttachmentTileProps): ReactNode {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { describeProgress } from '@/i18n/describeFile';
 import type { Transfer } from '@/stores/fileStore';
 
 import { FileTypeTile } from './FileTypeTile';
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
 
 interface DownloadProgressProps {
   attachment: Attachment;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import { getBaseName } from '@/utils/fileNames';
-
-import { Text } from '../ui/Text';
 
 /** One line, shortened before the extension so that the type stays visible. */
 export function FileName({ fileName }: { fileName: string }): ReactNode {

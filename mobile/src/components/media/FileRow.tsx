@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useFileControl } from '@/hooks/files/useFileControl';
 import { describeFile, describeProgress } from '@/i18n/describeFile';
 
 import { FileName } from './FileName';
 import { FileTypeTile } from './FileTypeTile';
 import { TransferRing } from './TransferRing';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 interface FileRowProps {
   attachment: Attachment;

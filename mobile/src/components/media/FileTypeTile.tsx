@@ -1,11 +1,10 @@
 import type { Attachment } from '@tern/protocol';
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import type { ColorName } from '@/theme/theme';
 import { getFileExtension } from '@/utils/fileNames';
-
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
 
 interface FileType {
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionDialog } from '../ui/PermissionDialog';
+import { PermissionDialog } from '@/components/ui/PermissionDialog';
 
 export function GalleryDeniedDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

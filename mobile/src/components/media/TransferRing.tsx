@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/Icon';
 import type { Transfer } from '@/stores/fileStore';
 import { useTheme } from '@/theme/theme';
-
-import { Icon } from '../ui/Icon';
 
 const SIZE = 44;
 const CENTER = SIZE / 2;

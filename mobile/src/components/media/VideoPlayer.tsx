@@ -4,9 +4,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useVoiceState } from '@/hooks/voice/useVoiceState';
-
-import { EmptyState } from '../ui/EmptyState';
 
 const styles = StyleSheet.create({ video: { flex: 1, width: '100%', minHeight: 0 } });
 

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useFileControl } from '@/hooks/files/useFileControl';
 import { describeProgress, describeVideo } from '@/i18n/describeFile';
 
 import { TransferRing } from './TransferRing';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 const MIN_ASPECT_RATIO = 0.8;
 const MAX_ASPECT_RATIO = 2;

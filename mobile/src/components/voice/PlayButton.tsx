@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { TransferRing } from '@/components/media/TransferRing';
+import { Icon } from '@/components/ui/Icon';
 import type { VoicePlayback } from '@/hooks/voice/useVoicePlayback';
-
-import { TransferRing } from '../media/TransferRing';
-import { Icon } from '../ui/Icon';
 
 export function PlayButton({ playback }: { playback: VoicePlayback }): ReactNode {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { PermissionDialog } from '@/components/ui/PermissionDialog';
 import { useHoldToRecord } from '@/hooks/voice/useHoldToRecord';
 import { useVoiceState } from '@/hooks/voice/useVoiceState';
 
 import { RecordingBar } from './RecordingBar';
 import { RecordingHandle } from './RecordingHandle';
 import { VoiceDraftBar } from './VoiceDraftBar';
-import { Icon } from '../ui/Icon';
-import { PermissionDialog } from '../ui/PermissionDialog';
 
 /** The last child of the composer's bar, which it covers while there is a recording or a draft. */
 export function RecordButton({ conversationId }: { conversationId: string }): ReactNode {

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { usePulse } from '@/hooks/app/usePulse';
 import { useVoiceState } from '@/hooks/voice/useVoiceState';
 import { formatMediaTime } from '@/i18n/describeFile';
 
 import { Waveform } from './Waveform';
-import { Text } from '../ui/Text';
 
 const BAR_COUNT = 40;
 const SILENT_LEVELS = new Array<number>(BAR_COUNT).fill(0);

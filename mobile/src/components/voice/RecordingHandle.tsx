@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
 /** The enlarged microphone under the finger, and the cancel target above it. */
 export function RecordingHandle({ isCancelling }: { isCancelling: boolean }): ReactNode {

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useVoiceDraft } from '@/hooks/voice/useVoiceDraft';
 import { useVoicePlayback } from '@/hooks/voice/useVoicePlayback';
 import { formatMediaTime } from '@/i18n/describeFile';
 
 import { SeekableWaveform } from './SeekableWaveform';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 
 /** Covers the composer's bar with a recording that stopped before the user released it. */
 export function VoiceDraftBar({ conversationId, draft }: { conversationId: string; draft: Attachment }): ReactNode {

@@ -11,7 +11,7 @@ function buildItems(messages: Message[], source: Partial<Parameters<typeof build
   return buildTimelineItems({
     timeline: { messages, hasOlderMessages: true },
     outboxEntries: [],
-    unreadRange: { readSeq: 0, count: 0 },
+    unreadRange: { readSeq: 0, lastSeq: 0, count: 0 },
     userId: 'user',
     peerReadSeq: 0,
     ...source,
@@ -40,9 +40,17 @@ it('puts a date pill between days', () => {
 it('puts the divider above the first unread message', () => {
   const messages = [1, 2, 3].map((seq) => buildMessage({ seq, createdAt: NOON }));
 
-  const items = buildItems(messages, { unreadRange: { readSeq: 1, count: 2 } });
+  const items = buildItems(messages, { unreadRange: { readSeq: 1, lastSeq: 3, count: 2 } });
 
   expect(items.map((item) => item.type)).toEqual(['message', 'unread', 'message', 'message']);
+});
+
+it('puts no divider above a later message once the unread ones are cleared', () => {
+  const timeline = { messages: [buildMessage({ seq: 4 })], hasOlderMessages: false };
+
+  const items = buildItems([], { timeline, unreadRange: { readSeq: 1, lastSeq: 3, count: 2 } });
+
+  expect(items.map((item) => item.type)).toEqual(['date', 'message']);
 });
 
 it('marks own messages as read up to the position of the peer', () => {

@@ -11,7 +11,8 @@ export interface MessageItem {
   type: 'message';
   key: string;
   message: DisplayedMessage;
-  /** Set only for one's own messages. */
+  isOutgoing: boolean;
+  /** Set only for an outgoing message. */
   status: MessageStatus | undefined;
   isRunStart: boolean;
   isRunEnd: boolean;
@@ -45,7 +46,12 @@ export type TimelineItem =
 /** The unread messages at the moment the conversation was opened. */
 export interface UnreadRange {
   readSeq: number;
+  lastSeq: number;
   count: number;
+}
+
+export function isInUnreadRange({ readSeq, lastSeq, count }: UnreadRange, seq = 0): boolean {
+  return count > 0 && seq > readSeq && seq <= lastSeq;
 }
 
 interface TimelineSource {
@@ -69,11 +75,11 @@ export function buildTimelineItems({
   let dayEndTime = -Infinity;
 
   function addSeparators(message: DisplayedMessage, previousMessage: DisplayedMessage | undefined): void {
-    const { id, seq = 0, createdAt } = message;
+    const { id, seq, createdAt } = message;
     if (createdAt > dayEndTime) {
       items.push({ type: 'date', key: `date:${id}`, timestamp: createdAt });
     }
-    if (unreadRange.count > 0 && seq > unreadRange.readSeq && (previousMessage?.seq ?? 0) <= unreadRange.readSeq) {
+    if (isInUnreadRange(unreadRange, seq) && !isInUnreadRange(unreadRange, previousMessage?.seq)) {
       items.push({ type: 'unread', key: 'unread', count: unreadRange.count });
     }
   }
@@ -83,7 +89,15 @@ export function buildTimelineItems({
     if (previousItem || !timeline.hasOlderMessages) {
       addSeparators(message, previousItem?.message);
     }
-    const item: MessageItem = { type: 'message', key: message.id, message, status, isRunStart: true, isRunEnd: true };
+    const item: MessageItem = {
+      type: 'message',
+      key: message.id,
+      message,
+      isOutgoing: message.senderId === userId,
+      status,
+      isRunStart: true,
+      isRunEnd: true,
+    };
     if (previousItem && items.at(-1) === previousItem && continuesRun(previousItem.message, message)) {
       previousItem.isRunEnd = false;
       item.isRunStart = false;

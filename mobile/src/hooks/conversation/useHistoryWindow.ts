@@ -5,11 +5,9 @@ import { useMemo } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useRefetchOnChange } from '@/hooks/chats/useRefetchOnChange';
 import { getOldestCachedSeq, readMessagePage } from '@/services/chat/readMessages';
-import { selectCacheVersion } from '@/stores/chatSelectors';
+import { selectConversationRevisionCount } from '@/stores/chatSelectors';
 
 const QUERY_NAME = 'historyWindow';
-// Every change to the conversation reads each page again, so their number is capped.
-const MAX_PAGE_COUNT = 8;
 
 export interface HistoryWindow {
   /** Undefined until the first page has loaded. */
@@ -50,12 +48,12 @@ export function useHistoryWindow(
     getPreviousPageParam: (page, _pages, cursor) => getOlderCursor(page, cursor),
     getNextPageParam: (page, _pages, cursor) => getNewerCursor(page, cursor, timelineStartSeq),
     enabled: anchorSeq !== undefined,
-    maxPages: MAX_PAGE_COUNT,
+    // No `maxPages`: FlashList keeps its position across a new page only if the number of items changes.
     gcTime: 0,
   });
   const { data, hasNextPage, hasPreviousPage } = query;
 
-  useRefetchOnChange([QUERY_NAME, conversationId], (state) => selectCacheVersion(state, conversationId));
+  useRefetchOnChange([QUERY_NAME, conversationId], (state) => selectConversationRevisionCount(state, conversationId));
 
   const history = useMemo(() => {
     const messages = data?.pages.flatMap((page) => page.messages).filter(({ seq }) => seq < timelineStartSeq);
@@ -68,14 +66,21 @@ export function useHistoryWindow(
     );
   }, [data, hasNextPage, hasPreviousPage, timeline.messages, timelineStartSeq]);
 
-  // Paging must not cancel a refetch, whose pages may carry a recall.
+  async function loadPage(fetchPage: typeof query.fetchNextPage): Promise<void> {
+    // A page that is requested during a refetch is ignored, and the refetch must finish because it may carry a recall.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await fetchPage({ cancelRefetch: false });
+  }
+
   return {
     history,
     error: query.error,
-    loadOlderMessages: () => void query.fetchPreviousPage({ cancelRefetch: false }),
+    loadOlderMessages: () => void loadPage(query.fetchPreviousPage),
     loadNewerMessages: () => {
       if (hasNextPage) {
-        void query.fetchNextPage({ cancelRefetch: false });
+        void loadPage(query.fetchNextPage);
       }
     },
   };

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAdapters } from '@/context/AppContext';
 import { useShowToast } from '@/hooks/app/useToast';
@@ -36,6 +37,7 @@ export function useJumpToMessage(
 ): JumpState {
   const { t } = useTranslation();
   const { clock } = useAdapters();
+  const isMotionReduced = useReducedMotion();
   const showToast = useShowToast();
   const viewStore = useConversationViewStore();
   const jump = useConversationView((view) => view.jump);
@@ -43,14 +45,14 @@ export function useJumpToMessage(
   const [loadedList, setLoadedList] = useState<{ key: string; openingJump: typeof jump }>();
   const listKey = `${sourceKey}:${reopenCount}`;
   const isListReady = loadedList?.key === listKey && !isJumpPending;
-  const index = jump ? items.findIndex((item) => containsSeq(item, jump.seq)) : -1;
+  const index = useMemo(() => (jump ? items.findIndex((item) => containsSeq(item, jump.seq)) : -1), [items, jump]);
 
   const revealTarget = useEffectEvent(() => {
     const { startIndex = 0, endIndex = 0 } = listRef.current?.computeVisibleIndices() ?? {};
     if (index === -1) {
       showToast(t('messages.unavailable'));
     } else if (loadedList?.openingJump === jump || (index > startIndex && index <= endIndex)) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     } else {
       setReopenCount(reopenCount + 1);
     }

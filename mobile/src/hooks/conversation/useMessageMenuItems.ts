@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuItem } from '@/components/ui/Menu';
 import { useSession } from '@/context/SessionContext';
+import { useFileMenuItems } from '@/hooks/files/useFileMenuItems';
 import { useReadersMenuItem } from '@/hooks/groups/useReadersMenuItem';
 import { useTranslationMenuItems } from '@/hooks/translation/useTranslationMenuItems';
 
@@ -11,7 +12,6 @@ import type { MessageItem } from './buildTimelineItems';
 import { useConversationViewStore, type MessageLayerName } from './conversationView';
 import { isStoredMessage, useMessageActions } from './useMessageActions';
 import { useCanRespond, useStartReply } from './useReply';
-import { useFileMenuItems } from '../files/useFileMenuItems';
 
 /** The entries of the long-press menu that apply to `item`. */
 export function useMessageMenuItems(item: MessageItem): MenuItem[] {

@@ -6,31 +6,41 @@ import { useSession } from '@/context/SessionContext';
 import { selectOutboxEntries } from '@/stores/chatSelectors';
 
 import type { TimelineItem } from './buildTimelineItems';
-import { useConversationViewStore } from './conversationView';
+import { useConversationView, useConversationViewStore } from './conversationView';
+import { getDistanceToEnd, useKeepEndVisible } from './useKeepEndVisible';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 export const FOLLOW_THRESHOLD = 0.25;
+
+interface ScrollSource {
+  conversationId: string;
+  listKey: string;
+  isHistoryWindow: boolean;
+}
 
 interface ScrollToLatest {
   isScrolledUp: boolean;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   /** Keeps the last message in view when the composer grows. */
   handleLayout: (event: LayoutChangeEvent) => void;
-  /** Scrolls to the end only if the list is near it. */
-  followEnd: () => void;
+  handleContentSizeChange: (width: number, height: number) => void;
   scrollToLatest: () => void;
 }
 
 /** Tracks the distance from the end of the list, and returns there whenever the user sends a message. */
 export function useScrollToLatest(
   listRef: RefObject<FlashListRef<TimelineItem> | null>,
-  conversationId: string,
-  isHistoryWindow: boolean,
+  { conversationId, listKey, isHistoryWindow }: ScrollSource,
 ): ScrollToLatest {
   const { chatStore } = useSession();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const listHeightRef = useRef(0);
   const viewStore = useConversationViewStore();
+  const isJumping = useConversationView((view) => view.highlightedSeq !== undefined);
+  const { trackPosition, handleContentSizeChange } = useKeepEndVisible(listRef, {
+    listKey,
+    isEnabled: !isHistoryWindow && !isJumping,
+  });
   const scrollToLatest = useCallback(() => {
     // Ending the jump replaces a history window with the timeline, which opens at its end.
     viewStore.setState({ jump: null });
@@ -51,26 +61,19 @@ export function useScrollToLatest(
     [chatStore, conversationId, isHistoryWindow, isScrolledUp, scrollToLatest],
   );
 
-  function followEnd(): void {
-    if (!isScrolledUp && !isHistoryWindow) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-  }
-
   return {
     isScrolledUp,
-    handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      setIsScrolledUp(
-        contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height * FOLLOW_THRESHOLD,
-      );
+    handleScroll({ nativeEvent: position }) {
+      trackPosition(position);
+      setIsScrolledUp(getDistanceToEnd(position) > position.layoutMeasurement.height * FOLLOW_THRESHOLD);
     },
     handleLayout({ nativeEvent: { layout } }) {
-      if (layout.height < listHeightRef.current) {
-        followEnd();
+      if (layout.height < listHeightRef.current && !isScrolledUp && !isHistoryWindow) {
+        listRef.current?.scrollToEnd({ animated: false });
       }
       listHeightRef.current = layout.height;
     },
-    followEnd,
+    handleContentSizeChange,
     scrollToLatest,
   };
 }

@@ -4,12 +4,18 @@ import { useStore } from 'zustand';
 
 import { useSession } from '@/context/SessionContext';
 import { useChatState } from '@/hooks/chats/useChatState';
+import { groupAlbumItems } from '@/hooks/photos/groupAlbumItems';
 import { selectOutboxEntries, selectReadSeq, selectUnreadCount } from '@/stores/chatSelectors';
 import { applyPendingChanges } from '@/stores/pendingChanges';
 
-import { buildTimelineItems, type TimelineItem, type UnreadRange } from './buildTimelineItems';
+import {
+  buildTimelineItems,
+  isInUnreadRange,
+  listItemMessages,
+  type TimelineItem,
+  type UnreadRange,
+} from './buildTimelineItems';
 import type { DisplayedHistory } from './useDisplayedHistory';
-import { groupAlbumItems } from '../photos/groupAlbumItems';
 
 interface TimelineItems {
   items: TimelineItem[];
@@ -28,6 +34,7 @@ export function useTimelineItems(
   const pendingChanges = useStore(messageActions.store);
   const [unreadRange, setUnreadRange] = useState<UnreadRange>(() => ({
     readSeq: selectReadSeq(chatStore.getState(), conversation),
+    lastSeq: conversation.lastSeq,
     count: selectUnreadCount(chatStore.getState(), conversation),
   }));
 
@@ -41,7 +48,10 @@ export function useTimelineItems(
     const items = groupAlbumItems(buildTimelineItems({ timeline, outboxEntries, unreadRange, userId, peerReadSeq }));
     const firstUnreadIndex =
       unreadRange.count > 0
-        ? items.findIndex((item) => item.type === 'message' && (item.message.seq ?? 0) > unreadRange.readSeq)
+        ? items.findIndex(
+            (item) =>
+              item.type === 'message' && listItemMessages(item).some(({ seq }) => isInUnreadRange(unreadRange, seq)),
+          )
         : -1;
     return { items, openingIndex: firstUnreadIndex === -1 ? undefined : Math.max(0, firstUnreadIndex - 1) };
   }, [history, outboxEntries, peerReadSeq, pendingChanges, unreadRange, userId]);

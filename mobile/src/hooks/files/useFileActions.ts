@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalFile } from '@/adapters/Files';
 import { useSession } from '@/context/SessionContext';
+import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useShowToast } from '@/hooks/app/useToast';
 
 import { useShowTransferError } from './useShowTransferError';
-import { useAppNavigation } from '../app/useAppNavigation';
-import { useShowToast } from '../app/useToast';
 
 /** Downloads the attachment first if it is not on the phone, and shows a failure in a toast. */
 type FileAction = (attachment: Attachment) => void;

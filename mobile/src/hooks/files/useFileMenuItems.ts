@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MenuItem } from '@/components/ui/Menu';
+import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 
 import { useFileActions } from './useFileActions';
-import type { MessageItem } from '../conversation/buildTimelineItems';
 
 export function useFileMenuItems({ message }: MessageItem): MenuItem[] {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { getAttachmentPath, type AttachmentVariant } from '@tern/protocol';
 import { useEffect } from 'react';
 
 import { useSession } from '@/context/SessionContext';
+import { useConnectionStatus } from '@/hooks/app/useConnectionStatus';
 
 import { useLocalUri } from './useLocalFile';
-import { useConnectionStatus } from '../app/useConnectionStatus';
 
 /** Downloads the photo's `variant` once, and returns the URI of the most suitable copy on the phone. */
 export function useImageUri(attachmentId: string, variant: AttachmentVariant): string | undefined {

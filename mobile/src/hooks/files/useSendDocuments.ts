@@ -1,7 +1,6 @@
 import { useSession } from '@/context/SessionContext';
-
-import { useShowError } from '../app/useToast';
-import { useTakeReply } from '../conversation/useReply';
+import { useShowError } from '@/hooks/app/useToast';
+import { useTakeReply } from '@/hooks/conversation/useReply';
 
 /** Returns a function that opens the document picker and sends each chosen file. A refused file stops no other. */
 export function useSendDocuments(conversationId: string, onPick: () => void): () => void {

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 
+import { useShowError } from '@/hooks/app/useToast';
 import { TransferCancelledError } from '@/services/transfers/TransferCancelledError';
-
-import { useShowError } from '../app/useToast';
 
 /** Like `useShowError`, but a cancellation is not an error. */
 export function useShowTransferError(): (error: Error) => void {

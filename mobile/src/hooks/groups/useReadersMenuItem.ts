@@ -8,12 +8,12 @@ import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { selectConversation } from '@/stores/chatSelectors';
 
 /** "Read by", for one's own stored message in a group that one is still in. */
-export function useReadersMenuItem({ message, status }: MessageItem): MenuItem | false {
+export function useReadersMenuItem({ message, isOutgoing }: MessageItem): MenuItem | false {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { conversationId, seq } = message;
   const isMember = useChatState((state) => selectConversation(state, conversationId)?.group?.status === 'active');
-  if (!isMember || !status || seq === undefined || !hasUserContent(message)) {
+  if (!isMember || !isOutgoing || seq === undefined || !hasUserContent(message)) {
     return false;
   }
   return {

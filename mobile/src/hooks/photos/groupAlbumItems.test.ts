@@ -14,7 +14,15 @@ function buildPhotoItem(fields: Partial<Message> = {}): MessageItem {
     details: { albumId: 'album' },
     ...fields,
   });
-  return { type: 'message', key: message.id, message, status: 'sent', isRunStart: true, isRunEnd: true };
+  return {
+    type: 'message',
+    key: message.id,
+    message,
+    isOutgoing: true,
+    status: 'sent',
+    isRunStart: true,
+    isRunEnd: true,
+  };
 }
 
 it('merges the photos of an album under the key of the first', () => {

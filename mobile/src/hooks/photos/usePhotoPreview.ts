@@ -22,6 +22,8 @@ interface PhotoPreview {
   /** Adds further photos. */
   picker: PhotoPickerControl;
   removeCurrentFile: () => void;
+  /** The files must not change meanwhile. */
+  isSending: boolean;
   canSend: boolean;
   sendFiles: () => void;
 }
@@ -85,6 +87,7 @@ export function usePhotoPreview(conversationId: string, initialFiles: LocalFile[
       send.reset();
       setFiles(files.filter((_file, fileIndex) => fileIndex !== index));
     },
+    isSending: send.isPending,
     canSend: !isCaptionTooLong && !send.isPending && !picker.isPicking,
     sendFiles: () => send.mutate(),
   };

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
+import { useTakeReply } from '@/hooks/conversation/useReply';
 import { VoiceError } from '@/services/voice/VoiceError';
 
 import { useShowVoiceError } from './useShowVoiceError';
 import { useVoiceState } from './useVoiceState';
-import { useTakeReply } from '../conversation/useReply';
 
 const CANCEL_DISTANCE = 64;
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useShowToast } from '@/hooks/app/useToast';
+import { useShowTransferError } from '@/hooks/files/useShowTransferError';
 import { VoiceError } from '@/services/voice/VoiceError';
-
-import { useShowToast } from '../app/useToast';
-import { useShowTransferError } from '../files/useShowTransferError';
 
 export function useShowVoiceError(): (error: Error) => void {
   const { t } = useTranslation();

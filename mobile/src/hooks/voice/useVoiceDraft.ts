@@ -1,7 +1,6 @@
 import { useSession } from '@/context/SessionContext';
-
-import { useShowError } from '../app/useToast';
-import { useTakeReply } from '../conversation/useReply';
+import { useShowError } from '@/hooks/app/useToast';
+import { useTakeReply } from '@/hooks/conversation/useReply';
 
 export function useVoiceDraft(conversationId: string): { sendDraft: () => void; deleteDraft: () => void } {
   const { voice } = useSession();

@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit';
 
 import { useSession } from '@/context/SessionContext';
+import { useTransfer } from '@/hooks/files/useTransfer';
 import type { Transfer } from '@/stores/fileStore';
 import type { VoiceTrack } from '@/stores/voiceStore';
 
 import { useShowVoiceError } from './useShowVoiceError';
 import { useVoiceState } from './useVoiceState';
-import { useTransfer } from '../files/useTransfer';
 
 export interface VoicePlayback {
   isPlaying: boolean;

@@ -27,21 +27,22 @@ export function ChatsScreen(): ReactNode {
     <Screen
       hasBottomInset={false}
       header={
-        <Header
-          hasBackButton={false}
-          actions={
-            <>
-              <ScanQrButton />
-              <HeaderMenu icon="add" label={t('chats.new')} items={menuItems} />
-            </>
-          }
-        >
-          <SearchPill />
-        </Header>
+        <>
+          <Header
+            hasBackButton={false}
+            actions={
+              <>
+                <ScanQrButton />
+                <HeaderMenu icon="add" label={t('chats.new')} items={menuItems} />
+              </>
+            }
+          >
+            <SearchPill />
+          </Header>
+          <UnsentBanner />
+        </>
       }
     >
-      <UnsentBanner />
-
       <ChatList />
     </Screen>
   );

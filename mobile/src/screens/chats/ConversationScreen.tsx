@@ -10,6 +10,7 @@ import { MessageLayers } from '@/components/conversation/actions/MessageLayers';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
 import { MessageList } from '@/components/conversation/MessageList';
 import { TimelineFallback } from '@/components/conversation/TimelineFallback';
+import { TimelineSkeleton } from '@/components/conversation/TimelineSkeleton';
 import { GroupChatGate } from '@/components/groups/GroupChatGate';
 import { ConversationSearchHeader } from '@/components/search/ConversationSearchHeader';
 import { Header } from '@/components/ui/Header';
@@ -53,7 +54,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
               <GroupCallBanner conversation={conversation} />
               <View className="flex-1 overflow-hidden" onTouchEnd={() => viewStore.setState({ panel: null })}>
                 <PanelAvoidingView style={{ flex: 1 }}>
-                  {timeline && <MessageList conversation={conversation} timeline={timeline} />}
+                  {timeline ? <MessageList conversation={conversation} timeline={timeline} /> : <TimelineSkeleton />}
                 </PanelAvoidingView>
               </View>
               <DirectChatGate conversation={conversation}>

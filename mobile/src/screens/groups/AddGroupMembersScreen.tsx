@@ -6,6 +6,7 @@ import { InviteePicker } from '@/components/groups/InviteePicker';
 import { Header } from '@/components/ui/Header';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useShowError } from '@/hooks/app/useToast';
 import { useGroupMembers } from '@/hooks/groups/useGroupMembers';
 import { useAddGroupMembers } from '@/hooks/groups/useGroupMutations';
@@ -43,6 +44,7 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
       ) : (
         <QueryFallback query={membersQuery} />
       )}
+      <UnsavedChangesGuard hasChanges={selectedUsers.length > 0 && !addition.isPending && !addition.isSuccess} />
     </Screen>
   );
 }

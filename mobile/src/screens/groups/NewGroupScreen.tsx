@@ -13,6 +13,7 @@ import { InviteePicker } from '@/components/groups/InviteePicker';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useShowError } from '@/hooks/app/useToast';
 import { useCreateGroup } from '@/hooks/groups/useGroupMutations';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,6 +25,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
   const [name, setName] = useState('');
   const isNameValid = groupNameSchema.safeParse(name).success;
   const creation = useCreateGroup();
+  const hasChanges = name.trim() !== '' || selectedUsers.length > 0;
   const hasEnoughUsers = selectedUsers.length >= GROUP_MIN_INVITEE_COUNT;
   const subtitle = hasEnoughUsers
     ? t('groups.selectedCount', { count: selectedUsers.length })
@@ -61,6 +63,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
           />
         </View>
       </InviteePicker>
+      <UnsavedChangesGuard hasChanges={hasChanges && !creation.isPending && !creation.isSuccess} />
     </Screen>
   );
 }

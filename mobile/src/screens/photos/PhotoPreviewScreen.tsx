@@ -66,13 +66,14 @@ export function PhotoPreviewScreen({ navigation, route: { params } }: ScreenProp
             icon="add-photo-alternate"
             color="white"
             label={t('photos.addPhotos')}
-            isDisabled={picker.isPicking || files.length >= ALBUM_MAX_PHOTO_COUNT}
+            isDisabled={preview.isSending || picker.isPicking || files.length >= ALBUM_MAX_PHOTO_COUNT}
             onPress={() => picker.pickPhotos('library')}
           />
           <IconButton
             icon="delete-outline"
             color="white"
             label={t('photos.removePhoto')}
+            isDisabled={preview.isSending}
             onPress={preview.removeCurrentFile}
           />
         </PhotoHeader>

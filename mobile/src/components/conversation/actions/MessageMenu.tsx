@@ -10,6 +10,7 @@ import type { MessageItem } from '@/hooks/conversation/buildTimelineItems';
 import { useConversationView, useConversationViewStore } from '@/hooks/conversation/conversationView';
 import { useMessageActions } from '@/hooks/conversation/useMessageActions';
 import { useCanRespond } from '@/hooks/conversation/useReply';
+import { useGroupSenderId } from '@/hooks/groups/useGroupSenderId';
 
 import { MessageContent } from '../MessageContent';
 import { ReactionBar } from './ReactionBar';
@@ -36,6 +37,8 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
   const bubbleTop = useConversationView((view) => view.selectedItemTop);
   const { ownEmoji, toggleReaction } = useMessageActions(item);
   const canReact = useCanRespond(item.message);
+  // In the list, the sender's avatar takes this space.
+  const indentClass = useGroupSenderId(item) ? 'ms-10' : '';
   useBackButton(onClose);
 
   const heightAboveBubble = insets.top + GAP + (canReact ? REACTION_BAR_HEIGHT + GAP : 0);
@@ -71,7 +74,7 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
           <Pressable
             accessible={false}
             onPress={onClose}
-            className={`gap-2.5 px-3 py-2.5 ${item.status ? 'items-end' : 'items-start'}`}
+            className={`gap-2.5 px-3 py-2.5 ${item.isOutgoing ? 'items-end' : 'items-start'}`}
           >
             {canReact && (
               <ReactionBar
@@ -85,12 +88,14 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
             )}
             <View
               pointerEvents="none"
-              className="max-w-[78%] overflow-hidden rounded-md"
+              className={`max-w-[78%] overflow-hidden rounded-md ${indentClass}`}
               style={{ maxHeight: Math.max(MIN_BUBBLE_HEIGHT, maxBubbleHeight) }}
             >
               <MessageContent item={item} />
             </View>
-            <Menu items={menuItems} onClose={onClose} />
+            <View className={indentClass}>
+              <Menu items={menuItems} onClose={onClose} />
+            </View>
           </Pressable>
         </ScrollView>
       </View>

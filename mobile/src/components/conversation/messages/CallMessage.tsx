@@ -20,7 +20,7 @@ export function CallMessage({ item }: { item: MessageItem }): ReactNode {
     return null;
   }
 
-  const { icon, title, detail, isMissed } = describeCallRecord(t, record, Boolean(item.status));
+  const { icon, title, detail, isMissed } = describeCallRecord(t, record, item.isOutgoing);
   return (
     <Bubble item={item}>
       <Pressable

@@ -25,7 +25,7 @@ function UploadProgress({ photo }: { photo: Attachment }): ReactNode {
 export function PhotoMessage({ item }: { item: MessageItem }): ReactNode {
   const navigation = useAppNavigation();
   const maxWidth = Math.min(Math.round(useWindowDimensions().width * WINDOW_WIDTH_FRACTION), MAX_GRID_WIDTH);
-  const { message, status, isRunEnd } = item;
+  const { message, isOutgoing, status, isRunEnd } = item;
   const messages = listItemMessages(item);
   const hasCaption = message.body !== undefined;
 
@@ -34,7 +34,7 @@ export function PhotoMessage({ item }: { item: MessageItem }): ReactNode {
   }
 
   return (
-    <View className={`gap-[3px] ${status ? 'items-end' : 'items-start'}`}>
+    <View className={`gap-[3px] ${isOutgoing ? 'items-end' : 'items-start'}`}>
       <SenderName item={item} />
       <View>
         <PhotoGrid

@@ -27,7 +27,7 @@ export function VoiceMessage({ item, attachment }: { item: MessageItem; attachme
             <Text variant="caption" color="text-secondary" style={{ fontVariant: ['tabular-nums'] }}>
               {formatMediaTime(playback.positionMs ?? playback.durationMs)}
             </Text>
-            {!item.status && !playback.isPlayed && (
+            {!item.isOutgoing && !playback.isPlayed && (
               <View
                 accessible
                 role="img"
