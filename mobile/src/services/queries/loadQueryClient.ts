@@ -40,7 +40,11 @@ export async function loadQueryClient({
     if (event.type === 'removed') {
       scope.runInBackground(database.write((sqlite) => queriesTable.deleteValues(sqlite, [queryHash])));
     } else if (event.type === 'updated' && event.action.type === 'success' && gcTime === Infinity) {
-      const state = dehydrate(queryClient, { shouldDehydrateQuery: (query) => query.queryHash === queryHash });
+      const state = dehydrate(queryClient, {
+        shouldDehydrateQuery: (query) => query.queryHash === queryHash,
+        // A restored mutation never runs, so it would block every later mutation of its scope.
+        shouldDehydrateMutation: () => false,
+      });
       scope.runInBackground(database.write((sqlite) => queriesTable.saveValues(sqlite, { [queryHash]: state })));
     }
   });
