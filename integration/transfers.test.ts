@@ -5,7 +5,9 @@ import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { getAttachmentPath } from '@tern/protocol';
 import { noop } from 'es-toolkit';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { getFileUsage } from '@/stores/fileStore';
 
 import { startDevice, type SimulatedDevice } from './support/SimulatedDevice';
 
@@ -106,6 +108,38 @@ it('deletes the partial file of a cancelled download', async () => {
   expect(device.adapters.files.listNames()).toEqual([]);
 });
 
+describe('a download that failed on a full phone', () => {
+  beforeEach(async () => {
+    vi.spyOn(globalThis, 'fetch');
+    const { appendBytes } = device.adapters.files;
+    vi.spyOn(device.adapters.files, 'appendBytes').mockImplementation(async (name, bytes) => {
+      await appendBytes(name, bytes.slice(0, 3));
+      throw new Error('ENOSPC');
+    });
+    await device.session.transfers.downloadAttachment(await receiveFile()).catch(noop);
+  });
+
+  afterEach(() => vi.restoreAllMocks());
+
+  it('aborts its request', () => {
+    const [, options] = vi.mocked(fetch).mock.lastCall ?? [];
+
+    expect(options?.signal?.aborted).toBe(true);
+  });
+
+  it('counts its bytes as clearable', () => {
+    const files = Object.values(device.session.transfers.store.getState().files);
+
+    expect(getFileUsage(files).clearableBytes).toBe(3);
+  });
+
+  it('is deleted when the cache is cleared', async () => {
+    await device.session.transfers.clearCache();
+
+    expect(device.adapters.files.listNames()).toEqual([]);
+  });
+});
+
 describe('a downloaded file', () => {
   async function downloadFile(options?: { isKept: boolean }) {
     const attachment = await receiveFile();
@@ -153,6 +187,21 @@ describe('a downloaded file', () => {
     await device.waitUntilSynced();
 
     expect(device.adapters.files.listNames()).toHaveLength(1);
+  });
+
+  it('is deleted after a recall when its unsent forward is cancelled', async () => {
+    const { outbox } = device.session;
+    const attachment = await downloadFile();
+    device.setOnline(false);
+    const forwardId = await outbox.sendMessage(chat.conversationId, { kind: 'file', details: { attachment } });
+    device.adapters.advanceSeconds(15);
+    await recallFirstMessage();
+    device.setOnline(true);
+    await device.waitUntilSynced();
+
+    await outbox.cancelMessage(forwardId);
+
+    await expect.poll(device.adapters.files.listNames).toEqual([]);
   });
 
   it.each([

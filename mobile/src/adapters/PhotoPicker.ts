@@ -15,7 +15,10 @@ export interface PhotoPicker {
   pickFromLibrary: (options: PickerOptions) => Promise<LocalFile[]>;
   requestCameraPermission: () => Promise<boolean>;
   takePhoto: (options: PickerOptions) => Promise<LocalFile[]>;
-  /** Writes an upright JPEG copy without metadata, whose long edge is at most `maxEdge`. Rejects for a corrupt image. */
+  /**
+   * Replaces the picked file at `uri` with an upright JPEG without metadata, whose long edge is at most `maxEdge`.
+   * Rejects for a corrupt image.
+   */
   encodePhoto: (uri: string, maxEdge: number) => Promise<EncodedPhoto>;
 }
 

@@ -21,6 +21,14 @@ export const MIGRATIONS = [
   CREATE TRIGGER release_attachment_on_delete AFTER DELETE ON messages WHEN old.attachment_id IS NOT NULL
   BEGIN INSERT INTO released_attachments VALUES (old.attachment_id); END;
 
+  CREATE TABLE outbox (
+    id TEXT PRIMARY KEY,
+    data TEXT NOT NULL,
+    attachment_id TEXT AS (data ->> '$.message.details.attachment.id')
+  );
+  CREATE TRIGGER release_attachment_on_outbox_delete AFTER DELETE ON outbox WHEN old.attachment_id IS NOT NULL
+  BEGIN INSERT INTO released_attachments VALUES (old.attachment_id); END;
+
   CREATE TABLE stored_files (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE voice_drafts (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE played_voice_messages (id TEXT PRIMARY KEY, data TEXT NOT NULL);
@@ -41,7 +49,6 @@ export const MIGRATIONS = [
   END;
   CREATE TABLE conversations (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE list_entries (id TEXT PRIMARY KEY, data TEXT NOT NULL);
-  CREATE TABLE outbox (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE drafts (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE pending_reads (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE profiles (id TEXT PRIMARY KEY, data TEXT NOT NULL);

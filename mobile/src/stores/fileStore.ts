@@ -38,7 +38,7 @@ export function selectWholeFile({ files }: FileState, path: string): StoredFile 
 }
 
 export function isFileClearable({ status, isKept }: StoredFile): boolean {
-  return status === 'complete' && !isKept;
+  return status !== 'imported' && !isKept;
 }
 
 export function getFileUsage(files: StoredFile[]): FileUsage {

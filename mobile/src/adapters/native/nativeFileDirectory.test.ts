@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { nativeFileDirectory } from './nativeFileDirectory';
+import { exportFile, nativeFileDirectory } from './nativeFileDirectory';
 
 function createPickedFile() {
   const file = new File(Paths.cache, 'ImagePicker', 'picked.jpg');
@@ -33,10 +33,42 @@ it('moves a picked file into the directory', async () => {
   expect(nativeFileDirectory.getFileSize('photo.jpg')).toBe(3);
 });
 
-it("deletes the pickers' temporary copies along with the directory", async () => {
+it.each(['openDirectory', 'deleteAllFiles'] as const)("deletes the pickers' copies in %s", async (functionName) => {
   const pickedFile = createPickedFile();
 
-  await nativeFileDirectory.deleteAllFiles();
+  await nativeFileDirectory[functionName]();
 
   expect(pickedFile.exists).toBe(false);
+});
+
+describe('an exported copy', () => {
+  async function exportStoredFile(name: string) {
+    await nativeFileDirectory.appendBytes(name, Uint8Array.of(1));
+    const uri = nativeFileDirectory.getUri(name);
+    return exportFile({ uri, fileName: 'report.pdf', mimeType: 'application/pdf', sizeBytes: 1 });
+  }
+
+  it('is deleted with its stored file', async () => {
+    const copy = await exportStoredFile('first');
+
+    await nativeFileDirectory.deleteFile('first');
+
+    expect(copy.exists).toBe(false);
+  });
+
+  it('survives the deletion of another file', async () => {
+    const copy = await exportStoredFile('first');
+
+    await nativeFileDirectory.deleteFile('second');
+
+    expect(copy.exists).toBe(true);
+  });
+
+  it('is deleted by the next export', async () => {
+    const copy = await exportStoredFile('first');
+
+    await exportStoredFile('second');
+
+    expect(copy.exists).toBe(false);
+  });
 });

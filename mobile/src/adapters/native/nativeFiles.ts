@@ -1,28 +1,15 @@
 import { DEFAULT_MIME_TYPE } from '@tern/protocol';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { getExportName } from '@/utils/fileNames';
-
 import type { Files, LocalFile } from '../Files';
 import { inspectNativeVideo } from './inspectNativeVideo';
-import { deleteIfExists, getExportDirectory, nativeFileDirectory } from './nativeFileDirectory';
+import { exportFile, nativeFileDirectory } from './nativeFileDirectory';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
-
-/** Other apps show a file under its name on disk, so they get a copy that has the sender's file name. */
-async function exportFile({ uri, fileName }: LocalFile): Promise<File> {
-  const directory = getExportDirectory();
-  deleteIfExists(directory);
-  directory.create();
-  const copy = new File(directory, getExportName(fileName));
-  await new File(uri).copy(copy);
-  return copy;
-}
 
 async function shareFile(file: LocalFile): Promise<void> {
   await shareAsync((await exportFile(file)).uri, { mimeType: file.mimeType });

@@ -1,11 +1,18 @@
+import { File, Paths, type Directory } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { nativePhotoPicker } from './nativePhotoPicker';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ name: 'picked.mov', size: 900 })) }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+function createFile(directory: Directory, name: string) {
+  const file = new File(directory, name);
+  file.create({ intermediates: true });
+  file.write(new Uint8Array(900));
+  return file;
+}
 
 function mockManipulator(size: { width: number; height: number }) {
   const image = { ...size, saveAsync: jest.fn().mockResolvedValue({ uri: 'file:///saved.jpg' }), release: jest.fn() };
@@ -21,7 +28,7 @@ it('resolves with no files when the user cancels', async () => {
 });
 
 it('describes a video for which the picker reports no name or type', async () => {
-  const asset = { uri: 'file:///picked.mov', type: 'video', width: 0, height: 0 } as const;
+  const asset = { uri: createFile(Paths.cache, 'picked.mov').uri, type: 'video', width: 0, height: 0 } as const;
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 
   expect(await nativePhotoPicker.pickFromLibrary({ maxCount: 9, includesVideos: true })).toEqual([
@@ -39,6 +46,21 @@ it.each([
 
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
+
+it.each([
+  { directoryName: 'cache', expectedExists: false },
+  { directoryName: 'document', expectedExists: true },
+] as const)(
+  'deletes an encoded original only from the cache: $directoryName',
+  async ({ directoryName, expectedExists }) => {
+    mockManipulator({ width: 640, height: 480 });
+    const original = createFile(Paths[directoryName], 'photo.heic');
+
+    await nativePhotoPicker.encodePhoto(original.uri, 2000);
+
+    expect(original.exists).toBe(expectedExists);
+  },
+);
 
 it('releases both decoded images when saving fails', async () => {
   const { image } = mockManipulator({ width: 640, height: 480 });

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -22,6 +22,13 @@ function toLocalFiles({ assets }: ImagePickerResult): LocalFile[] {
       sizeBytes: file.size,
     };
   });
+}
+
+/** The picker's copy has the photo's location metadata, and would outlast a recall of the message. */
+function deletePickerCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) {
+    new File(uri).delete();
+  }
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -51,6 +58,7 @@ export const nativePhotoPicker: PhotoPicker = {
     const resized = await context.resize(limitLongEdge(original, maxEdge)).renderAsync();
     try {
       const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      deletePickerCopy(uri);
       return { uri: saved.uri, width: saved.width, height: saved.height, sizeBytes: new File(saved.uri).size };
     } finally {
       // A decoded photo takes tens of megabytes, which the garbage collector would free too late for a batch.

@@ -57,8 +57,10 @@ export function failOutboxEntry(core: SessionCore, messageId: string, error: unk
   updateOutboxEntries(core, (entry) => entry.message.id === messageId, { status: 'failed', errorCode });
 }
 
-/** Leaves the store first, so that the entry cannot be sent while its row is being deleted. */
+/** The entry leaves the store at once, so that it cannot be sent while its row is being deleted. */
 export async function deleteOutboxEntry({ chatStore, database }: SessionCore, messageId: string): Promise<void> {
+  // Queued first, so that a read by a subscriber of the store runs after the deletion.
+  const deletion = database.write((connection) => outboxTable.deleteValues(connection, [messageId]));
   chatStore.setState(({ outbox }) => ({ outbox: outbox.filter((entry) => entry.message.id !== messageId) }));
-  await database.write((connection) => outboxTable.deleteValues(connection, [messageId]));
+  await deletion;
 }

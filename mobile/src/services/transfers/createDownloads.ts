@@ -36,7 +36,7 @@ export function createDownloads(core: SessionCore, cache: FileCache, runner: Tra
       resumableAttachment: isDocument ? attachment : undefined,
       createdAt: adapters.clock.now(),
     };
-    return runner.runTransfer({
+    const download = runner.runTransfer({
       path,
       direction: 'download',
       totalBytes: attachment?.sizeBytes ?? 0,
@@ -49,6 +49,13 @@ export function createDownloads(core: SessionCore, cache: FileCache, runner: Tra
         await cache.saveRecord(completeFile);
         return completeFile;
       },
+    });
+    return download.catch((error: unknown) => {
+      if (!(error instanceof TransferCancelledError)) {
+        // The partial file stays for a retry, so it counts towards the storage usage.
+        scope.runInBackground(cache.saveRecord({ ...file, sizeBytes: adapters.files.getFileSize(file.name) }));
+      }
+      throw error;
     });
   }
 

@@ -77,6 +77,10 @@ export function createTransferJob(
     const unsubscribe = adapters.connectivity.subscribe(abortCurrentStep);
     try {
       return await sendRequest(controller.signal);
+    } catch (error) {
+      // Expo's fetch would otherwise keep buffering a response that nothing reads.
+      controller.abort();
+      throw error;
     } finally {
       cancelTimer();
       unsubscribe();

@@ -24,7 +24,7 @@ export interface Transfers extends Uploads, Downloads {
   deleteFile: (attachmentId: string) => Promise<void>;
   /** Deletes the files at `paths`, except kept ones and those of an unsent message or a draft. */
   releaseFiles: (paths: string[]) => Promise<void>;
-  /** Deletes every file that can be downloaded again. */
+  /** Deletes every file that can be downloaded again, except those of a transfer in progress. */
   clearCache: () => Promise<void>;
 }
 
@@ -81,8 +81,11 @@ export async function loadTransfers(core: SessionCore): Promise<Transfers> {
       }
     },
     async clearCache() {
-      const clearableFiles = Object.values(store.getState().files).filter(isFileClearable);
-      await releaseFiles(clearableFiles.map((file) => file.path));
+      const { files, transfers } = store.getState();
+      const clearablePaths = Object.values(files)
+        .filter(isFileClearable)
+        .map((file) => file.path);
+      await releaseFiles(clearablePaths.filter((path) => !transfers[path] || transfers[path].status === 'failed'));
     },
   };
 }

@@ -32,7 +32,8 @@ export function watchReleasedAttachments(
   scheduleSweep();
   scope.addCleanup(
     chatStore.subscribe((state, previousState) => {
-      if (state.syncedConversations !== previousState.syncedConversations) {
+      const hasOutboxShrunk = state.outbox.length < previousState.outbox.length;
+      if (hasOutboxShrunk || state.syncedConversations !== previousState.syncedConversations) {
         scheduleSweep();
       }
     }),
