@@ -2,7 +2,7 @@ import { createDirectConversation, type DirectConversation } from '@tern/dev/ser
 import { recallMessage } from '@tern/dev/server/testing/messages';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import type { Message } from '@tern/protocol';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 
 import { readMessage, readMessagePage } from '@/services/chat/readMessages';
 import { applyPendingChanges } from '@/stores/pendingChanges';
@@ -34,6 +34,15 @@ it('removes recalled content from a device that was offline', async () => {
   expect(JSON.stringify([device.getState(), await device.getCachedMessages(chat.conversationId)])).not.toContain(
     'secret',
   );
+});
+
+it('empties the write-ahead log after a recall', async () => {
+  const device = await startDevice(chat.recipient);
+  const truncateLog = vi.spyOn(device.session.database, 'truncateLog');
+
+  await recallMessage(chat.sender, message);
+
+  await expect.poll(() => truncateLog).toHaveBeenCalled();
 });
 
 it('shows a reaction before the server has answered', async () => {

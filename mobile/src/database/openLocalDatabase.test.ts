@@ -22,6 +22,17 @@ it('keeps stored data through a later migration', async () => {
   expect(await migratedDatabase.read(draftsTable.selectAll)).toEqual(drafts);
 });
 
+it('closes the connection when a migration fails', async () => {
+  const { sqlite } = createTestAdapters();
+  const connection = await sqlite.openDatabase();
+  const closeConnection = jest.spyOn(connection, 'close');
+
+  const opening = openLocalDatabase({ ...sqlite, openDatabase: async () => connection }, ['NOT SQL;']);
+
+  await expect(opening).rejects.toThrow('syntax error');
+  expect(closeConnection).toHaveBeenCalled();
+});
+
 it('rolls back only the failed one of two overlapping writes', async () => {
   const database = await openLocalDatabase(createTestAdapters().sqlite);
 

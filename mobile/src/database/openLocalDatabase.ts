@@ -15,23 +15,27 @@ export interface LocalDatabase {
   read: RunQueued;
   /** Runs `operation` in a transaction. Rejects with a LocalStorageError if the phone is full. */
   write: RunQueued;
+  /** Empties the write-ahead log, which holds earlier versions of the rows that were changed or deleted. */
+  truncateLog: () => Promise<void>;
   /** Closes the connection after the queued operations. */
   close: () => Promise<void>;
 }
 
 export async function openLocalDatabase(sqlite: Sqlite, migrations = MIGRATIONS): Promise<LocalDatabase> {
   const connection = await sqlite.openDatabase();
-  const version = await getSchemaVersion(connection);
-  for (const [index, migration] of migrations.entries()) {
-    if (index >= version) {
-      await runTransaction(connection, () => connection.runScript(`${migration} PRAGMA user_version = ${index + 1};`));
-    }
+  try {
+    await runMigrations(connection, migrations);
+  } catch (error) {
+    // An open connection would prevent a later sign-out from deleting the database.
+    await connection.close();
+    throw error;
   }
 
   const queue = new PQueue({ concurrency: 1 });
   return {
     read: (operation) => queue.add(() => operation(connection)),
     write: (operation) => queue.add(() => runTransaction(connection, () => operation(connection))),
+    truncateLog: () => queue.add(() => connection.runScript('PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => queue.add(connection.close),
   };
 }
@@ -42,6 +46,15 @@ export async function hasLocalDatabase(sqlite: Sqlite): Promise<boolean> {
   const version = await getSchemaVersion(connection);
   await connection.close();
   return version > 0;
+}
+
+async function runMigrations(connection: SqliteConnection, migrations: string[]): Promise<void> {
+  const version = await getSchemaVersion(connection);
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= version) {
+      await runTransaction(connection, () => connection.runScript(`${migration} PRAGMA user_version = ${index + 1};`));
+    }
+  }
 }
 
 async function getSchemaVersion(connection: SqliteConnection): Promise<number> {

@@ -30,11 +30,12 @@ export interface CacheUpdate extends SyncedConversation {
 
 /** Writes one task's result to SQLite in one transaction, then shows it with one store update. */
 export async function commitCacheUpdate(
-  { database, chatStore, userDirectory }: SessionCore,
+  { database, chatStore, scope, userDirectory }: SessionCore,
   update: CacheUpdate,
 ): Promise<void> {
   const { oldestLoadedSeq, isReset, isCatchUp, storedMessageIds = [] } = update;
   const { id } = update.conversation;
+  const wasCached = id in chatStore.getState().syncedConversations;
   const storedConversation = selectStoredConversation(chatStore.getState(), id);
   // Most catch-ups only confirm their list entry. Keeping its identity spares Chats a render for each of them.
   const conversation = replaceEqualDeep(storedConversation, update.conversation);
@@ -78,6 +79,14 @@ export async function commitCacheUpdate(
         : state.timelines,
     };
   });
+
+  if (wasCached && removesContent(update)) {
+    scope.runInBackground(database.truncateLog());
+  }
+}
+
+function removesContent({ isReset = false, deletedSeqs = [], messages }: CacheUpdate): boolean {
+  return isReset || deletedSeqs.length > 0 || messages.some((message) => message.recalledAt !== undefined);
 }
 
 function updateTimeline(timeline: HistoryPage, update: CacheUpdate): HistoryPage {
