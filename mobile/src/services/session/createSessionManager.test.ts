@@ -32,13 +32,25 @@ it('restores cached chats on a cold start without a network', async () => {
   expect(Object.values(syncedConversations)).toMatchObject([{ conversation: { lastMessage: { body: 'hello' } } }]);
 });
 
-it('drops credentials that survived a reinstall', async () => {
-  await phone.sessionManager.closeSession();
-  await phone.adapters.sqlite.deleteDatabase();
+describe('with credentials that survived a reinstall', () => {
+  beforeEach(async () => {
+    await phone.sessionManager.closeSession();
+    await phone.adapters.sqlite.deleteDatabase();
+  });
 
-  await phone.sessionManager.restoreSession();
+  it('starts signed out', async () => {
+    await phone.sessionManager.restoreSession();
 
-  expect(phone.sessionManager.store.getState()).toEqual({ status: 'signedOut' });
+    expect(phone.sessionManager.store.getState()).toEqual({ status: 'signedOut' });
+  });
+
+  it('revokes their token', async () => {
+    const revokedTokens = recordRevocations();
+
+    await phone.sessionManager.restoreSession();
+
+    await waitFor(() => expect(revokedTokens).toContain('Bearer token'));
+  });
 });
 
 it('deletes the database on sign-out', async () => {

@@ -35,6 +35,11 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
   // A sign-in must not open the database while a sign-out is deleting it.
   const transitions = new PQueue({ concurrency: 1 });
 
+  async function loadCredentials(): Promise<StoredCredentials | null> {
+    const json = await secureStorage.getItem(CREDENTIALS_KEY);
+    return json ? (JSON.parse(json) as StoredCredentials) : null;
+  }
+
   function openSession(credentials: StoredCredentials): Promise<Session> {
     return createSession(adapters, { ...credentials, apiUrl }, () => {
       transitions.add(() => wipeRevokedSession(credentials.token)).catch(reportError);
@@ -93,12 +98,15 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
 
   async function restoreSession(): Promise<void> {
     try {
-      const storedCredentials = await secureStorage.getItem(CREDENTIALS_KEY);
+      const credentials = await loadCredentials();
       // The iOS keychain survives a reinstall, so credentials without a database belong to an earlier installation.
-      if (storedCredentials && (await hasLocalDatabase(sqlite))) {
-        const session = await openSession(JSON.parse(storedCredentials) as StoredCredentials);
+      if (credentials && (await hasLocalDatabase(sqlite))) {
+        const session = await openSession(credentials);
         store.setState({ status: 'signedIn', session, isNewAccount: false }, true);
       } else {
+        if (credentials) {
+          await addPendingRevocation(secureStorage, credentials.token);
+        }
         await deleteLocalData();
         store.setState({ status: 'signedOut' }, true);
       }
