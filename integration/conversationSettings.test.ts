@@ -60,12 +60,23 @@ it('counts a chat that is marked unread in the badge', async () => {
   expect(selectBadgeCount(device.getState())).toBe(1);
 });
 
-it('removes a deleted chat that had a draft from the list', async () => {
-  saveDraft(device.session, conversationId, { text: 'Unfinished' });
+it.each([{ text: 'Unfinished' }, { replyToSeq: 1 }])('unlists a deleted chat that had the draft %j', async (draft) => {
+  saveDraft(device.session, conversationId, draft);
 
   await device.session.conversationSettings.clearHistory(conversationId, { throughSeq: 1, hidesConversation: true });
 
   expect(selectListedConversations(device.getState())).toEqual([]);
+});
+
+it('deletes the unsent recording of a deleted chat', async () => {
+  const { conversationSettings, voice } = device.session;
+  await voice.startRecording(conversationId);
+  device.adapters.advanceSeconds(2);
+  await voice.saveRecording();
+
+  await conversationSettings.clearHistory(conversationId, { throughSeq: 1, hidesConversation: true });
+
+  expect(device.adapters.files.listNames()).toEqual([]);
 });
 
 it('lists a deleted chat again with its next message', async () => {

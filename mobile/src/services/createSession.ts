@@ -86,7 +86,7 @@ async function startServices(core: SessionCore): Promise<Omit<Session, 'dispose'
     sync,
     listSync: createListSync(core, sync),
     outbox,
-    conversationSettings: createConversationSettings(core, sync, outbox),
+    conversationSettings: createConversationSettings(core, sync, outbox, voice),
     transfers,
     voice,
     calls: createCalls(core, voice),

@@ -10,11 +10,12 @@ import { clearConversationHistory, updateConversationSettings } from '../api/con
 import type { Outbox } from '../outbox/createOutbox';
 import type { SessionCore } from '../session/SessionCore';
 import type { ConversationSync } from '../sync/createConversationSync';
+import type { VoiceDrafts } from '../voice/createVoiceDrafts';
 
 /** Each change shows at once. If its promise rejects, it has been rolled back. */
 export interface ConversationSettings {
   updateSettings: (conversationId: string, update: ConversationSettingsUpdate) => Promise<void>;
-  /** Also cancels the conversation's unsent messages, and deletes the draft of a conversation that it hides. */
+  /** Also cancels the conversation's unsent messages, and deletes the drafts of a conversation that it hides. */
   clearHistory: (conversationId: string, request: ClearHistoryRequest) => Promise<void>;
 }
 
@@ -35,6 +36,7 @@ export function createConversationSettings(
   core: SessionCore,
   sync: ConversationSync,
   outbox: Outbox,
+  voiceDrafts: VoiceDrafts,
 ): ConversationSettings {
   const { chatStore, http } = core;
   // Requests leave in order, so that the last of two quick toggles wins on the server too.
@@ -74,7 +76,8 @@ export function createConversationSettings(
           await clearConversationHistory(http, conversationId, request);
           await Promise.all(unsentEntries.map((entry) => outbox.cancelMessage(entry.message.id)));
           if (request.hidesConversation) {
-            saveDraft(core, conversationId, { text: '' });
+            saveDraft(core, conversationId, { text: '', replyToSeq: undefined });
+            await voiceDrafts.deleteDraft(conversationId);
           }
         },
       );
