@@ -8,6 +8,8 @@ import type { TestClient } from '@tern/dev/server/testing/TestClient';
 import { ApiError, type DeviceTransfer } from '@tern/protocol';
 import { expect, it, vi } from 'vitest';
 
+import { NetworkError } from '@/services/api/NetworkError';
+
 import { startDevice, type SimulatedDevice } from './support/SimulatedDevice';
 
 const server = await startSuiteServer();
@@ -76,6 +78,19 @@ it('finishes an interrupted upload after a restart', async () => {
 
   await source.restartApp();
   source.setOnline(true);
+
+  await waitForStatus(user, 'delivered');
+  expect(readFiles(target)).toEqual(['hello']);
+});
+
+it('delivers an upload whose first status report timed out', async () => {
+  const { user, source, target, targetId } = await startDevices();
+  const sendReport = vi.spyOn(source.session.http, 'patch').mockRejectedValueOnce(new NetworkError('timeout'));
+  await sendFile(source, targetId);
+  await expect.poll(() => sendReport).toHaveBeenCalled();
+  await source.waitUntilSynced();
+
+  source.adapters.advanceSeconds(5);
 
   await waitForStatus(user, 'delivered');
   expect(readFiles(target)).toEqual(['hello']);

@@ -17,6 +17,8 @@ import {
 import type { SessionCore } from '../session/SessionCore';
 import type { Transfers } from '../transfers/loadTransfers';
 
+const REPORT_RETRY_DELAY_MS = 5000;
+
 type DeviceTransferKind = NewDeviceTransfer['attachment']['kind'];
 
 /** Sends files to the user's other devices, and receives theirs whichever screen is open. */
@@ -43,6 +45,7 @@ export function createDeviceTransfers(core: SessionCore, transfers: Transfers): 
     transfers,
     progress,
     onReceive: (transfer) => receiveListeners.forEach((listener) => listener(transfer)),
+    onReportFailure: () => scope.setTimeout(() => scope.runInBackground(refetchList()), REPORT_RETRY_DELAY_MS),
   });
 
   function observeList(): void {

@@ -3,6 +3,7 @@ import { getAttachmentPath, hasErrorCode, type DeviceTransfer, type DeviceTransf
 import type { TransferProgress } from './createTransferProgress';
 import { updateDeviceTransfer } from '../api/deviceTransfers';
 import type { SessionCore } from '../session/SessionCore';
+import { isTransientError } from '../session/sessionScope';
 import type { Transfers } from '../transfers/loadTransfers';
 import { TransferCancelledError } from '../transfers/TransferCancelledError';
 
@@ -13,6 +14,8 @@ interface WorkerOptions {
   transfers: Transfers;
   progress: TransferProgress;
   onReceive: (transfer: DeviceTransfer) => void;
+  /** Called when the server could not be told of a finished step, which must then be handled again. */
+  onReportFailure: () => void;
 }
 
 /**
@@ -21,7 +24,7 @@ interface WorkerOptions {
  */
 export function createTransferWorker(
   { credentials, http, scope }: SessionCore,
-  { transfers, progress, onReceive }: WorkerOptions,
+  { transfers, progress, onReceive, onReportFailure }: WorkerOptions,
 ): (transfer: DeviceTransfer) => void {
   const runningTransferIds = new Set<string>();
 
@@ -66,6 +69,9 @@ export function createTransferWorker(
         onReceive(transfer);
       }
     } catch (error) {
+      if (isTransientError(error)) {
+        onReportFailure();
+      }
       // The transfer was cancelled or deleted during the step; the next list has its status.
       if (!hasErrorCode(error, 'transfer_changed') && !hasErrorCode(error, 'not_found')) {
         throw error;
