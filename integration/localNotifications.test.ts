@@ -2,7 +2,7 @@ import { createUser } from '@tern/dev/server/testing/fixtures';
 import { createGroupConversation, sendMention, setMode } from '@tern/dev/server/testing/groups';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import type { FriendRequest } from '@tern/protocol';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { watchFriendRequests } from '@/services/notifications/watchFriendRequests';
 import { watchMessages } from '@/services/notifications/watchMessages';
@@ -163,14 +163,38 @@ it('dismisses a message that was recalled while the device was offline', async (
   expect(await getShownBodies()).toEqual(['Message 2']);
 });
 
-it('shows a friend request until it is withdrawn', async () => {
-  const { user, getShownBodies } = await startMemberDevice();
-  const stranger = await createUser(server, { displayName: 'Dave' });
-  await stranger.callRoute('POST /friend-requests', { toUserId: user.userId });
-  expect(await getShownBodies()).toEqual(['Dave']);
+describe('a friend request', () => {
+  async function receiveRequest() {
+    const { user, device, getShownBodies } = await startMemberDevice();
+    const requester = await createUser(server, { displayName: 'Dave' });
+    await requester.callRoute('POST /friend-requests', { toUserId: user.userId });
+    const [request] = await requester.callRoute<FriendRequest[]>('GET /friend-requests');
+    await getShownBodies();
+    const withdrawRequest = () => requester.callRoute(`DELETE /friend-requests/${request.id}`);
+    return { device, getShownBodies, withdrawRequest };
+  }
 
-  const [request] = await stranger.callRoute<FriendRequest[]>('GET /friend-requests');
-  await stranger.callRoute(`DELETE /friend-requests/${request.id}`);
+  it('is shown', async () => {
+    const { getShownBodies } = await receiveRequest();
 
-  expect(await getShownBodies()).toEqual([]);
+    expect(await getShownBodies()).toEqual(['Dave']);
+  });
+
+  it('is dismissed when it is withdrawn', async () => {
+    const { getShownBodies, withdrawRequest } = await receiveRequest();
+
+    await withdrawRequest();
+
+    expect(await getShownBodies()).toEqual([]);
+  });
+
+  it('is dismissed when it was withdrawn while the device was offline', async () => {
+    const { device, getShownBodies, withdrawRequest } = await receiveRequest();
+    device.setOnline(false);
+    await withdrawRequest();
+
+    device.setOnline(true);
+
+    expect(await getShownBodies()).toEqual([]);
+  });
 });

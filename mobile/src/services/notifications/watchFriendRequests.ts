@@ -19,22 +19,32 @@ export function watchFriendRequests(
   const queue = new PQueue({ concurrency: 1 });
   let handledRequests: FriendRequest[] = [];
 
-  async function handleChange(cachedRequests: FriendRequest[]): Promise<void> {
+  async function dismissClosedRequests(): Promise<void> {
+    const shownTargets = await adapters.notifications.listShownTargets();
+    const requestTargets = shownTargets.filter((target) => target.type === 'friendRequest');
+    const openRequests = requestTargets.length > 0 ? filterOpenRequests(await fetchFriendRequests(http)) : [];
+    for (const target of requestTargets) {
+      if (!openRequests.some(({ user }) => user.id === target.userId)) {
+        await adapters.notifications.dismissNotification(target);
+      }
+    }
+  }
+
+  async function reportNewRequests(cachedRequests: FriendRequest[]): Promise<void> {
     const knownIds = new Set([...cachedRequests, ...handledRequests].map((request) => request.id));
     handledRequests = filterOpenRequests(await fetchFriendRequests(http));
 
     for (const request of handledRequests.filter(({ id }) => !knownIds.has(id))) {
       await onNewRequest(request);
     }
-    for (const target of await adapters.notifications.listShownTargets()) {
-      if (target.type === 'friendRequest' && !handledRequests.some(({ user }) => user.id === target.userId)) {
-        await adapters.notifications.dismissNotification(target);
-      }
-    }
   }
 
-  return connection.onEvent('friend-requests:changed', () => {
-    const cachedRequests = filterOpenRequests(queryClient.getQueryData(FRIEND_REQUESTS_QUERY_KEY) ?? []);
-    scope.runInBackground(queue.add(() => handleChange(cachedRequests)));
-  });
+  const subscriptions = [
+    connection.onEvent('friend-requests:changed', () => {
+      const cachedRequests = filterOpenRequests(queryClient.getQueryData(FRIEND_REQUESTS_QUERY_KEY) ?? []);
+      scope.runInBackground(queue.addAll([dismissClosedRequests, () => reportNewRequests(cachedRequests)]));
+    }),
+    connection.onConnect(() => scope.runInBackground(queue.add(dismissClosedRequests))),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
