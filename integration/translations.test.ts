@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { selectTranslations } from '@/database/translations';
 import { NetworkError } from '@/services/api/NetworkError';
+import { selectTranslation } from '@/stores/translationStore';
 
 import { startDevice, type SimulatedDevice } from './support/SimulatedDevice';
 
@@ -58,6 +59,16 @@ it('keeps a translation after a reaction', async () => {
   await device.session.sync.catchUp(chat.conversationId);
 
   expect(await getCachedTranslations()).toHaveLength(1);
+});
+
+it('keeps showing a translation when a second screen of the conversation closes', async () => {
+  const { translations } = device.session;
+  await showTranslation();
+  const closeSecondScreen = translations.openConversation(chat.conversationId);
+
+  closeSecondScreen();
+
+  expect(selectTranslation(translations.store.getState(), message, 'en')).toMatchObject({ visibility: 'shown' });
 });
 
 it('skips queued translations that were cancelled', async () => {

@@ -3,6 +3,7 @@ import { clamp, omit } from 'es-toolkit';
 
 import { selectCachedMessages } from '@/database/messages';
 import { selectConversation } from '@/stores/chatSelectors';
+import { createReferenceCounter } from '@/utils/createReferenceCounter';
 
 import type { SessionCore } from '../session/SessionCore';
 import type { ConversationSync } from '../sync/createConversationSync';
@@ -18,13 +19,7 @@ export interface Timelines {
 }
 
 export function createTimelines({ chatStore, database, scope }: SessionCore, sync: ConversationSync): Timelines {
-  const openCounts = new Map<string, number>();
-
-  function changeOpenCount(conversationId: string, difference: number): number {
-    const openCount = (openCounts.get(conversationId) ?? 0) + difference;
-    openCounts.set(conversationId, openCount);
-    return openCount;
-  }
+  const openConversations = createReferenceCounter();
 
   /** Returns how many messages it added. */
   async function prependCachedMessages(conversationId: string, pageSize: number): Promise<number> {
@@ -34,7 +29,7 @@ export function createTimelines({ chatStore, database, scope }: SessionCore, syn
     );
     const page = matches.slice(-pageSize);
 
-    if (openCounts.get(conversationId)) {
+    if (openConversations.hasReference(conversationId)) {
       chatStore.setState(({ timelines, syncedConversations }) => {
         const timeline: HistoryPage = {
           messages: mergeMessages(timelines[conversationId]?.messages ?? [], page),
@@ -59,11 +54,11 @@ export function createTimelines({ chatStore, database, scope }: SessionCore, syn
 
   return {
     openTimeline(conversationId) {
-      if (changeOpenCount(conversationId, 1) === 1) {
+      if (openConversations.addReference(conversationId) === 1) {
         loadOpeningMessages(conversationId);
       }
       return () => {
-        if (changeOpenCount(conversationId, -1) === 0) {
+        if (openConversations.removeReference(conversationId) === 0) {
           chatStore.setState(({ timelines }) => ({ timelines: omit(timelines, [conversationId]) }));
         }
       };

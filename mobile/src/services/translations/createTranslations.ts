@@ -10,6 +10,7 @@ import {
   selectTranslation,
   type TranslationStore,
 } from '@/stores/translationStore';
+import { createReferenceCounter } from '@/utils/createReferenceCounter';
 
 import { fetchTranslation } from '../api/translations';
 import type { SessionCore } from '../session/SessionCore';
@@ -30,10 +31,11 @@ export interface Translations {
 export function createTranslations({ database, http, scope }: SessionCore): Translations {
   const store = createTranslationStore();
   const automaticQueue = new PQueue({ concurrency: AUTOMATIC_CONCURRENCY });
-  const openConversationIds = new Set<string>();
+  // A conversation that is reopened during its closing animation has two screens.
+  const openConversations = createReferenceCounter();
 
   function addToStore(conversationId: string, translations: CachedTranslation[]): void {
-    if (openConversationIds.has(conversationId)) {
+    if (openConversations.hasReference(conversationId)) {
       const additions = keyBy(translations, (entry) => getTranslationKey(entry.messageId, entry.targetLanguage));
       store.setState(({ conversations }) => ({
         conversations: { ...conversations, [conversationId]: { ...conversations[conversationId], ...additions } },
@@ -85,11 +87,12 @@ export function createTranslations({ database, http, scope }: SessionCore): Tran
   return {
     store,
     openConversation(conversationId) {
-      openConversationIds.add(conversationId);
+      openConversations.addReference(conversationId);
       scope.runInBackground(loadTranslations(conversationId));
       return () => {
-        openConversationIds.delete(conversationId);
-        store.setState(({ conversations }) => ({ conversations: omit(conversations, [conversationId]) }));
+        if (openConversations.removeReference(conversationId) === 0) {
+          store.setState(({ conversations }) => ({ conversations: omit(conversations, [conversationId]) }));
+        }
       };
     },
     async showTranslation(message, targetLanguage) {
