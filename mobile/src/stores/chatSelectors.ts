@@ -90,9 +90,11 @@ export function selectCacheVersion(state: ChatState, conversationId: string): st
 }
 
 /** Changes whenever an existing message is recalled, edited, reacted to or removed, but not with a new message. */
-export function selectRevisionCount({ syncedConversations }: ChatState): number {
-  return sumBy(
-    Object.values(syncedConversations),
-    ({ conversation }) => conversation.changeVersion - conversation.lastSeq + conversation.historyVersion,
-  );
+export function selectConversationRevisionCount(state: ChatState, conversationId: string): number {
+  const conversation = state.syncedConversations[conversationId]?.conversation;
+  return conversation ? conversation.changeVersion - conversation.lastSeq + conversation.historyVersion : 0;
+}
+
+export function selectRevisionCount(state: ChatState): number {
+  return sumBy(Object.keys(state.syncedConversations), (id) => selectConversationRevisionCount(state, id));
 }
