@@ -6,7 +6,8 @@ it.each([
   ['../../etc/passwd', '__.._etc_passwd'],
   ['..', '_'],
   ['report [final].pdf', 'report _final_.pdf'],
-  [`${'🎉'.repeat(200)}.PDF`, `${'🎉'.repeat(60)}.PDF`],
+  [`${'a'.repeat(251)}.pdf`, `${'a'.repeat(251)}.pdf`],
+  [`${'🧑‍🚀'.repeat(100)}.PDF`, `${'🧑‍🚀'.repeat(22)}.PDF`],
 ])('exports %j as %j', (fileName, expectedName) => {
   expect(getExportName(fileName)).toBe(expectedName);
 });
