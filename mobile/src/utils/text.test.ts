@@ -20,6 +20,7 @@ it.each([
 
 it.each([
   ['Jonas van Weber', 'JW'],
+  ['Maya (work)', 'MW'],
   ['小明', '小'],
   ['👍🏽 fan', '👍🏽F'],
 ])('abbreviates %j to %j', (name, expected) => {

@@ -4,11 +4,13 @@ import { collectGraphemes } from 'unicode-segmenter/grapheme';
 const MAX_LARGE_EMOJI_COUNT = 3;
 const MAX_LARGE_EMOJI_TEXT_LENGTH = 50;
 const EMOJI = /\p{Emoji_Presentation}|\p{Emoji}\uFE0F/u;
+const NAME_PART = /[^\s\p{P}]\S*/gu;
 const FIRST_LETTER = /\p{L}/u;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
+/** Skips punctuation, as in "Maya (work)". */
 export function getInitials(name: string): string {
-  const nameParts = name.split(' ');
+  const nameParts = name.match(NAME_PART) ?? [name];
   const initialParts = nameParts.filter((_part, index) => index === 0 || index === nameParts.length - 1);
   return initialParts.map((part) => truncateGraphemes(part, 1).toUpperCase()).join('');
 }
