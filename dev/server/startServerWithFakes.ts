@@ -1,4 +1,4 @@
-import { createDiskFileStorage } from '@tern/server/adapters/diskFileStorage';
+import { createFileStorage } from '@tern/server/adapters/createFileStorage';
 import { parseConfig } from '@tern/server/config';
 import { createServer } from '@tern/server/createServer';
 import { connectDatabase } from '@tern/server/database/connectDatabase';
@@ -51,7 +51,7 @@ export async function startServerWithFakes({ environment, dependencies }: Server
     smsSender: codeSender,
     pushSender,
     translator,
-    fileStorage: createDiskFileStorage(config.storageDirectory),
+    fileStorage: createFileStorage(config),
     ...dependencies,
   });
 

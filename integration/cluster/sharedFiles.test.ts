@@ -16,7 +16,6 @@ import {
 } from '@tern/dev/server/testing/attachments';
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { findFreePort, startLocalService } from '@tern/dev/startLocalService';
-import { WORKER_INTERVAL_MS } from '@tern/server/workers/runWorkers';
 import { noop, range, retry } from 'es-toolkit';
 import { afterAll, expect, it } from 'vitest';
 
@@ -55,10 +54,12 @@ const endpoint = await startSeaweedFs();
 const s3 = new S3({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
 await retry(() => s3.createBucket({ Bucket: BUCKET }), { retries: 50, delay: 200 });
 const cluster = await startCluster({
-  S3_BUCKET: BUCKET,
-  S3_ENDPOINT: endpoint,
-  S3_ACCESS_KEY_ID: credentials.accessKeyId,
-  S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+  storageEnvironment: {
+    S3_BUCKET: BUCKET,
+    S3_ENDPOINT: endpoint,
+    S3_ACCESS_KEY_ID: credentials.accessKeyId,
+    S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+  },
 });
 const { sender, conversationId } = await createDirectConversation(cluster.setupServer);
 const [firstClient, secondClient] = [
@@ -115,6 +116,7 @@ it('deletes the objects of a recalled file', async () => {
   );
 
   await secondClient.callEvent('message:recall', { conversationId, seq: message.seq });
+  await cluster.setupServer.runWorkers();
 
-  await expect.poll(listObjectKeys, { timeout: 2 * WORKER_INTERVAL_MS, interval: 500 }).toEqual(expectedKeys);
+  await expect.poll(listObjectKeys).toEqual(expectedKeys);
 });

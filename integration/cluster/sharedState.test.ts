@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 
 import { moveClient, startCluster } from './startCluster';
 
-const cluster = await startCluster({ RATE_LIMITS: 'userLookups=1/3600' });
+const cluster = await startCluster({ processEnvironment: { RATE_LIMITS: 'userLookups=1/3600' } });
 
 async function createSplitConversation() {
   const { sender, recipient, conversationId } = await createDirectConversation(cluster.setupServer);

@@ -11,10 +11,10 @@ function startRedis(port: number) {
 
 /**
  * Starts two production processes with a Redis of their own, and PostgreSQL behind a proxy, for the Vitest file.
- * `setupServer` shares their database and has the fakes through which tests create accounts.
+ * `setupServer` shares their database and storage, and has the fakes through which tests create accounts.
  */
-export async function startCluster(extraEnvironment: Record<string, string> = {}) {
-  const setupServer = await startTestServer();
+export async function startCluster({ storageEnvironment = {}, processEnvironment = {} } = {}) {
+  const setupServer = await startTestServer({ environment: storageEnvironment });
   const { databaseUrl, storageDirectory } = setupServer.context.config;
   const databaseProxy = await startTcpProxy(databaseUrl);
   const redisPort = await findFreePort();
@@ -24,7 +24,8 @@ export async function startCluster(extraEnvironment: Record<string, string> = {}
     DATABASE_URL: databaseProxy.url,
     STORAGE_DIRECTORY: storageDirectory,
     REDIS_URL: `redis://127.0.0.1:${redisPort}`,
-    ...extraEnvironment,
+    ...storageEnvironment,
+    ...processEnvironment,
   };
   const processes = await Promise.all([startProductionServer(environment), startProductionServer(environment)]);
   const [firstUrl, secondUrl] = processes.map((serverProcess) => serverProcess.url);

@@ -2,11 +2,10 @@ import { withTimeout } from 'es-toolkit';
 import { pino } from 'pino';
 
 import { systemClock } from './adapters/clock';
-import { createDiskFileStorage } from './adapters/diskFileStorage';
+import { createFileStorage } from './adapters/createFileStorage';
 import { createSmtpMailer } from './adapters/mailer';
 import { createGatewayPushSender } from './adapters/pushSender';
 import { connectRedis } from './adapters/redis';
-import { createS3FileStorage } from './adapters/s3FileStorage';
 import { createGatewaySmsSender } from './adapters/smsSender';
 import { createLibreTranslator } from './adapters/translator';
 import { ConfigError, parseConfig } from './config';
@@ -32,9 +31,7 @@ async function main(): Promise<void> {
     pushSender: config.pushGatewayUrl ? createGatewayPushSender(config.pushGatewayUrl, config.pushIosTopic) : null,
     translator: config.translatorUrl ? createLibreTranslator(config.translatorUrl, config.translatorApiKey) : null,
     smsSender: config.smsGatewayUrl ? createGatewaySmsSender(config.smsGatewayUrl, config.smsGatewayToken) : null,
-    fileStorage: config.s3Bucket
-      ? createS3FileStorage(config.s3Bucket, config)
-      : createDiskFileStorage(config.storageDirectory),
+    fileStorage: createFileStorage(config),
   });
   const port = await server.listen();
   logger.info({ host: config.listenHost, port }, 'Server is listening');
