@@ -25,6 +25,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // With an empty cache, each further worker would transform the same 2,000 modules.
+  maxWorkers: 1,
   projects: [
     { ...sharedOptions, preset: 'jest-expo/ios', testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'] },
     { ...sharedOptions, preset: 'jest-expo/android', testMatch: ['<rootDir>/src/adapters/native/**/*.test.{ts,tsx}'] },

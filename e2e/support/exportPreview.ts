@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { PREVIEW_DIRECTORY, spawnExpo } from '@tern/dev/spawnExpo';
@@ -10,7 +11,12 @@ export default async function exportPreview(): Promise<void> {
   if (process.env.PREVIEW_EXPORT_DIRECTORY) {
     return;
   }
-  const exportProcess = spawnExpo(PREVIEW_DIRECTORY, ['export', '--platform', 'web', '--no-minify']);
+  const exportProcess = spawnExpo(PREVIEW_DIRECTORY, [
+    'export',
+    '--platform=web',
+    '--no-minify',
+    `--max-workers=${availableParallelism()}`,
+  ]);
   await once(exportProcess, 'exit');
   if (exportProcess.exitCode !== 0) {
     throw new Error(`expo export exited with code ${exportProcess.exitCode}`);
