@@ -39,6 +39,8 @@ export const attachmentSchema = z.object({
   fileName: createNameSchema(FILE_NAME_MAX_LENGTH).min(1),
   mimeType: z
     .string()
+    .overwrite((mimeType) => mimeType.replace(/;.*/, ''))
+    .trim()
     .toLowerCase()
     .regex(/^[\w.+-]{1,100}\/[\w.+-]{1,100}$/)
     .catch(DEFAULT_MIME_TYPE),

@@ -60,10 +60,11 @@ it.each(['季度报告.pdf', 'résumé 🎉.txt', '../../etc/passwd', 'a "b"; c%
   },
 );
 
-it('replaces an invalid MIME type', async () => {
-  const { mimeType } = await uploadAttachment(client, { content, mimeType: 'text/plain\r\nX: 1' });
-
-  expect(mimeType).toBe('application/octet-stream');
+it.each([
+  ['Video/MP4; codecs="avc1.42E01E"', 'video/mp4'],
+  ['text/plain\r\nX: 1', 'application/octet-stream'],
+])('stores the MIME type %j as %s', async (mimeType, expectedMimeType) => {
+  expect(await uploadAttachment(client, { content, mimeType })).toMatchObject({ mimeType: expectedMimeType });
 });
 
 it('drops a placeholder that would make recipients send a request', async () => {

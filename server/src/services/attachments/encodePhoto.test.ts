@@ -43,3 +43,11 @@ it('refuses more than 50 megapixels', async () => {
 
   await expect(encodePhoto(image)).rejects.toMatchObject({ code: 'image_too_large' });
 });
+
+it('accepts a JPEG with padding between its segments', async () => {
+  const image = await createImage({ width: 64, height: 48 });
+  const scanIndex = image.indexOf(Buffer.from([0xff, 0xda]));
+  const paddedImage = Buffer.concat([image.subarray(0, scanIndex), Buffer.alloc(2), image.subarray(scanIndex)]);
+
+  expect(await encodePhoto(paddedImage)).toMatchObject({ width: 64, height: 48 });
+});

@@ -16,7 +16,8 @@ export interface EncodedPhoto {
 
 /** sharp writes no metadata unless asked to, which removes the location. */
 function resizeImage(image: Buffer, maxEdge: number): Sharp {
-  return sharp(image, { autoOrient: true })
+  // The default `failOn` also refuses JPEGs that every viewer opens, such as those with padding between segments.
+  return sharp(image, { autoOrient: true, failOn: 'error' })
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
 }
