@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { hasUserContent } from './messageActions';
 import { messageSchema, type Message } from './messages';
 import { counterSchema, idSchema, requestTimestampSchema } from './primitives';
 import { getPlainText } from './richText';
@@ -29,10 +28,10 @@ export interface SearchFields {
   fileName: string;
 }
 
-export function getSearchFields(message: Message): SearchFields {
+export function getSearchFields(message: Pick<Message, 'kind' | 'body' | 'details'>): SearchFields {
   const fileName = message.kind === 'file' ? message.details?.attachment?.fileName : undefined;
   return {
-    text: hasUserContent(message) ? toSearchText(getPlainText(message)) : '',
+    text: toSearchText(getPlainText(message)),
     fileName: fileName ? toSearchText(fileName) : '',
   };
 }

@@ -119,6 +119,7 @@ CREATE TABLE "memberships" (
 	"last_read_seq" integer DEFAULT 0 NOT NULL,
 	"history_start_seq" integer DEFAULT 0 NOT NULL,
 	"history_end_seq" integer,
+	"last_change_version" integer,
 	"history_version" integer DEFAULT 0 NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
 	"is_pinned" boolean DEFAULT false NOT NULL,
@@ -193,7 +194,7 @@ CREATE TABLE "hidden_messages" (
 	"user_id" uuid NOT NULL,
 	"conversation_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
-	CONSTRAINT "hidden_messages_user_id_conversation_id_seq_pk" PRIMARY KEY("user_id","conversation_id","seq")
+	CONSTRAINT "hidden_messages_conversation_id_user_id_seq_pk" PRIMARY KEY("conversation_id","user_id","seq")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -347,6 +348,7 @@ CREATE INDEX "attachments_owner_id_index" ON "attachments" USING btree ("owner_i
 CREATE INDEX "attachments_expires_at_index" ON "attachments" USING btree ("expires_at") WHERE "attachments"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "call_participants_one_call_per_user" ON "call_participants" USING btree ("user_id") WHERE "call_participants"."status" in ('ringing', 'joined') and not "call_participants"."is_silenced";--> statement-breakpoint
+CREATE INDEX "calls_conversation_id_index" ON "calls" USING btree ("conversation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_one_live_per_conversation" ON "calls" USING btree ("conversation_id") WHERE "calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_join_order_index" ON "memberships" USING btree ("conversation_id","join_seq","join_index") WHERE "memberships"."join_index" is not null;--> statement-breakpoint
@@ -377,4 +379,5 @@ CREATE INDEX "moment_photos_attachment_id_index" ON "moment_photos" USING btree 
 CREATE INDEX "moments_created_at_id_index" ON "moments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "moments_author_id_created_at_id_index" ON "moments" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "search_segments_conversation_id_first_seq_index" ON "search_segments" USING btree ("conversation_id","first_seq");--> statement-breakpoint
+CREATE INDEX "search_segments_conversation_id_newest_message_at_index" ON "search_segments" USING btree ("conversation_id","newest_message_at");--> statement-breakpoint
 CREATE INDEX "search_segments_conversation_id_index" ON "search_segments" USING btree ("conversation_id") WHERE "search_segments"."file_names" is not null;

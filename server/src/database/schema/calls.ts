@@ -1,6 +1,6 @@
 import { CALL_MEDIA, CALL_OUTCOMES, CALL_STATUSES, PARTICIPANT_STATUSES } from '@tern/protocol';
 import { isNull, sql } from 'drizzle-orm';
-import { boolean, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { TIMESTAMP_OPTIONS } from '../columns';
 import { users } from './accounts';
@@ -27,7 +27,10 @@ export const calls = pgTable(
     startedAt: timestamp(TIMESTAMP_OPTIONS),
     endedAt: timestamp(TIMESTAMP_OPTIONS),
   },
-  (table) => [uniqueIndex('calls_one_live_per_conversation').on(table.conversationId).where(isNull(table.endedAt))],
+  (table) => [
+    index().on(table.conversationId),
+    uniqueIndex('calls_one_live_per_conversation').on(table.conversationId).where(isNull(table.endedAt)),
+  ],
 );
 export type CallRow = typeof calls.$inferSelect;
 

@@ -35,6 +35,8 @@ export const memberships = pgTable(
     historyStartSeq: integer().notNull().default(0),
     /** The last seq that an ex-member sees; null for a current member. */
     historyEndSeq: integer(),
+    /** The highest `changeVersion` of the messages up to `historyEndSeq`; null for a current member. */
+    lastChangeVersion: integer(),
     historyVersion: integer().notNull().default(0),
     isHidden: boolean().notNull().default(false),
     isPinned: boolean().notNull().default(false),

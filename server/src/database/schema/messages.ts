@@ -55,5 +55,5 @@ export const hiddenMessages = pgTable(
       .references(() => conversations.id),
     seq: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.conversationId, table.seq] })],
+  (table) => [primaryKey({ columns: [table.conversationId, table.userId, table.seq] })],
 );

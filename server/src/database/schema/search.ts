@@ -22,6 +22,7 @@ export const searchSegments = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.conversationId, table.firstSeq),
+    index().on(table.conversationId, table.newestMessageAt),
     index().on(table.conversationId).where(isNotNull(table.fileNames)),
   ],
 );

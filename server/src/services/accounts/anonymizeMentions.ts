@@ -53,7 +53,7 @@ async function rewriteMentions(
 
   const changes: StoredMessage[] = [];
   for (const { id, seq, body } of rows) {
-    changes.push(await updateMessage(transaction, { id, conversationId }, { body }));
+    changes.push(await updateMessage(transaction, { id, conversationId, seq }, { body }));
     await deleteMessageTranslations(transaction, { conversationId, seq });
     await deleteSegmentsFrom(transaction, conversationId, seq);
   }

@@ -21,7 +21,8 @@ const selectLatestPage = defineMessagePageQuery('select_latest_messages', INITIA
 const selectChangedMessages = defineMessageQuery('select_changed_messages', {
   source: sql`(
     select * from ${messages}
-    where conversation_id = ${sql.placeholder('conversationId')} and change_version > ${sql.placeholder('afterVersion')}
+    where conversation_id = ${sql.placeholder('conversationId')}
+      and change_version > ${sql.placeholder('afterVersion')} and change_version <= ${sql.placeholder('lastVersion')}
     offset 0
   ) messages`,
 });
@@ -47,7 +48,10 @@ async function readSnapshot(
     async (transaction) => {
       const conversation = await getConversation(transaction, key);
       if (versions && canApplyChanges(versions, conversation)) {
-        const changedMessages = await selectChangedMessages(transaction, key, { afterVersion: versions.changeVersion });
+        const changedMessages = await selectChangedMessages(transaction, key, {
+          afterVersion: versions.changeVersion,
+          lastVersion: conversation.changeVersion,
+        });
         return { type: 'changes', conversation, messages: changedMessages };
       }
       const page = await selectLatestPage(transaction, key);

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 
 const server = await startSuiteServer();
 
-it('tells the other member who is typing', async () => {
+it('publishes the typing user to the other member', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
   await sender.sendEvent('conversation:typing', { conversationId });

@@ -3,7 +3,6 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { canMemberSend, isMessageVisible } from './conversationAccess';
 import { peerReadSeq } from './peerReadSeq';
-import { settingsColumns } from './settingsColumns';
 import { definePreparedStatement, type PreparedStatement } from '../../database/definePreparedStatement';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
@@ -15,13 +14,7 @@ import { profileColumns, serializeProfile } from '../users/serializeProfile';
 const lastSeq = sql<number>`coalesce(${memberships.historyEndSeq}, ${conversations.lastSeq})`;
 
 // An ex-member's version follows only the messages up to their leaving, so that it reveals no later activity.
-const changeVersion = sql<number>`case
-  when ${memberships.historyEndSeq} is null then ${conversations.changeVersion}
-  else (
-    select coalesce(max(${messages.changeVersion}), 0) from ${messages}
-    where ${messages.conversationId} = ${conversations.id} and ${messages.seq} <= ${memberships.historyEndSeq}
-  )
-end`;
+const changeVersion = sql<number>`coalesce(${memberships.lastChangeVersion}, ${conversations.changeVersion})`;
 
 export const unreadCount = sql<number>`${lastSeq} - ${memberships.lastReadSeq} - (
   select count(*)::int from ${hiddenMessages}
@@ -54,7 +47,10 @@ export function defineConversationQuery(name: string, filter: SQL | undefined): 
         lastMessage,
         mode: memberships.mode,
         isHidden: memberships.isHidden,
-        ...settingsColumns,
+        isPinned: memberships.isPinned,
+        isMarkedUnread: memberships.isMarkedUnread,
+        autoTranslates: memberships.autoTranslates,
+        lastClearedMessageAt: memberships.lastClearedMessageAt,
       })
       .from(memberships)
       .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
@@ -66,6 +62,7 @@ export function defineConversationQuery(name: string, filter: SQL | undefined): 
     (await selectRows(database, values)).map((row) => ({
       ...row,
       createdAt: row.createdAt.getTime(),
+      lastClearedMessageAt: row.lastClearedMessageAt?.getTime() ?? null,
       peer: row.peer && serializeProfile(row.peer),
       group: row.group && serializeGroupSummary(row.group),
     }));

@@ -11,10 +11,10 @@ import { listMemberIds } from '../conversations/listMemberIds';
 /** Skips those of `userIds` who are members already. */
 export async function addGroupMembers(context: ServiceContext, key: MembershipKey, userIds: string[]): Promise<void> {
   await changeGroupAsOwner(context, key, async (change) => {
-    const memberIds = await listMemberIds(change.transaction, key.conversationId);
-    const nonMemberIds = difference(userIds, memberIds);
-    if (memberIds.length + nonMemberIds.length > GROUP_MAX_MEMBER_COUNT) {
-      const message = `Adding ${nonMemberIds.length} to ${memberIds.length} members exceeds ${GROUP_MAX_MEMBER_COUNT}`;
+    const { memberCount } = change.group;
+    const nonMemberIds = difference(userIds, await listMemberIds(change.transaction, key.conversationId, userIds));
+    if (memberCount + nonMemberIds.length > GROUP_MAX_MEMBER_COUNT) {
+      const message = `Adding ${nonMemberIds.length} to ${memberCount} members exceeds ${GROUP_MAX_MEMBER_COUNT}`;
       throw new ApiError('group_full', message);
     }
 

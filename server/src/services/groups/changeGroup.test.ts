@@ -127,7 +127,7 @@ it('makes the longest-standing member the owner when the owner leaves', async ()
   expect((await firstMember.getConversation(conversationId)).group?.ownerId).toBe(secondMember.userId);
 });
 
-it('keeps an owner when the owner and the next in line leave at once', async () => {
+it('keeps an owner when the owner and their successor leave concurrently', async () => {
   const { owner, firstMember, secondMember, conversationId } = await createGroupConversation(server);
 
   await Promise.all([owner, firstMember].map((user) => user.callRoute(`DELETE /groups/${conversationId}/membership`)));

@@ -134,3 +134,17 @@ it('delivers nothing after the removal notice while other members keep sending',
   const { lastMessage } = await firstMember.getConversation(conversationId);
   expect(lastMessage).toMatchObject({ seq: Math.max(...receivedSeqs), details: { notice: { type: 'removed' } } });
 });
+
+it('gives an ex-member the later recall of a message in their history', async () => {
+  const { owner, firstMember, conversationId } = await createGroupConversation(server);
+  const { seq } = await owner.sendText(conversationId, 'Wrong chat');
+  await firstMember.callRoute(`DELETE /groups/${conversationId}/membership`);
+  const { changeVersion, historyVersion } = await firstMember.getConversation(conversationId);
+
+  await owner.callEvent('message:recall', { conversationId, seq });
+
+  expect(await firstMember.catchUp(conversationId, { changeVersion, historyVersion })).toMatchObject({
+    conversation: { changeVersion: changeVersion + 1 },
+    messages: [{ seq, recalledAt: expect.any(Number) }],
+  });
+});

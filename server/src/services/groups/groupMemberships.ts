@@ -3,29 +3,29 @@ import { and, eq, sql } from 'drizzle-orm';
 import { updateGroupRow, type GroupChange } from './changeGroup';
 import { buildCurrentSnapshotQuery } from './currentGroupSnapshot';
 import { matchAnyId } from '../../database/columns';
-import { requireRow } from '../../database/requireRow';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { matchCurrentMembers } from '../conversations/conversationAccess';
 
 /** The history of `userIds` starts with the next message, also for those who were members before. */
 export async function startMemberships(change: GroupChange, userIds: string[]): Promise<void> {
-  const { conversationId } = change.group;
-  const lastSeq = await getLastSeq(change);
-  const values = { joinSeq: lastSeq, historyStartSeq: lastSeq, lastReadSeq: lastSeq, joinedAt: change.now };
-  await change.transaction
-    .insert(memberships)
-    .values(userIds.map((userId, joinIndex) => ({ ...values, conversationId, userId, joinIndex })))
-    .onConflictDoUpdate({
-      target: [memberships.conversationId, memberships.userId],
-      set: {
-        ...values,
-        joinIndex: sql`excluded.join_index`,
-        historyEndSeq: null,
-        historyVersion: sql`${memberships.historyVersion} + 1`,
-        groupSnapshot: null,
-        isHidden: false,
-      },
-    });
+  // Drizzle takes longer to build a `values` list of 500 rows than PostgreSQL takes to insert them.
+  await change.transaction.execute(sql`
+    insert into memberships (conversation_id, user_id, join_index, join_seq, history_start_seq, last_read_seq, joined_at)
+    select id, user_id, join_index, last_seq, last_seq, last_seq, ${change.now}
+    from conversations, unnest(${sql.param(userIds)}::uuid[]) with ordinality as invitee (user_id, join_index)
+    where id = ${change.group.conversationId}
+    on conflict (conversation_id, user_id) do update set
+      join_index = excluded.join_index,
+      join_seq = excluded.join_seq,
+      history_start_seq = excluded.history_start_seq,
+      last_read_seq = excluded.last_read_seq,
+      joined_at = excluded.joined_at,
+      history_version = memberships.history_version + 1,
+      history_end_seq = null,
+      last_change_version = null,
+      group_snapshot = null,
+      is_hidden = false
+  `);
   await updateMemberCount(change);
 }
 
@@ -35,17 +35,20 @@ export async function endMemberships(change: GroupChange, userIds: string[]): Pr
   await change.transaction
     .update(memberships)
     .set({
-      historyEndSeq: await getLastSeq(change),
+      historyEndSeq: conversations.lastSeq,
+      lastChangeVersion: conversations.changeVersion,
       historyVersion: sql`${memberships.historyVersion} + 1`,
       groupSnapshot: buildCurrentSnapshotQuery(conversationId),
     })
-    .where(and(matchCurrentMembers(conversationId), matchAnyId(memberships.userId, userIds)));
+    .from(conversations)
+    .where(
+      and(
+        eq(conversations.id, conversationId),
+        matchCurrentMembers(conversationId),
+        matchAnyId(memberships.userId, userIds),
+      ),
+    );
   await updateMemberCount(change);
-}
-
-async function getLastSeq({ transaction, group }: GroupChange): Promise<number> {
-  const rows = await transaction.select().from(conversations).where(eq(conversations.id, group.conversationId));
-  return requireRow(rows).lastSeq;
 }
 
 async function updateMemberCount(change: GroupChange): Promise<void> {

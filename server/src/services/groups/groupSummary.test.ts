@@ -1,5 +1,4 @@
-import { openDirectConversation } from '@tern/dev/server/testing/fixtures';
-import { createGroup, createGroupConversation, sendMention } from '@tern/dev/server/testing/groups';
+import { createGroupConversation, sendMention } from '@tern/dev/server/testing/groups';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import type { TestClient } from '@tern/dev/server/testing/TestClient';
 import { expect, it } from 'vitest';
@@ -37,26 +36,4 @@ it('ignores a mention by a blocked member', async () => {
   await sendMention(owner, conversationId, firstMember);
 
   expect(await getMentionSeqs(firstMember, conversationId)).toEqual([]);
-});
-
-it('routes only the groups among many conversations to the assistant', async () => {
-  const { owner, firstMember, secondMember, conversationId } = await createGroupConversation(server);
-  const conversationIds = [
-    conversationId,
-    await createGroup(owner, [firstMember, secondMember]),
-    await openDirectConversation(owner, firstMember),
-  ];
-
-  await owner.callRoute('POST /group-assistant/groups', { conversationIds });
-
-  const conversations = await Promise.all(conversationIds.map((id) => owner.getConversation(id)));
-  expect(conversations.map(({ mode }) => mode)).toEqual(['assistant', 'assistant', 'notify']);
-});
-
-it('keeps the mode of other members when one routes the group', async () => {
-  const { owner, firstMember, conversationId } = await createGroupConversation(server);
-
-  await owner.callRoute('POST /group-assistant/groups', { conversationIds: [conversationId] });
-
-  expect((await firstMember.getConversation(conversationId)).mode).toBe('notify');
 });

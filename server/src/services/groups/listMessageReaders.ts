@@ -1,7 +1,6 @@
 import { ApiError, type UserProfile } from '@tern/protocol';
 import { and, gte, lt, ne } from 'drizzle-orm';
 
-import { users } from '../../database/schema/accounts';
 import { memberships } from '../../database/schema/conversations';
 import type { ServiceContext } from '../context';
 import { selectMemberProfiles } from './selectMemberProfiles';
@@ -25,10 +24,10 @@ export async function listMessageReaders(
     database,
     key.conversationId,
     and(
-      ne(users.id, key.userId),
+      ne(memberships.userId, key.userId),
       lt(memberships.joinSeq, seq),
       gte(memberships.lastReadSeq, seq),
-      matchSharing('sharesReadReceipts', users.id, key.userId),
+      matchSharing('sharesReadReceipts', memberships.userId, key.userId),
     ),
   );
 }

@@ -8,8 +8,8 @@ export async function requireOtherMember({ transaction, group, actorId }: GroupC
   if (userId === actorId) {
     throw new ApiError('invalid_request', 'userId must differ from the id of the caller');
   }
-  const memberIds = await listMemberIds(transaction, group.conversationId);
-  if (!memberIds.includes(userId)) {
+  const memberIds = await listMemberIds(transaction, group.conversationId, [userId]);
+  if (memberIds.length === 0) {
     throw new ApiError('not_found', `userId ${userId} is not a member of conversationId ${group.conversationId}`);
   }
 }

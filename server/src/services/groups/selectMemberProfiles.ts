@@ -7,7 +7,7 @@ import { memberships } from '../../database/schema/conversations';
 import { matchCurrentMembers } from '../conversations/conversationAccess';
 import { profileColumns, serializeProfile } from '../users/serializeProfile';
 
-/** Returns the current members, longest-standing first. `filter` is a condition on `memberships` and `users`. */
+/** Returns the current members, longest-standing first. `filter` is a condition on `memberships`. */
 export async function selectMemberProfiles(
   database: Database,
   conversationId: string,

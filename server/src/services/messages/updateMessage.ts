@@ -1,9 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import { findStoredMessage, type StoredMessage } from './findStoredMessage';
 import type { Database } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
-import { conversations } from '../../database/schema/conversations';
+import { conversations, memberships } from '../../database/schema/conversations';
 import { messages, type MessageRow } from '../../database/schema/messages';
 
 export type MessageUpdate = Partial<
@@ -16,7 +16,7 @@ export type MessageUpdate = Partial<
  */
 export async function updateMessage(
   transaction: Database,
-  { id, conversationId }: Pick<MessageRow, 'id' | 'conversationId'>,
+  { id, conversationId, seq }: Pick<MessageRow, 'id' | 'conversationId' | 'seq'>,
   update: MessageUpdate,
 ): Promise<StoredMessage> {
   const versions = await transaction
@@ -24,10 +24,15 @@ export async function updateMessage(
     .set({ changeVersion: sql`${conversations.changeVersion} + 1` })
     .where(eq(conversations.id, conversationId))
     .returning({ changeVersion: conversations.changeVersion });
+  const { changeVersion } = requireRow(versions);
   await transaction
     .update(messages)
-    .set({ ...update, ...requireRow(versions) })
+    .set({ ...update, changeVersion })
     .where(eq(messages.id, id));
+  await transaction
+    .update(memberships)
+    .set({ lastChangeVersion: changeVersion })
+    .where(and(eq(memberships.conversationId, conversationId), gte(memberships.historyEndSeq, seq)));
 
   const storedMessage = await findStoredMessage(transaction, id);
   if (!storedMessage) {

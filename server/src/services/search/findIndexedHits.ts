@@ -1,5 +1,5 @@
 import type { SearchFields, SearchHit } from '@tern/protocol';
-import { and, eq, gt, isNotNull, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, lt, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import {
   HIT_LIMIT,
@@ -13,19 +13,23 @@ import type { Database } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
 import { memberships } from '../../database/schema/conversations';
 import { searchSegments } from '../../database/schema/search';
+import { MAX_SEQ } from '../conversations/conversationAccess';
 
 const MAX_BATCH_SIZE = 500;
+export const RECENT_PERIOD_MS = 14 * 24 * 60 * 60_000;
 
 function matchFields({ fields, terms }: SearchQuery, columns: Record<keyof SearchFields, SQLWrapper>): SQL | undefined {
   // `is not null` lets a search for file names use the partial index.
   return or(...fields.map((field) => and(isNotNull(columns[field]), matchTerms(columns[field], terms))));
 }
 
-/** Scans the user's segments once. The ids are sorted by the segment's newest message, descending. */
-async function listMatchingSegmentIds(database: Database, query: SearchQuery): Promise<number[]> {
+/** Scans the user's segments in a period. The ids are sorted by the segment's newest message, descending. */
+async function listMatchingSegmentIds(database: Database, query: SearchQuery, isInPeriod: SQL): Promise<number[]> {
   const filter = and(
     matchSearchedMemberships(query),
     gt(searchSegments.lastSeq, memberships.historyStartSeq),
+    lte(searchSegments.firstSeq, sql`coalesce(${memberships.historyEndSeq}, ${MAX_SEQ})`),
+    isInPeriod,
     query.cursor && lte(searchSegments.oldestMessageAt, new Date(query.cursor.createdAt)),
     matchFields(query, { text: searchSegments.texts, fileName: searchSegments.fileNames }),
   );
@@ -60,8 +64,8 @@ async function getNewestMessageTime(database: Database, segmentId: number): Prom
 }
 
 /** Splits the matching segments into messages, newest first, until no remaining segment can change the page. */
-export async function findIndexedHits(database: Database, query: SearchQuery): Promise<SearchHit[]> {
-  const segmentIds = await listMatchingSegmentIds(database, query);
+async function findHitsInPeriod(database: Database, query: SearchQuery, isInPeriod: SQL): Promise<SearchHit[]> {
+  const segmentIds = await listMatchingSegmentIds(database, query, isInPeriod);
   let hits: SearchHit[] = [];
   let batchSize = HIT_LIMIT;
 
@@ -74,4 +78,18 @@ export async function findIndexedHits(database: Database, query: SearchQuery): P
     batchSize = Math.min(4 * batchSize, MAX_BATCH_SIZE);
   }
   return hits;
+}
+
+/** Scans the older segments only if the last RECENT_PERIOD_MS before the cursor, or before `now`, do not fill the page. */
+export async function findIndexedHits(database: Database, query: SearchQuery, now: Date): Promise<SearchHit[]> {
+  const periodStart = new Date((query.cursor?.createdAt ?? now.getTime()) - RECENT_PERIOD_MS);
+  const recentHits = await findHitsInPeriod(database, query, gte(searchSegments.newestMessageAt, periodStart));
+  const lastHit = recentHits[HIT_LIMIT - 1];
+  if (lastHit && lastHit.message.createdAt >= periodStart.getTime()) {
+    return recentHits;
+  }
+
+  // Unlike `newestMessageAt`, `oldestMessageAt` does not change when the worker extends a segment between the scans.
+  const olderHits = await findHitsInPeriod(database, query, lt(searchSegments.oldestMessageAt, periodStart));
+  return mergeHits([...recentHits, ...olderHits]);
 }

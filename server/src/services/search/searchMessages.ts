@@ -51,7 +51,7 @@ export async function searchMessages(
   userId: string,
   { query: queryText, scope, conversationId, cursor }: SearchRequest,
 ): Promise<SearchPage> {
-  const { database, rateLimiter } = context;
+  const { clock, database, rateLimiter } = context;
   await rateLimiter.consumePoints('searches', userId);
   if (conversationId) {
     await requireConversationAccess(database, { conversationId, userId });
@@ -67,7 +67,7 @@ export async function searchMessages(
   // The ranges are read before the index, so that a message indexed in between is found twice instead of never.
   const unindexedRanges = await prepareIndex(context, query);
   const hitLists = await Promise.all([
-    findIndexedHits(database, query),
+    findIndexedHits(database, query, clock.now()),
     findUnindexedHits(database, query, unindexedRanges),
     findTranslationHits(database, query),
   ]);

@@ -38,7 +38,6 @@ export async function selectVisibleHits(
   database: Database,
   { userId, cursor }: SearchQuery,
   candidates: SQL,
-  limit: number | null = HIT_LIMIT,
 ): Promise<SearchHit[]> {
   const isAfterCursor =
     cursor &&
@@ -54,7 +53,7 @@ export async function selectVisibleHits(
     ) as ${messages}
     join ${memberships} on ${and(eq(memberships.userId, userId), isMessageVisible, isAfterCursor)}
     order by ${messages.createdAt} desc, ${messages.conversationId} desc, ${messages.seq} desc
-    limit ${limit}
+    limit ${HIT_LIMIT}
   `);
   return rows;
 }
