@@ -13,7 +13,7 @@ export async function updateAccount(context: ServiceContext, userId: string, upd
 
   context.events.publishToUsers([userId], 'account:changed');
   if ('sharesLastSeen' in update || 'sharesReadReceipts' in update) {
-    await publishProfileChange(context, userId);
+    context.backgroundTasks.start(publishProfileChange(context, userId));
   }
   return serializeAccount(user);
 }

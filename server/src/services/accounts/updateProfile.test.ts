@@ -14,6 +14,7 @@ it('publishes a new name to friends', async () => {
   const { sender, recipient } = await createDirectConversation(server);
 
   await sender.callRoute('PATCH /account/profile', { displayName: '  Alicia ' });
+  await server.context.backgroundTasks.waitUntilIdle();
 
   expect(await recipient.getEvents('profile:changed')).toMatchObject([{ displayName: 'Alicia' }]);
 });

@@ -25,7 +25,7 @@ export async function updateProfile(context: ServiceContext, userId: string, upd
   });
 
   context.events.publishToUsers([userId], 'account:changed');
-  await publishProfileChange(context, userId);
+  context.backgroundTasks.start(publishProfileChange(context, userId));
   return serializeAccount(user);
 }
 

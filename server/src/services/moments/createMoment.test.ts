@@ -99,6 +99,18 @@ describe('deleting', () => {
     expect(await listFeed(author)).toHaveLength(1);
   });
 
+  it('is published once to a viewer when it is repeated', async () => {
+    const author = await createUser(server);
+    const friend = await createFriend(server, author, 'Bob');
+    const momentId = await postMoment(author);
+
+    await author.callRoute(`DELETE /moments/${momentId}`);
+    await author.callRoute(`DELETE /moments/${momentId}`);
+    await server.context.backgroundTasks.waitUntilIdle();
+
+    expect(await friend.getEvents('moment:deleted')).toEqual([{ momentId }]);
+  });
+
   it('is not undone by a late retry', async () => {
     const author = await createUser(server);
     const id = await postMoment(author);

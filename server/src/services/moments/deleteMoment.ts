@@ -7,25 +7,30 @@ import { createMomentNotFoundError, type MomentKey } from './momentAccess';
 import { deleteMomentPhotos } from './momentPhotos';
 
 /** Removes the content of one's own post. Deleting it again changes nothing. */
-export async function deleteMoment({ clock, database, events }: ServiceContext, key: MomentKey): Promise<void> {
+export async function deleteMoment(context: ServiceContext, key: MomentKey): Promise<void> {
+  const { backgroundTasks, clock, database, events } = context;
   const { momentId } = key;
+  const isOwnMoment = and(eq(moments.id, momentId), eq(moments.authorId, key.viewerId));
 
-  const viewerIds = await database.transaction(async (transaction) => {
-    const formerViewerIds = await listMomentViewerIds(transaction, momentId);
-    const [moment] = await transaction
-      .update(moments)
-      .set({ deletedAt: clock.now(), text: '', translations: {} })
-      .where(and(eq(moments.id, momentId), eq(moments.authorId, key.viewerId)))
-      .returning({ id: moments.id });
-    if (!moment) {
-      throw createMomentNotFoundError(key);
-    }
+  const [moment] = await database.select({ deletedAt: moments.deletedAt }).from(moments).where(isOwnMoment);
+  if (!moment) {
+    throw createMomentNotFoundError(key);
+  }
+  if (moment.deletedAt) {
+    return;
+  }
+
+  await database.transaction(async (transaction) => {
+    await transaction.update(moments).set({ deletedAt: clock.now(), text: '', translations: {} }).where(isOwnMoment);
     for (const table of [momentComments, momentLikes, momentActivities]) {
       await transaction.delete(table).where(eq(table.momentId, momentId));
     }
     await deleteMomentPhotos(transaction, eq(moments.id, momentId));
-    return formerViewerIds;
   });
 
-  events.publishToUsers(viewerIds, 'moment:deleted', { momentId });
+  backgroundTasks.start(
+    listMomentViewerIds(database, momentId).then((viewerIds) =>
+      events.publishToUsers(viewerIds, 'moment:deleted', { momentId }),
+    ),
+  );
 }

@@ -1,11 +1,11 @@
 import type { MomentStatus } from '@tern/protocol';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
+import { friendships } from '../../database/schema/friends';
 import { momentActivities, momentReadPositions, moments } from '../../database/schema/moments';
 import type { ServiceContext } from '../context';
 import { orderNewestFirst } from './keysetPaging';
 import { matchVisibleActivity } from './listMomentActivities';
-import { matchFeedAuthor } from './listMoments';
 import { matchVisibleMoment } from './momentAccess';
 
 // A badge shows any higher count as "99+".
@@ -20,14 +20,8 @@ export async function getMomentStatus({ database }: ServiceContext, viewerId: st
     database
       .select({ createdAt: moments.createdAt })
       .from(moments)
-      .where(
-        and(
-          gt(moments.createdAt, feedReadAt),
-          ne(moments.authorId, viewerId),
-          matchFeedAuthor(viewerId),
-          matchVisibleMoment(viewerId),
-        ),
-      )
+      .innerJoin(friendships, and(eq(friendships.ownerId, viewerId), eq(friendships.friendId, moments.authorId)))
+      .where(and(gt(moments.createdAt, feedReadAt), matchVisibleMoment(viewerId)))
       .orderBy(...orderNewestFirst(moments))
       .limit(1),
     database

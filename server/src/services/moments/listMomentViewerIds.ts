@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { matchVisibleActor, matchVisibleMoment } from './momentAccess';
+import { matchMomentAudience, matchVisibleActor } from './momentAccess';
 import type { Database } from '../../database/connectDatabase';
 import { friendships } from '../../database/schema/friends';
 import { moments } from '../../database/schema/moments';
 
-/** Returns the users who see the post. With `actorId`, only those who also see that user's likes and comments. */
+/** Returns the post's audience, also after its deletion. With `actorId`, only those who see that user's likes and comments. */
 export async function listMomentViewerIds(database: Database, momentId: string, actorId?: string): Promise<string[]> {
   const viewerId = sql`candidates.id`;
   const { rows } = await database.execute<{ id: string }>(sql`
@@ -15,7 +15,7 @@ export async function listMomentViewerIds(database: Database, momentId: string, 
     ) as candidates
     where ${and(
       eq(moments.id, momentId),
-      matchVisibleMoment(viewerId),
+      matchMomentAudience(viewerId),
       actorId ? matchVisibleActor(viewerId, actorId) : undefined,
     )}
   `);

@@ -15,7 +15,7 @@ interface MomentListQuery {
 }
 
 /** Implied by `matchVisibleMoment`. As a join, it lets the planner start from the viewer's friends. */
-export function matchFeedAuthor(viewerId: string): SQL {
+function matchFeedAuthor(viewerId: string): SQL {
   return sql`${moments.authorId} in (
     select ${friendships.friendId} from ${friendships} where ${friendships.ownerId} = ${viewerId}
     union all select ${viewerId}::uuid

@@ -17,9 +17,9 @@ export interface MomentKey {
   viewerId: string;
 }
 
-/** The only rule for seeing a post: whether `viewerId` may see the query's `moments` row now. */
-export function matchVisibleMoment(viewerId: UserId): SQL<boolean> {
-  return sql`(${moments.deletedAt} is null and (
+/** Whether `viewerId` is now in the audience of the query's `moments` row, which may be a deleted post. */
+export function matchMomentAudience(viewerId: UserId): SQL<boolean> {
+  return sql`(
     ${moments.authorId} = ${viewerId}
     or exists (
       select from ${friendships}
@@ -28,7 +28,12 @@ export function matchVisibleMoment(viewerId: UserId): SQL<boolean> {
         or (${moments.visibility} = 'categories' and ${friendships.categoryId} = any(${moments.categoryIds}))
       )
     ) and not ${matchBlockEitherWay(moments.authorId, viewerId)}
-  ))`;
+  )`;
+}
+
+/** The only rule for seeing a post: whether `viewerId` may see the query's `moments` row now. */
+export function matchVisibleMoment(viewerId: UserId): SQL<boolean> {
+  return sql`(${moments.deletedAt} is null and ${matchMomentAudience(viewerId)})`;
 }
 
 /** Whether `viewerId`, who sees the query's `moments` row, also sees the likes and comments of `actorId` on it. */

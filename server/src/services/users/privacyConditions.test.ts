@@ -6,8 +6,9 @@ import { describe, expect, it } from 'vitest';
 
 const server = await startSuiteServer();
 
-function disableSharing(user: TestClient) {
-  return user.callRoute('PATCH /account', { sharesLastSeen: false, sharesReadReceipts: false });
+async function disableSharing(user: TestClient) {
+  await user.callRoute('PATCH /account', { sharesLastSeen: false, sharesReadReceipts: false });
+  await server.context.backgroundTasks.waitUntilIdle();
 }
 
 function blockViewer(user: TestClient, viewer: TestClient) {

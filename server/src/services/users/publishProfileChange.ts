@@ -26,7 +26,6 @@ export async function publishProfileChange(
     isViewer,
   );
 
-  const profile = await getProfile(database, userId);
   const friends = await database
     .select({ id: friendships.friendId })
     .from(friendships)
@@ -36,6 +35,8 @@ export async function publishProfileChange(
     .select({ id: memberships.userId, conversationId: memberships.conversationId })
     .from(memberships)
     .where(and(isCoMember, eq(memberships.peerId, userId)));
+  // Read last, so that the earlier of two concurrent calls does not publish an outdated profile after the later one.
+  const profile = await getProfile(database, userId);
 
   const friendIds = friends.map((friend) => friend.id);
   const coMemberIds = coMembers.map((member) => member.id);
