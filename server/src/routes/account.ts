@@ -17,7 +17,6 @@ import { updateAccount } from '../services/accounts/updateAccount';
 import { updateProfile } from '../services/accounts/updateProfile';
 import { checkCredential } from '../services/accounts/verifyIdentity';
 import type { ServiceContext } from '../services/context';
-import { openSelfConversation } from '../services/conversations/openSelfConversation';
 import { signOut } from '../services/sessions/signOut';
 
 export function createAccountRouter(context: ServiceContext): Router {
@@ -56,10 +55,6 @@ export function createAccountRouter(context: ServiceContext): Router {
   router.post('/account/deletion', async (request, response) => {
     await deleteAccount(context, request.caller.userId, accountDeletionSchema.parse(request.body).proof);
     response.sendStatus(204);
-  });
-
-  router.put('/conversations/self', async (request, response) => {
-    response.json(await openSelfConversation(context, request.caller.userId));
   });
 
   router.delete('/session', async (request, response) => {

@@ -6,6 +6,7 @@ import type { ServiceContext } from '../services/context';
 import { catchUpConversation } from '../services/conversations/catchUpConversation';
 import { listConversations } from '../services/conversations/listConversations';
 import { openDirectConversation } from '../services/conversations/openDirectConversation';
+import { openSelfConversation } from '../services/conversations/openSelfConversation';
 import { getHistoryPage } from '../services/messages/getHistoryPage';
 import { findVisibleMessage } from '../services/messages/selectMessages';
 
@@ -18,6 +19,10 @@ export function createConversationsRouter(context: ServiceContext): Router {
 
   router.put('/conversations/direct/:userId', async (request, response) => {
     response.json(await openDirectConversation(context, request.caller.userId, idSchema.parse(request.params.userId)));
+  });
+
+  router.put('/conversations/self', async (request, response) => {
+    response.json(await openSelfConversation(context, request.caller.userId));
   });
 
   router.post('/conversations/:conversationId/catch-up', async (request, response) => {

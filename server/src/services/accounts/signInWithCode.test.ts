@@ -50,7 +50,7 @@ it('refuses a code after 10 minutes', async () => {
   expect(await signIn(address, code)).toMatchObject({ status: 401, body: { code: 'code_expired' } });
 });
 
-it('tells the owner of an address that it has no account', async () => {
+it('answers a valid code for an unregistered address with account_not_found', async () => {
   const address = createEmailAddress();
 
   expect(await signIn(address, await requestCode(server, address))).toMatchObject({

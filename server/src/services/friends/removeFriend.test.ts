@@ -44,7 +44,7 @@ it('refuses to add the removed user to a group', async () => {
   expect(await remover.sendRequest('POST /groups', body)).toMatchObject({ body: { code: 'not_friends' } });
 });
 
-it('tells the devices of the removed user that the conversation changed', async () => {
+it('publishes the conversation change to the removed user', async () => {
   const { removedUser, conversationId } = await createEndedFriendship();
 
   expect(await removedUser.getEvents('conversation:changed')).toEqual([{ conversationId }]);

@@ -7,7 +7,7 @@ import { devices } from '../../database/schema/accounts';
 
 const server = await startSuiteServer();
 
-it('tells a friend that the user is online', async () => {
+it('publishes the presence to a friend', async () => {
   const { sender, recipient } = await createDirectConversation(server);
 
   await sender.sendEvent('presence:update', { isOnline: true });
@@ -15,7 +15,7 @@ it('tells a friend that the user is online', async () => {
   expect(await recipient.getEvents('presence:changed')).toMatchObject([{ userId: sender.userId, isOnline: true }]);
 });
 
-it('tells a stranger nothing', async () => {
+it('publishes nothing to a stranger', async () => {
   const [user, stranger] = await Promise.all([createUser(server), createUser(server)]);
 
   await user.sendEvent('presence:update', { isOnline: true });
