@@ -43,7 +43,7 @@ export function AddressField({
       onPress={() => setIsPickingCountry(true)}
       className="-me-2 min-h-11 flex-row items-center active:opacity-60"
     >
-      <Text>{`${country.flag} ${country.callingCode}`}</Text>
+      <Text writingDirection="ltr">{`${country.flag} ${country.callingCode}`}</Text>
       <Icon name="arrow-drop-down" />
     </Pressable>
   );
@@ -59,6 +59,7 @@ export function AddressField({
         onChangeText={(text) => onChange({ ...value, text })}
         error={isInvalid ? t(`auth.invalid.${addressKind}`) : undefined}
         hint={hint}
+        isLeftToRight={isPhone}
         keyboardType={kind === 'phone' ? 'phone-pad' : 'email-address'}
         autoCapitalize="none"
         autoCorrect={false}

@@ -21,6 +21,11 @@ interface CodeFormProps {
   onSubmit: (code: string) => void;
 }
 
+/** The left-to-right isolate keeps the groups of digits in order inside right-to-left text. */
+function formatPhoneNumber(phoneNumber: string): string {
+  return `\u2066${formatIncompletePhoneNumber(phoneNumber)}\u2069`;
+}
+
 /** Asks for the code that was sent to `address`, and submits it with its last digit. */
 export function CodeForm({ address, signUpStep, submission, onSubmit }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +49,7 @@ export function CodeForm({ address, signUpStep, submission, onSubmit }: CodeForm
     <>
       <AuthHeading signUpStep={signUpStep} title={t(isEmail ? 'auth.code.emailTitle' : 'auth.code.phoneTitle')}>
         {`${t('auth.code.sentTo')}\n`}
-        <Text weight="medium">{isEmail ? address : formatIncompletePhoneNumber(address)}</Text>
+        <Text weight="medium">{isEmail ? address : formatPhoneNumber(address)}</Text>
       </AuthHeading>
       <CodeInput label={t('auth.code.label')} value={code} onChange={changeCode} hasError={errorText !== undefined} />
       <InlineError text={errorText} />

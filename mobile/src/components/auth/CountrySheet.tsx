@@ -43,7 +43,11 @@ export function CountrySheet({ onSelect, onClose }: CountrySheetProps): ReactNod
               </Text>
             }
             title={country.name}
-            trailing={<Text color="text-secondary">{country.callingCode}</Text>}
+            trailing={
+              <Text color="text-secondary" writingDirection="ltr">
+                {country.callingCode}
+              </Text>
+            }
             onPress={() => {
               onSelect(country.code);
               onClose();

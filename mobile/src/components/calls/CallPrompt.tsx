@@ -1,16 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 
 import { CallFrame } from './CallFrame';
 
-const COMPACT_HEIGHT = 500;
-
 /** A call screen that asks for a decision: `children` above, large `controls` below. */
 export function CallPrompt({ controls, children }: PropsWithChildren<{ controls: ReactNode }>): ReactNode {
-  const { height } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   return (
     <CallFrame>
-      <View className={`flex-1 ${height > COMPACT_HEIGHT ? 'py-14' : ''}`}>
+      <View className={`flex-1 ${isCompact ? 'pb-2' : 'py-14'}`}>
         {children}
         <View className="w-full max-w-form flex-row self-center">{controls}</View>
       </View>

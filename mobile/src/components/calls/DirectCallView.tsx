@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useCallTitle } from '@/hooks/calls/useCallText';
 import { useCallTiles } from '@/hooks/calls/useCallTiles';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { CurrentCall } from '@/stores/callStore';
 
 import { CallControlPanel } from './CallControlPanel';
@@ -16,6 +17,7 @@ import { PeerNotices } from './PeerNotices';
 import { TilePicture } from './TilePicture';
 
 const INSET_SIZE = { width: 104, height: 150 };
+const COMPACT_INSET_SIZE = { width: 80, height: 116 };
 // Clears the control panel.
 const INSET_BOTTOM_MARGIN = 136;
 
@@ -24,21 +26,21 @@ export function DirectCallView({ current }: { current: CurrentCall }): ReactNode
   const title = useCallTitle(current.conversationId);
   const { ownTile, joinedTiles } = useCallTiles(current);
   const [isSwapped, setIsSwapped] = useState(false);
+  const insetSize = useIsShortWindow() ? COMPACT_INSET_SIZE : INSET_SIZE;
   const [peerTile] = joinedTiles;
 
   // Until the peer answers, one's own picture fills the screen.
   const isOwnTileMain = !peerTile || (isSwapped && ownTile.videoStream !== null);
   const [mainTile, insetTile] = isOwnTileMain ? [ownTile, peerTile] : [peerTile, ownTile];
-  const hasPortrait = !peerTile || !mainTile.videoStream;
+  const hasPortrait = !mainTile.videoStream;
 
   const backdrop = (
     <>
       {mainTile.videoStream && <TilePicture tile={mainTile} />}
-      {mainTile.videoStream && hasPortrait && <View className="absolute inset-0 bg-call-panel/60" />}
       {insetTile && ownTile.videoStream && (
         <DraggableWindow
           label={t('calls.swapVideos')}
-          size={INSET_SIZE}
+          size={insetSize}
           initialEdge="top"
           bottomMargin={INSET_BOTTOM_MARGIN}
           onPress={() => setIsSwapped(!isSwapped)}

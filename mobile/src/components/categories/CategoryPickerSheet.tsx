@@ -2,11 +2,15 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SHEET_FRAME_HEIGHT } from '@/components/ui/Sheet';
 import { useCategories } from '@/hooks/contacts/useCategories';
+
+const OPTION_HEIGHT = 60;
+const FOOTER_HEIGHT = 82;
 
 interface CategoryPickerSheetProps {
   /** Null is the default Friends section. */
@@ -25,9 +29,10 @@ export function CategoryPickerSheet({
   const { t } = useTranslation();
   const { data: categories = [] } = useCategories();
   const options = [{ id: null, name: t('contacts.friends') }, ...categories];
+  const height = SHEET_FRAME_HEIGHT + options.length * OPTION_HEIGHT + FOOTER_HEIGHT + useSafeAreaInsets().bottom;
 
   return (
-    <Sheet title={t('contacts.categories.category')} height="50%" onClose={onClose}>
+    <Sheet title={t('contacts.categories.category')} height={height} onClose={onClose}>
       <BottomSheetScrollView>
         <View role="radiogroup">
           {options.map(({ id, name }) => (

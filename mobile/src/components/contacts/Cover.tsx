@@ -1,6 +1,6 @@
 import type { UserProfile } from '@tern/protocol';
 import { useId, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { RemoteImage } from '@/components/ui/RemoteImage';
@@ -23,15 +23,24 @@ export function Cover({ user, height }: { user: UserProfile; height: number }): 
   return (
     <View aria-hidden style={{ height }}>
       <View className="flex-1" style={{ transform: [{ scaleX }] }}>
-        <Svg width="100%" height="100%" viewBox="0 0 390 200" preserveAspectRatio="xMidYMid slice">
+        <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.62">
-              <Stop offset="0.4" stopColor={sky[0]} />
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.64">
+              <Stop offset="0.52" stopColor={sky[0]} />
               <Stop offset="1" stopColor={sky[1]} />
             </LinearGradient>
           </Defs>
-          <Rect width="390" height="200" fill={`url(#${gradientId})`} />
-          <Circle cx="268" cy="76" r="26" fill={sun} />
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Circle cx="61%" cy="32%" r={height / 9} fill={sun} />
+        </Svg>
+        {/* The ridges stretch to any width, which the sun must not. */}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 390 200"
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
           {RIDGE_PATHS.map((path, index) => (
             <Path key={path} d={path} fill={ridges[index]} />
           ))}

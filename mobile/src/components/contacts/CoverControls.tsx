@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ContentColumn } from '@/components/ui/ContentColumn';
 import { HEADER_HEIGHT } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -31,32 +32,34 @@ export function CoverControls({ title, hasBackButton = true, actions }: CoverCon
   return (
     <View className="absolute inset-x-0" style={{ top }}>
       {isFocused && <StatusBar style="light" />}
-      <View className="h-14 flex-row items-center gap-1.5 px-2.5">
-        {hasBackButton && (
-          <IconButton
-            icon="arrow-back"
-            variant="overlay"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        {title && (
-          <Text
-            role="heading"
-            variant="profileName"
-            weight="bold"
-            color="white"
-            numberOfLines={1}
-            className="me-auto shrink px-1.5"
-          >
-            {title}
-          </Text>
-        )}
-        {actions}
-      </View>
-      <View className="ms-4 self-start overflow-hidden rounded-full">
-        <OfflineBanner />
-      </View>
+      <ContentColumn>
+        <View className="h-14 flex-row items-center gap-1.5 px-2.5">
+          {hasBackButton && (
+            <IconButton
+              icon="arrow-back"
+              variant="overlay"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          {title && (
+            <Text
+              role="heading"
+              variant="profileName"
+              weight="bold"
+              color="white"
+              numberOfLines={1}
+              className="me-auto shrink px-1.5"
+            >
+              {title}
+            </Text>
+          )}
+          {actions}
+        </View>
+        <View className="ms-4 self-start overflow-hidden rounded-full">
+          <OfflineBanner />
+        </View>
+      </ContentColumn>
     </View>
   );
 }

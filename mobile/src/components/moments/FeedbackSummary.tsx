@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useLayoutDirection } from '@/i18n/LanguageContext';
 
 import { CommentAuthors } from './CommentAuthors';
 import { LikerNames } from './LikerNames';
 
+/** Starts a line in the layout's direction, whatever the script of the name that follows. */
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
+
 /** The likers and latest comments under a post in a list. Renders nothing if there are none. */
 export function FeedbackSummary({ moment, onPress }: { moment: Moment; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const directionMark = DIRECTION_MARKS[useLayoutDirection()];
   const { likeCount, commentCount } = moment;
   if (likeCount + commentCount === 0) {
     return null;
@@ -30,6 +35,7 @@ export function FeedbackSummary({ moment, onPress }: { moment: Moment; onPress: 
       )}
       {moment.comments.slice(-MOMENT_LIST_COMMENT_COUNT).map((comment) => (
         <Text key={comment.id} variant="preview" numberOfLines={3}>
+          {directionMark}
           <CommentAuthors comment={comment} /> {isolateDirection(comment.text)}
         </Text>
       ))}

@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COVER_SCROLL_DISTANCE, CoverControls } from '@/components/contacts/CoverControls';
+import { ContentColumn } from '@/components/ui/ContentColumn';
 import { Header } from '@/components/ui/Header';
 import { loadNextPage, PagedListFooter } from '@/components/ui/PagedListFooter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -24,7 +25,11 @@ import { NewMomentsButton } from './NewMomentsButton';
 import { PostingStatus } from './PostingStatus';
 
 function renderMoment({ item }: { item: Moment }): ReactElement {
-  return <MomentRow moment={item} />;
+  return (
+    <ContentColumn>
+      <MomentRow moment={item} />
+    </ContentColumn>
+  );
 }
 
 /** A whole screen of posts under a cover: the feed, or the timeline of `authorId`. */
@@ -61,34 +66,35 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
 
   return (
     <View className="flex-1 bg-background">
-      <View
-        className="w-full max-w-content flex-1 self-center"
-        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        <FlashList
-          ref={listRef}
-          testID="moment-list"
-          data={query.data}
-          keyExtractor={(moment) => moment.id}
-          renderItem={renderMoment}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: isFeed ? 0 : insets.bottom }}
-          ListHeaderComponent={
-            <>
-              {cover}
+      <FlashList
+        ref={listRef}
+        testID="moment-list"
+        data={query.data}
+        keyExtractor={(moment) => moment.id}
+        renderItem={renderMoment}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: isFeed ? 0 : insets.bottom }}
+        ListHeaderComponent={
+          <>
+            {cover}
+            <ContentColumn>
               {isOwnList && <PostingStatus onOpenDraft={() => navigation.navigate('ComposeMoment')} />}
-            </>
-          }
-          ListEmptyComponent={query.data ? <EmptyMoments userId={userId} /> : <QueryFallback query={query} />}
-          ListFooterComponent={<PagedListFooter query={query} />}
-          refreshing={refresh.isPending}
-          progressViewOffset={insets.top}
-          onRefresh={() => refresh.mutate(undefined, { onError: showError })}
-          onEndReached={() => void loadNextPage(query)}
-          onEndReachedThreshold={2}
-          onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < COVER_SCROLL_DISTANCE)}
-        />
-      </View>
+            </ContentColumn>
+          </>
+        }
+        ListEmptyComponent={
+          <ContentColumn>
+            {query.data ? <EmptyMoments userId={userId} /> : <QueryFallback query={query} />}
+          </ContentColumn>
+        }
+        ListFooterComponent={<PagedListFooter query={query} />}
+        refreshing={refresh.isPending}
+        progressViewOffset={insets.top}
+        onRefresh={() => refresh.mutate(undefined, { onError: showError })}
+        onEndReached={() => void loadNextPage(query)}
+        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < COVER_SCROLL_DISTANCE)}
+      />
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
         {!isAtTop && (
           <Header

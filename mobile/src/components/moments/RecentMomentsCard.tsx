@@ -27,7 +27,7 @@ export function RecentMomentsCard({ userId }: { userId: string }): ReactNode {
         <Text className="me-2">{t('moments.title')}</Text>
         <View className="flex-1 flex-row items-center justify-end gap-1.5">
           {photos.map((photo, index) => (
-            <View key={index} className="size-[46px] shrink overflow-hidden rounded-lg bg-border">
+            <View key={index} className="aspect-square w-[46px] shrink overflow-hidden rounded-lg bg-border">
               <AttachmentImage attachment={photo} />
             </View>
           ))}

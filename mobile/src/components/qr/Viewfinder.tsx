@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useTheme } from '@/theme/theme';
 
 const FRAME_SIZE = 248;
@@ -11,13 +12,19 @@ const SCRIM_PATH =
 const CORNERS_PATH =
   'M4 56V28A24 24 0 0 1 28 4H56 M192 4H220A24 24 0 0 1 244 28V56 M244 192V220A24 24 0 0 1 220 244H192 M56 244H28A24 24 0 0 1 4 220V192';
 
-/** Dims the camera's preview around a square frame, with `hint` under it. */
-export function Viewfinder({ hint, hasError }: { hint: string; hasError: boolean }): ReactNode {
+interface ViewfinderProps extends PropsWithChildren {
+  hint: string;
+  hasError: boolean;
+}
+
+/** Dims the camera's preview around a square frame, with `hint` and `children` under it. */
+export function Viewfinder({ hint, hasError, children }: ViewfinderProps): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" className="absolute inset-0">
-      <View className="flex-1 bg-black/60" />
-      <View className="flex-row">
+    <View pointerEvents="box-none" className="absolute inset-0">
+      <View className="h-40 shrink grow bg-black/60" />
+      <View pointerEvents="none" className="flex-row">
         <View className="flex-1 bg-black/60" />
         <Svg width={FRAME_SIZE} height={FRAME_SIZE}>
           <Path d={SCRIM_PATH} fill={colors.black} fillOpacity={0.6} fillRule="evenodd" />
@@ -31,16 +38,18 @@ export function Viewfinder({ hint, hasError }: { hint: string; hasError: boolean
         </Svg>
         <View className="flex-1 bg-black/60" />
       </View>
-      <View className="flex-1 items-center bg-black/60">
+      <View className="grow items-center justify-between gap-4 bg-black/60" style={{ paddingBottom: insets.bottom }}>
         <Text
           role="status"
           aria-live="polite"
           variant="callout"
           color="white"
-          className="mt-6 max-w-[280px] text-center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          className="mt-6 min-h-11 max-w-[280px] text-center"
         >
           {hint}
         </Text>
+        {children}
       </View>
     </View>
   );

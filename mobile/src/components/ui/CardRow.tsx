@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
+import { Text } from './Text';
 
 interface CardRowProps {
   icon: IconName;
@@ -35,7 +35,7 @@ export function CardRow({
         {isDestructive ? <Icon name={icon} color="danger" /> : <IconTile icon={icon} color={tileColor} />}
       </View>
       {/* A value that does not fit beside the label wraps under it. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 py-1">
         <Text color={isDestructive ? 'danger' : 'text-primary'} className="max-w-full">
           {label}
         </Text>

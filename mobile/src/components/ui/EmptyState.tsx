@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,14 +15,17 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, description, action }: EmptyStateProps): ReactNode {
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      contentContainerClassName="grow items-center justify-center px-10 py-8"
+      contentContainerClassName={`grow items-center justify-center px-8 ${isCompact ? 'py-4' : 'py-8'}`}
     >
-      <View className="size-[104px] items-center justify-center rounded-full bg-accent/15">
-        <Icon name={icon} size={48} color="accent" />
+      <View
+        className={`items-center justify-center rounded-full bg-accent/15 ${isCompact ? 'size-16' : 'size-[104px]'}`}
+      >
+        <Icon name={icon} size={isCompact ? 32 : 48} color="accent" />
       </View>
       <Text role="heading" variant="title" weight="bold" className="mt-5 text-center">
         {title}

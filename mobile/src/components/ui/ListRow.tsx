@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
 
-import { Text } from './Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from './Text';
 
 interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'onLongPress'> {
   leading?: ReactNode;
@@ -15,6 +15,7 @@ interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'o
 }
 
 export function ListRow({ leading, title, subtitle, trailing, actions, ...pressableProps }: ListRowProps): ReactNode {
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
   return (
     <View className="flex-row">
       <Pressable
@@ -27,7 +28,7 @@ export function ListRow({ leading, title, subtitle, trailing, actions, ...pressa
           className={`flex-1 flex-row items-center gap-3 self-stretch border-b border-border py-2 ${subtitle ? 'min-h-16' : 'min-h-[60px]'} ${actions ? 'pe-1' : 'pe-4'}`}
         >
           <View className="flex-1 items-start">
-            <Text weight="medium" numberOfLines={1}>
+            <Text weight="medium" numberOfLines={hasLargeText ? 2 : 1}>
               {title}
             </Text>
             {subtitle !== undefined && (

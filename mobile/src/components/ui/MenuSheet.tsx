@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Menu, type MenuItem } from './Menu';
-import { Sheet } from './Sheet';
+import { Sheet, SHEET_FRAME_HEIGHT } from './Sheet';
 
-const SHEET_HEADER_HEIGHT = 80;
 const MENU_ITEM_HEIGHT = 46;
 
 interface MenuSheetProps {
@@ -17,7 +16,7 @@ interface MenuSheetProps {
 
 /** A menu that is not a Modal, so that on iOS an item can present a dialog or a system picker at once. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
-  const height = SHEET_HEADER_HEIGHT + items.length * MENU_ITEM_HEIGHT + useSafeAreaInsets().bottom;
+  const height = SHEET_FRAME_HEIGHT + items.length * MENU_ITEM_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Sheet title={title} height={height} onClose={onClose}>
       <BottomSheetScrollView>

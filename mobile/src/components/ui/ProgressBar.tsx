@@ -17,7 +17,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      className="h-1 overflow-hidden rounded-full bg-border"
+      className="h-1 overflow-hidden rounded-full bg-icon/20"
     >
       <View className="h-1 rounded-full bg-primary" style={{ width: `${percentage}%` }} />
     </View>

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,10 @@ import { Text } from './Text';
 
 // By default the library announces its parts as sliders and buttons, with English labels.
 const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+const MAX_WIDTH = 720;
+/** The handle, the title and a bottom margin. */
+export const SHEET_FRAME_HEIGHT = 80;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -62,6 +66,7 @@ function SheetHandle(): ReactNode {
 export function Sheet({ title, height = '90%', isContentDraggable = true, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sideMargin = Math.max((useWindowDimensions().width - MAX_WIDTH) / 2, insets.left, insets.right);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef<BottomSheetModal>(null);
 
@@ -82,6 +87,7 @@ export function Sheet({ title, height = '90%', isContentDraggable = true, onClos
       enableDynamicSizing={false}
       enableContentPanningGesture={isContentDraggable}
       topInset={insets.top}
+      style={{ marginHorizontal: sideMargin }}
       onDismiss={onClose}
       {...DECORATIVE_PROPS}
       containerComponent={SheetContainer}
@@ -89,10 +95,7 @@ export function Sheet({ title, height = '90%', isContentDraggable = true, onClos
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <View
-        className="w-full max-w-content flex-1 self-center"
-        style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
-      >
+      <View className="flex-1" style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
         <View className="flex-row items-center pe-1.5 ps-4">
           <Text role="heading" variant="title" weight="bold" numberOfLines={1} className="flex-1">
             {title}

@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
   trailing?: ReactNode;
   hint?: string;
   error?: string;
+  /** Keeps the field left to right in every language, as a phone number needs. */
+  isLeftToRight?: boolean;
 }
 
 export function getBoxClasses(isFocused: boolean, hasError: boolean): string {
@@ -22,15 +24,25 @@ export function getBoxClasses(isFocused: boolean, hasError: boolean): string {
   return isFocused ? 'border-accent bg-background' : 'border-input-background bg-input-background';
 }
 
-export function TextField({ icon, leading, trailing, hint, error, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  icon,
+  leading,
+  trailing,
+  hint,
+  error,
+  isLeftToRight = false,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <View
         className={`min-h-[52px] flex-row items-center rounded-xl border pe-1 ${(leading ?? icon) ? 'ps-3.5' : 'ps-1'} ${getBoxClasses(isFocused, Boolean(error))}`}
+        style={isLeftToRight && { direction: 'ltr' }}
       >
         {leading ?? (icon && <Icon name={icon} size={20} />)}
         <TextInput
+          style={isLeftToRight && { textAlign: 'left', writingDirection: 'ltr' }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className="min-w-0 flex-1 self-stretch px-2.5 py-2 text-[16px] text-text-primary"

@@ -6,14 +6,14 @@ import { useTheme } from '@/theme/theme';
 
 import { MAX_FONT_SCALES } from './Text';
 
-export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
+export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
   /** Also the placeholder. */
   label: string;
 }
 
 /** An input without a box, which follows the theme and the layout direction. */
-export function TextInput({ label, className = '', ...props }: TextInputProps): ReactNode {
+export function TextInput({ label, className = '', style, ...props }: TextInputProps): ReactNode {
   const { colors, scheme } = useTheme();
   return (
     <NativeTextInput
@@ -25,7 +25,7 @@ export function TextInput({ label, className = '', ...props }: TextInputProps): 
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       className={`text-text-primary ${className}`}
-      style={useInputAlignment()}
+      style={[useInputAlignment(), style]}
       {...props}
     />
   );

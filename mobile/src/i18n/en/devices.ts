@@ -10,7 +10,8 @@ export const devices = {
   name: 'Device name',
   signOut: {
     title: 'Sign out {{name}}?',
-    description: 'Tern removes your chats and files from it, at once or when it next connects. Transfers to it fail.',
+    description:
+      'Your chats and files are removed from it as soon as it’s online. Unfinished transfers to it won’t arrive.',
   },
   link: {
     title: 'Link this device',

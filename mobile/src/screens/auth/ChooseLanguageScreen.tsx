@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useAccountUpdate } from '@/hooks/account/useAccount';
 import { useErrorText } from '@/hooks/app/useErrorText';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { findClosestLanguage } from '@/utils/languages';
 
@@ -20,12 +21,13 @@ export function ChooseLanguageScreen({ navigation }: ScreenProps<'ChooseLanguage
   const [preferredLanguage, setPreferredLanguage] = useState(() =>
     findClosestLanguage(account?.preferredLanguage ?? ''),
   );
+  const isCompact = useIsShortWindow();
   const update = useAccountUpdate();
   const errorText = useErrorText(update.error);
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="w-full max-w-form self-center px-2 pt-6">
+      <ScrollView contentContainerClassName={`w-full max-w-form self-center px-2 ${isCompact ? 'pt-6' : 'pt-20'}`}>
         <View className="px-4 pb-2">
           <AuthHeading signUpStep={3} title={t('auth.language.title')}>
             {t('auth.language.description')}

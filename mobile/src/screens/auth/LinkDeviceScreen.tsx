@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { useNow } from '@/hooks/app/useTime';
 import { useDeviceLinkCode } from '@/hooks/devices/useDeviceLinkCode';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import { formatDuration } from '@/i18n/timeFormatter';
 
 const STEPS = ['open', 'scan', 'confirm'] as const;
@@ -26,6 +27,7 @@ function RenewalCountdown({ expiresAt }: { expiresAt: number }): ReactNode {
 export function LinkDeviceScreen(): ReactNode {
   const { t } = useTranslation();
   const { code, error, retryLinking } = useDeviceLinkCode();
+  const isCompact = useIsShortWindow();
   const errorText = useErrorText(error);
 
   return (
@@ -33,7 +35,7 @@ export function LinkDeviceScreen(): ReactNode {
       {errorText ? (
         <ErrorState description={errorText} onRetry={retryLinking} />
       ) : (
-        <ScrollView contentContainerClassName="w-full max-w-form self-center px-7 pb-6 pt-11">
+        <ScrollView contentContainerClassName={`w-full max-w-form self-center px-7 ${isCompact ? 'py-3' : 'py-11'}`}>
           <View className="size-[260px] items-center justify-center self-center rounded-3xl bg-white">
             {code ? (
               <QrCode payload={code.payload} label={t('devices.link.qrCode')} size={212} />

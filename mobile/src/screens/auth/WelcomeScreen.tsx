@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 
 import logoImage from '../../../assets/logo.png';
@@ -19,12 +20,14 @@ import logoImage from '../../../assets/logo.png';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
   const { form, submitForm, isSubmitting, errorText, requestCode, isRequestingCode } = useSignInForm();
+  const isCompact = useIsShortWindow();
+  const logoSize = isCompact ? 56 : 88;
 
   return (
     <Screen>
       <FormScrollView className="max-w-form px-6">
-        <View className="grow items-center justify-end pb-9 pt-8">
-          <Image source={logoImage} accessibilityLabel="" style={{ width: 88, height: 88 }} />
+        <View className={`grow items-center justify-end ${isCompact ? 'py-4' : 'py-8'}`}>
+          <Image source={logoImage} accessibilityLabel="" style={{ width: logoSize, height: logoSize }} />
           <Text role="heading" variant="display" weight="bold" className="mt-3.5">
             {t('common.appName')}
           </Text>
@@ -56,6 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <Button
             label={t('auth.getCode')}
             icon="pin"
+            isSmall={isCompact}
             variant="secondary"
             isBusy={isRequestingCode}
             onPress={requestCode}
@@ -64,13 +68,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <Button
             label={t('auth.linkByQr')}
             icon="qr-code-2"
+            isSmall={isCompact}
             variant="secondary"
             onPress={() => navigation.navigate('LinkDevice')}
             className="grow"
           />
         </View>
 
-        <View className="grow justify-end pb-4 pt-16">
+        <View className="grow-[1.5] justify-end pb-4 pt-2">
           <View className="flex-row flex-wrap items-center justify-center gap-x-1">
             <Text variant="callout" color="text-secondary">
               {t('auth.newToTern')}

@@ -1,5 +1,5 @@
 import { formatProfileLink } from '@tern/protocol';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPhone } from '@/test/phoneFixture';
 import { renderSignedInApp } from '@/test/renderApp';
@@ -28,4 +28,14 @@ it('opens from a link while the app is running', async () => {
   phone.adapters.receiveUrl(link);
 
   expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
+});
+
+it('repeats the name in a header once the cover has scrolled away', async () => {
+  const { phone, link } = await createPhoneWithProfile();
+  phone.adapters.links.getInitialUrl = async () => link;
+  await renderSignedInApp(phone);
+
+  fireEvent.scroll(await screen.findByText('Send request'), { nativeEvent: { contentOffset: { y: 200 } } });
+
+  await waitFor(() => expect(screen.getAllByRole('heading', { name: phone.server.peer.displayName })).toHaveLength(2));
 });

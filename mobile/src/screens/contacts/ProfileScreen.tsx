@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COVER_SCROLL_DISTANCE, CoverControls } from '@/components/contacts/CoverControls';
 import { ProfileCards } from '@/components/contacts/ProfileCards';
 import { ProfileHeader } from '@/components/contacts/ProfileHeader';
+import { ContentColumn } from '@/components/ui/ContentColumn';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Header } from '@/components/ui/Header';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -30,14 +31,13 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
   return (
     <View className="flex-1 bg-grouped-background">
       <FormScrollView
-        className="max-w-content pb-4"
+        className="pb-4"
         onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < COVER_SCROLL_DISTANCE)}
       >
-        <View style={{ marginLeft: insets.left, marginRight: insets.right, marginBottom: insets.bottom }}>
-          <ProfileHeader user={user} />
-          {isAtTop && <CoverControls />}
-          {!user.isDeleted && <ProfileCards user={user} />}
-        </View>
+        <ProfileHeader user={user} />
+        {isAtTop && <CoverControls />}
+        <ContentColumn>{!user.isDeleted && <ProfileCards user={user} />}</ContentColumn>
+        <View style={{ height: insets.bottom }} />
       </FormScrollView>
       {!isAtTop && (
         <View className="absolute inset-x-0 top-0">

@@ -40,8 +40,15 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>): ReactNode {
       <Viewfinder
         hint={t(hasUnknownCode ? 'contacts.qr.unknownCode' : 'contacts.qr.scanHint')}
         hasError={hasUnknownCode}
-      />
-      <View pointerEvents="box-none" className="absolute justify-between" style={insets}>
+      >
+        <Button
+          label={t('contacts.qr.myCode')}
+          icon="qr-code"
+          onPress={() => navigation.navigate('MyQrCode', undefined, { pop: true })}
+          className="mb-8 self-center"
+        />
+      </Viewfinder>
+      <View pointerEvents="box-none" className="absolute" style={insets}>
         <View className="min-h-14 flex-row items-center gap-1.5 px-1.5">
           <IconButton icon="arrow-back" color="white" label={t('common.back')} onPress={() => navigation.goBack()} />
           <Text role="heading" variant="title" weight="bold" color="white" numberOfLines={1} className="flex-1">
@@ -54,12 +61,6 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>): ReactNode {
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </View>
-        <Button
-          label={t('contacts.qr.myCode')}
-          icon="qr-code"
-          onPress={() => navigation.navigate('MyQrCode', undefined, { pop: true })}
-          className="mb-8 self-center"
-        />
       </View>
     </View>
   );

@@ -15,12 +15,14 @@ import { Text } from '@/components/ui/Text';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { useShowToast } from '@/hooks/app/useToast';
 import { useDeviceLinkApproval, useLinkingDevice } from '@/hooks/devices/useDeviceLinkApproval';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 
 /** Only the in-app scanner may navigate here: a link that opened this screen could be used to take over an account. */
 export function ConfirmDeviceLinkScreen({ route, navigation }: ScreenProps<'ConfirmDeviceLink'>): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const isCompact = useIsShortWindow();
   const deviceQuery = useLinkingDevice(route.params.code);
   const approval = useDeviceLinkApproval(route.params.code);
   const errorText = useErrorText(approval.error);
@@ -56,14 +58,14 @@ export function ConfirmDeviceLinkScreen({ route, navigation }: ScreenProps<'Conf
   }
   return (
     <Screen header={<Header />}>
-      <ScrollView contentContainerClassName="w-full max-w-form grow self-center p-6">
-        <View className="grow justify-center pb-8">
+      <ScrollView contentContainerClassName="w-full max-w-form grow self-center px-6 pb-6">
+        <View className="grow justify-center pb-4">
           <Text role="heading" variant="headline" weight="bold" className="text-center">
             {t('devices.confirmLink.title')}
           </Text>
-          <View className="items-center py-8">
-            <DeviceTile device={device} size={88} />
-            <Text variant="title" weight="bold" className="mt-4 text-center">
+          <View className={`items-center ${isCompact ? 'py-3' : 'py-8'}`}>
+            <DeviceTile device={device} size={isCompact ? 48 : 88} />
+            <Text variant="title" weight="bold" className="mt-3 text-center">
               {device.name}
             </Text>
             <Text variant="callout" color="text-secondary">

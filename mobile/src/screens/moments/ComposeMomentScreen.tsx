@@ -48,7 +48,7 @@ export function ComposeMomentScreen({ navigation }: ScreenProps<'ComposeMoment'>
       header={<Header title={t('moments.compose.title')} backIcon="close" actions={postButton} />}
     >
       <FormScrollView className="pb-6">
-        <View className="bg-card">
+        <View className="bg-card md:rounded-b-2xl">
           <PostingStatus />
           <DraftTextField form={form} />
           <DraftPhotos photos={photos} picker={picker} isEditable={isEditable} onRemove={form.removePhoto} />
