@@ -43,3 +43,11 @@ test('sign-up', async ({ openPhone, server }) => {
   await expect(getButton(page, 'Start chatting')).toBeVisible();
   await captureScreen(page, 'choose-language');
 });
+
+test('code by SMS', async ({ openPhone }) => {
+  const page = await openPhone();
+  await getField(page, 'Phone or e-mail').fill('020 7946 0999');
+  await getButton(page, 'Get a code').tap();
+  await getField(page, 'Six-digit code').fill('482');
+  await captureScreen(page, 'code-phone');
+});

@@ -67,6 +67,8 @@ test('video call', async ({ phone: page, people: { lucia } }) => {
   await captureScreen(page, 'call-minimized-video');
 
   await getButton(page, 'Return to call').tap();
+  await page.getByRole('switch', { name: 'Mute' }).tap();
+  await page.getByRole('switch', { name: 'Camera' }).tap();
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'Reconnecting…')).toBeVisible();
   await captureScreen(page, 'call-reconnecting');

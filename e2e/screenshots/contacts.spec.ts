@@ -63,6 +63,9 @@ test('categories', async ({ openPhone, people }) => {
   await page.getByRole('menuitem', { name: 'Choose contacts' }).tap();
   await page.getByRole('checkbox', { name: 'Aiko' }).tap();
   await captureScreen(page, 'category-members');
+
+  await getButton(page, 'Back').tap();
+  await captureScreen(page, 'category-members-discard');
 });
 
 test('blocked and removed friends', async ({ openPhone, server }) => {
@@ -88,6 +91,11 @@ test('blocked and removed friends', async ({ openPhone, server }) => {
   await getButton(page, 'Add friend').tap();
   await expect(getButton(page, 'Send request')).toBeVisible();
   await captureScreen(page, 'profile-stranger');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Send request').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'profile-offline');
 });
 
 test('blocked users', async ({ openPhone, people, server }) => {
@@ -121,6 +129,10 @@ test('friend requests', async ({ openPhone, people }) => {
 
   await getButton(page, 'Add friend').tap();
   await captureScreen(page, 'add-friend');
+
+  await getField(page, 'ID, phone or e-mail').fill('Leo');
+  await getButton(page, 'Search').tap();
+  await captureScreen(page, 'add-friend-invalid');
 
   await getField(page, 'ID, phone or e-mail').fill('020 7946 0456');
   await getButton(page, 'Search').tap();

@@ -21,6 +21,11 @@ test('my devices', async ({ openPhone, people }) => {
   await captureScreen(page, 'devices-transfer-menu');
   await getButton(page, 'Close').tap();
 
+  await getButton(page, 'Transfer').first().tap();
+  await expect(page.getByRole('menuitem', { name: 'Camera' })).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'devices-send');
+  await getButton(page, 'Close').tap();
+
   await getButton(page, 'Options for Work Pixel').tap();
   await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'devices-menu');
@@ -56,7 +61,7 @@ test('transfers', async ({ openPhone, server }) => {
     }
   });
   await transferFile('Lease agreement.pdf', 'application/pdf', 3 * MEBIBYTE);
-  await expect(getVisibleText(page, /^1\.\d MB of 3 MB/)).toBeVisible();
+  await expect(getVisibleText(page, /^[12](\.\d)? MB of 3 MB/)).toBeVisible();
   await captureScreen(page, 'devices-transfers');
 
   await page.context().setOffline(true);

@@ -30,6 +30,11 @@ test('me', async ({ openPhone, people }) => {
   await getButton(page, 'Sign out').tap();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'me-sign-out');
+
+  await getButton(page, 'Cancel').tap();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen(page, 'me-offline');
 });
 
 test('profile', async ({ openPhone, people }) => {
