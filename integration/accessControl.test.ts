@@ -55,12 +55,17 @@ describe('without a session', () => {
 describe('as an unrelated user', async () => {
   const stranger = await createUser(server);
 
-  // Each test signs up a user, because one who has sent a friend request or blocked someone is no longer unrelated.
+  /** A user whose write succeeds, such as a friend request or a block, may no longer be unrelated. */
+  async function getCaller(name: string) {
+    const isSuccessfulWrite = operations[name].status < 400 && !name.startsWith('GET ');
+    return isSuccessfulWrite ? createUser(server) : stranger;
+  }
+
   it.each(names)('%s reveals nothing', async (name) => {
     const input = buildInput(name, resources);
     const unknownValues = listPrivateValues(resources).filter((value) => !JSON.stringify(input).includes(value));
 
-    const { status, text } = await callOperation(await createUser(server), name, input);
+    const { status, text } = await callOperation(await getCaller(name), name, input);
 
     const revealedValues = unknownValues.filter((value) => text.includes(value));
     expect({ status, revealedValues }).toEqual({ status: operations[name].status, revealedValues: [] });

@@ -4,16 +4,23 @@ import { createSessionGrant, createUser } from '@tern/dev/server/testing/fixture
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import { expect, it, onTestFinished } from 'vitest';
 
+import type { Clock } from '@/adapters/DeviceAdapters';
 import { systemClock } from '@/adapters/systemClock';
 import { createAppServices } from '@/services/createAppServices';
 import { linkThisDevice } from '@/services/devices/linkThisDevice';
 
 const server = await startSuiteServer();
 
+/** Fires each timer after a hundredth of its delay. */
+const fastClock: Clock = {
+  ...systemClock,
+  setTimeout: (callback, delayMs) => systemClock.setTimeout(callback, delayMs / 100),
+};
+
 it('replaces a QR code that has expired', async () => {
   const payloads = new Set<string>();
   const abortController = new AbortController();
-  const linking = linkThisDevice(createAppServices(createTestAdapters({ clock: systemClock }), server.url), {
+  const linking = linkThisDevice(createAppServices(createTestAdapters({ clock: fastClock }), server.url), {
     signal: abortController.signal,
     onCode: ({ payload }) => payloads.add(payload),
   });
@@ -25,7 +32,7 @@ it('replaces a QR code that has expired', async () => {
 
   server.clock.advanceSeconds(120);
 
-  await expect.poll(() => payloads.size, { timeout: 10_000 }).toBe(2);
+  await expect.poll(() => payloads.size).toBe(2);
 });
 
 it('deletes received files on a remote sign-out', async () => {

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import { difference, partition, union } from 'es-toolkit';
 import type { AndroidConfig } from 'expo/config-plugins';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { APP_LANGUAGES } from '@/i18n/appLanguages';
 
@@ -11,15 +12,17 @@ import englishTexts from '../mobile/locales/en.json';
 import { dependencies } from '../mobile/package.json';
 import { addBackupExclusion } from '../mobile/plugins/withBackupExclusion';
 
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
 interface NativeConfig {
   ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
   android: { manifest: AndroidConfig.Manifest.AndroidManifest };
 }
 
-function introspectConfig(variables: Record<string, string> = {}) {
-  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+function introspectConfig() {
+  const output = execFileSync(process.execPath, [EXPO_CLI_PATH, 'config', '--type', 'introspect', '--json'], {
     cwd: 'mobile',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
     stdio: 'pipe',
   });
@@ -116,8 +119,10 @@ describe('Android', () => {
   });
 });
 
-it('rejects a release build whose API address is not HTTPS', () => {
-  const variables = { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_API_URL: 'http://127.0.0.1:4000' };
+it('rejects a release build whose API address is not HTTPS', async () => {
+  vi.stubEnv('EAS_BUILD_PROFILE', 'production');
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'http://127.0.0.1:4000');
+  onTestFinished(() => void vi.unstubAllEnvs());
 
-  expect(() => introspectConfig(variables)).toThrow('must be an https:// URL');
+  await expect(import('../mobile/app.config')).rejects.toThrow('must be an https:// URL');
 });

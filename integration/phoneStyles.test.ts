@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
 
 import { difference } from 'es-toolkit';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import { expect, it } from 'vitest';
 
 import { findClassUsage } from './support/findClassUsage';
+
+const TAILWIND_CLI_PATH = createRequire(import.meta.url).resolve('tailwindcss/lib/cli.js');
 
 /** A browser applies `className` to any view. On a phone NativeWind applies it only to components that it wraps. */
 const WRAPPED_COMPONENTS = [
@@ -21,7 +24,7 @@ const { classNames, libraryComponents } = findClassUsage('mobile/src');
 
 /** Runs the two steps of NativeWind's Metro plugin: Tailwind, then the conversion to React Native styles. */
 function compileNativeRules(platform: string) {
-  const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css', '--no-autoprefixer'], {
+  const css = execFileSync(process.execPath, [TAILWIND_CLI_PATH, '--input', 'global.css', '--no-autoprefixer'], {
     cwd: 'mobile',
     env: { ...process.env, NATIVEWIND_OS: platform },
     stdio: 'pipe',

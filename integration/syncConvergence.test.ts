@@ -2,7 +2,7 @@ import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { createGroupConversation } from '@tern/dev/server/testing/groups';
 import { startSuiteServer } from '@tern/dev/server/testing/startSuiteServer';
 import type { TestClient } from '@tern/dev/server/testing/TestClient';
-import { difference } from 'es-toolkit';
+import { difference, memoize } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -76,12 +76,6 @@ async function cancelRefusedMessages(device: SimulatedDevice, conversationId: st
   return messageIds;
 }
 
-async function listMessageIds(user: TestClient, conversationId: string) {
-  const device = await SimulatedDevice.signIn(user);
-  const messages = await device.loadWholeHistory(conversationId).finally(() => device.close());
-  return messages.map((message) => message.id);
-}
-
 async function takeSnapshot(device: SimulatedDevice, conversationId: string) {
   const messages = await device.loadWholeHistory(conversationId);
   const states = [device.getState(), (await loadChatStore(device.session.database)).getState()];
@@ -94,6 +88,11 @@ async function takeSnapshot(device: SimulatedDevice, conversationId: string) {
       outbox,
     })),
   };
+}
+
+async function takeNewDeviceSnapshot(user: TestClient, conversationId: string) {
+  const device = await SimulatedDevice.signIn(user);
+  return takeSnapshot(device, conversationId).finally(() => device.close());
 }
 
 it.for(SCENARIOS)('converges to a new device’s state: $type', TEST_OPTIONS, async ({ actions, createConversation }) => {
@@ -118,15 +117,14 @@ it.for(SCENARIOS)('converges to a new device’s state: $type', TEST_OPTIONS, as
       await settleDevices(devices);
       const refusedIds = await Promise.all(devices.map((device) => cancelRefusedMessages(device, conversationId)));
 
+      const getExpectedSnapshot = memoize((user: TestClient) => takeNewDeviceSnapshot(user, conversationId));
       for (const [index, user] of users.entries()) {
-        const freshDevice = await SimulatedDevice.signIn(user);
-        devices.push(freshDevice);
-        const expectedSnapshot = await takeSnapshot(freshDevice, conversationId);
+        const expectedSnapshot = await getExpectedSnapshot(user);
 
         expect(await takeSnapshot(devices[index], conversationId)).toEqual(expectedSnapshot);
       }
-      const expectedIds = difference(sentMessageIds, refusedIds.flat());
-      expect(await listMessageIds(externalClient, conversationId)).toEqual(expect.arrayContaining(expectedIds));
+      const storedIds = (await getExpectedSnapshot(externalClient)).messages.map((message) => message.id);
+      expect(difference(sentMessageIds, [...storedIds, ...refusedIds.flat()])).toEqual([]);
     } finally {
       await Promise.all(devices.map((device) => device.close()));
     }

@@ -22,9 +22,9 @@ export interface FakeFiles extends Files {
 
 /** Keeps files in memory, as lists of chunks. */
 export function createFakeFiles(): FakeFiles {
-  const chunksByUri = new Map<string, Uint8Array[]>();
+  const chunksByUri = new Map<string, Buffer[]>();
 
-  function getChunks(name: string): Uint8Array[] {
+  function getChunks(name: string): Buffer[] {
     return chunksByUri.get(files.getUri(name)) ?? [];
   }
 
@@ -38,7 +38,8 @@ export function createFakeFiles(): FakeFiles {
     },
     readBytes: async (name, offset, length) =>
       new Uint8Array(files.readContent(files.getUri(name)).subarray(offset, offset + length)),
-    appendBytes: async (name, bytes) => void chunksByUri.set(files.getUri(name), [...getChunks(name), bytes]),
+    appendBytes: async (name, bytes) =>
+      void chunksByUri.set(files.getUri(name), [...getChunks(name), Buffer.from(bytes)]),
     deleteFile: async (name) => void chunksByUri.delete(files.getUri(name)),
     deleteAllFiles: async () => chunksByUri.clear(),
 
@@ -65,7 +66,9 @@ export function createFakeFiles(): FakeFiles {
       if (!chunks) {
         throw new Error(`File ${uri} does not exist`);
       }
-      return Buffer.concat(chunks);
+      // An upload reads its file once for each chunk that it sends, which must not copy the whole file.
+      const [firstChunk] = chunks;
+      return firstChunk && chunks.length === 1 ? firstChunk : Buffer.concat(chunks);
     },
     listNames: () =>
       [...chunksByUri.keys()]

@@ -12,7 +12,11 @@ export interface ClassUsage {
 }
 
 function listDescendants(node: ts.Node): ts.Node[] {
-  return node.getChildren().flatMap((child) => [child, ...listDescendants(child)]);
+  const descendants: ts.Node[] = [];
+  node.forEachChild((child) => {
+    descendants.push(child, ...listDescendants(child));
+  });
+  return descendants;
 }
 
 function hasClassListName(node: ts.Node) {
@@ -55,7 +59,9 @@ function listLibraryComponents(nodes: ts.Node[]) {
 export function findClassUsage(sourceDirectory: string): ClassUsage {
   const nodesByFile = ts.sys
     .readDirectory(sourceDirectory, ['.ts', '.tsx'])
-    .map((path) => ts.createSourceFile(path, readFileSync(path, 'utf8'), ts.ScriptTarget.Latest, true))
+    .map((path) => ({ path, source: readFileSync(path, 'utf8') }))
+    .filter(({ source }) => /class(Name|es)/i.test(source))
+    .map(({ path, source }) => ts.createSourceFile(path, source, ts.ScriptTarget.Latest, true))
     .map(listDescendants);
   return {
     classNames: [...new Set(nodesByFile.flatMap(listClassNames))],

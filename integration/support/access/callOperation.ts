@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
 import type { TestClient } from '@tern/dev/server/testing/TestClient';
 import { HTTP_STATUS_BY_ERROR_CODE, type ClientEventName } from '@tern/protocol';
 import { mapValues, pick } from 'es-toolkit';
@@ -24,21 +28,22 @@ function encodeValue(value: unknown, encode: (text: string) => string = encodeUR
   return encode(Buffer.from(typeof value === 'string' ? value : JSON.stringify(value ?? null)).toString());
 }
 
+/** Uses `node:http`, which takes less CPU than `fetch` over the thousands of malformed requests. */
 export async function callRoute(serverUrl: string, name: string, input: OperationInput, token?: string) {
   const { params = {}, query = {}, headers = {}, body } = input;
   const [method, pattern] = name.split(' ');
   const path = pattern.replace(ROUTE_PARAMETER, (_match, parameterName: string) => encodeValue(params[parameterName]));
   const queryParts = Object.entries(query).map(([key, value]) => `${key}=${encodeValue(value)}`);
-  const response = await fetch(`${serverUrl}${path}?${queryParts.join('&')}`, {
+  const clientRequest = request(`${serverUrl}${path}?${queryParts.join('&')}`, {
     method,
     headers: {
       'Content-Type': 'application/json',
       ...mapValues(headers, (value) => encodeValue(value, encodeURI)),
       ...(token && { Authorization: `Bearer ${token}` }),
     },
-    body: JSON.stringify(body),
   });
-  return { status: response.status, text: await response.text() };
+  const [response] = (await once(clientRequest.end(JSON.stringify(body)), 'response')) as [IncomingMessage];
+  return { status: Number(response.statusCode), text: await readText(response) };
 }
 
 export async function callOperation(client: TestClient, name: string, input: OperationInput) {
