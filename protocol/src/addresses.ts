@@ -5,20 +5,28 @@ import { normalizeDigits } from './text';
 
 const ADDRESS_MAX_LENGTH = 254;
 
+/** A mail app copies an address as `Name <name@example.org>`, and a browser as `mailto:name@example.org`. */
+function extractEmailAddress(text: string): string {
+  return text.replace(/^[^<>]*<([^<>]+)>$/, '$1').replace(/^mailto:/, '');
+}
+
 export const emailSchema = z
   .string()
   .overwrite((text) => text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
+  .overwrite(extractEmailAddress)
   .max(ADDRESS_MAX_LENGTH)
   .pipe(z.email());
 
 /** Returns the E.164 form of `text`, or null. A number without a country code is read as one of `country`. */
 export function normalizePhoneNumber(text: string, country?: CountryCode): string | null {
-  if (/[*#]/.test(text)) {
+  // In an address book, a comma or semicolon starts the tones that are sent after the call connects.
+  const [dialledNumber = ''] = text.split(/[,;]/);
+  if (/[*#]/.test(dialledNumber)) {
     return null;
   }
-  const phoneNumber = parsePhoneNumberFromString(normalizeDigits(text), country);
+  const phoneNumber = parsePhoneNumberFromString(normalizeDigits(dialledNumber), country);
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 
