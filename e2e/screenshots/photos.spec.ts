@@ -40,6 +40,11 @@ test('photo messages', async ({ openPhone, people }) => {
   await getButton(page, 'Send').tap();
   await expect(getButton(page, 'Cancel upload')).toHaveCount(3);
   await captureScreen(page, 'photo-uploading');
+
+  await page.route('**/uploads', (route) => route.fulfill({ status: 404, json: { code: 'not_found', message: '' } }));
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Cancel upload')).toHaveCount(0);
+  await captureScreen(page, 'photo-failed');
 });
 
 test('shared media', async ({ openPhone, people }) => {

@@ -10,7 +10,7 @@ import { EMOJI_CATEGORIES, EmojiCategoryTabs, type EmojiCategory } from './Emoji
 
 const KEYBOARD_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
-  header: { fontSize: 13, fontWeight: '500', marginTop: 4 },
+  header: { fontSize: 13, fontWeight: '500', marginTop: 4, marginLeft: 6, marginRight: 6, alignSelf: 'flex-start' },
   // EmojiCategoryTabs replaces the library's tabs, which have no labels and are only 28 points tall.
   category: { container: { display: 'none' } },
 } as const;

@@ -1,7 +1,7 @@
 import type { Conversation } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ConversationAvatar } from '@/components/chats/ConversationAvatar';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ export function ConversationIntro({ conversation }: { conversation: Conversation
   const name = getConversationTitle(conversation);
   const isSavedMessages = conversation.type === 'self';
   return (
-    <View className="flex-1 items-center justify-center p-6">
+    <ScrollView keyboardDismissMode="on-drag" contentContainerClassName="grow items-center justify-center p-6">
       <View className="w-full max-w-[280px] items-center rounded-3xl bg-card p-6">
         <ConversationAvatar conversation={conversation} size={72} showsPresence={false} />
         <Text role="heading" variant="heading" weight="bold" className="mt-4 text-center">
@@ -24,6 +24,6 @@ export function ConversationIntro({ conversation }: { conversation: Conversation
           {isSavedMessages ? t('me.savedMessages.emptyDescription') : t('conversation.empty.description', { name })}
         </Text>
       </View>
-    </View>
+    </ScrollView>
   );
 }

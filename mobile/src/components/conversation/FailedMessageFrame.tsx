@@ -27,7 +27,8 @@ export function FailedMessageFrame({ item, children }: PropsWithChildren<{ item:
       <Pressable
         accessible={false}
         onPress={retrySending}
-        className="flex-row items-center justify-end gap-2 active:opacity-70"
+        // The icon lies outside the row's maximum width, so that a failure does not resize the message.
+        className="-ms-[30px] flex-row items-center justify-end gap-2 active:opacity-70"
       >
         <MessageStatusIcon status="failed" size={22} />
         <View pointerEvents="none" className="shrink">

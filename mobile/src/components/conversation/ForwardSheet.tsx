@@ -69,13 +69,14 @@ export function ForwardSheet({ contents, onClose }: ForwardSheetProps): ReactNod
       ) : (
         <BottomSheetFlatList data={matchingTargets} renderItem={renderTarget} keyboardShouldPersistTaps="handled" />
       )}
-      <Button
-        label={count === 0 ? t('messages.forward.choose') : t('messages.forward.send', { count })}
-        isDisabled={count === 0}
-        isBusy={forward.isPending}
-        onPress={() => forward.mutate(selectedTargets, { onSuccess: onClose })}
-        className="mx-4 my-3"
-      />
+      <View className="border-t border-border px-4 py-3">
+        <Button
+          label={count === 0 ? t('messages.forward.choose') : t('messages.forward.send', { count })}
+          isDisabled={count === 0}
+          isBusy={forward.isPending}
+          onPress={() => forward.mutate(selectedTargets, { onSuccess: onClose })}
+        />
+      </View>
     </Sheet>
   );
 }

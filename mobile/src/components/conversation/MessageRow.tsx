@@ -18,7 +18,7 @@ function MessageRowContent({ item }: { item: MessageItem }): ReactNode {
   const { isOutgoing, status, isRunEnd } = item;
   const bubbleRef = useRef<View>(null);
   const { gesture, swipeOffset, openMenu, startReply } = useMessageGestures(item, bubbleRef);
-  const isHighlighted = useConversationView((view) => containsSeq(item, view.highlightedSeq));
+  const isHighlighted = useConversationView((view) => containsSeq(item, view.highlightedSeq ?? view.selectedHitSeq));
   const isLifted = useConversationView((view) => view.layer === 'menu' && view.selectedItem?.key === item.key);
   const replyActions = startReply ? [{ name: 'reply', label: t('messages.menu.reply') }] : [];
   const content = <MessageContent item={item} />;

@@ -26,7 +26,8 @@ export function MembersCard({ conversationId }: { conversationId: string }): Rea
   if (!members) {
     return (
       <Card title={t('groups.info.members')}>
-        <View className="h-[360px]">
+        {/* The skeleton has no height of its own. */}
+        <View className={query.error ? '' : 'h-[215px]'}>
           <QueryFallback query={query} />
         </View>
       </Card>

@@ -38,10 +38,16 @@ function ActionButton({ icon, label, onPress }: MenuItem): ReactNode {
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-16 flex-1 items-center justify-center gap-1 active:opacity-60"
+      className="min-h-16 flex-1 items-center gap-1 px-1 py-2.5 active:opacity-60"
     >
       <Icon name={icon} color="white" />
-      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="caption" color="white" numberOfLines={1}>
+      <Text
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        variant="caption"
+        color="white"
+        numberOfLines={2}
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

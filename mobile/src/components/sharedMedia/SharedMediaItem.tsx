@@ -42,8 +42,9 @@ export function SharedMediaItem({ row, now }: { row: SharedMediaRow; now: number
       );
     case 'files':
       return (
-        <View className="ms-4 border-b border-border py-3 pe-4">
+        <View className="px-4 py-3">
           <FileRow attachment={row.attachment} meta={meta} />
+          <View className="absolute bottom-0 end-0 start-[70px] h-px bg-border" />
         </View>
       );
     case 'links':

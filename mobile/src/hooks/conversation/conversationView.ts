@@ -34,6 +34,8 @@ export interface ConversationView {
   highlightedSeq: number | undefined;
   /** Its terms are marked inside the messages. */
   searchQuery: string;
+  /** The search hit that the user has stepped to. */
+  selectedHitSeq: number | undefined;
 }
 
 export const ConversationViewContext = createContext<StoreApi<ConversationView> | null>(null);
@@ -59,6 +61,7 @@ export function useCreateConversationView(conversationId: string): StoreApi<Conv
       jump: null,
       highlightedSeq: undefined,
       searchQuery: '',
+      selectedHitSeq: undefined,
     })),
   );
   return store;

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAppNavigation } from '@/hooks/app/useAppNavigation';
+import { useConversationViewStore } from '@/hooks/conversation/conversationView';
 
-import { usePublishSearchQuery } from './useConversationSearchQuery';
 import { useMessageSearch, type MessageSearch } from './useMessageSearch';
 import { useShowHitTranslation } from './useShowHitTranslation';
 
@@ -18,7 +17,7 @@ const PREFETCH_DISTANCE = 5;
 
 /** Searches one conversation, and moves its message list to the selected hit. A new query starts at its newest hit. */
 export function useHitStepper(conversationId: string, query: string): HitStepper {
-  const navigation = useAppNavigation();
+  const viewStore = useConversationViewStore();
   const showHitTranslation = useShowHitTranslation();
   const search = useMessageSearch({ query, scope: 'all', conversationId });
   const { hits } = search;
@@ -27,16 +26,20 @@ export function useHitStepper(conversationId: string, query: string): HitStepper
   const selectedSeq = selection.query === query ? selection.seq : Infinity;
   const hitIndex = Math.min(hits.filter((hit) => hit.message.seq > selectedSeq).length, hits.length - 1);
   const selectedHit = search.isLoading ? undefined : hits[hitIndex];
-  const selectedMessageId = selectedHit?.message.id;
+  const selectedHitSeq = selectedHit?.message.seq;
 
   const focusSelectedHit = useEffectEvent(() => {
     if (selectedHit) {
-      navigation.setParams({ focusSeq: selectedHit.message.seq });
+      viewStore.setState({ jump: { seq: selectedHit.message.seq } });
       showHitTranslation(selectedHit);
     }
   });
-  useEffect(() => focusSelectedHit(), [selectedMessageId]);
-  usePublishSearchQuery(query);
+  useEffect(() => focusSelectedHit(), [selectedHitSeq]);
+
+  useEffect(() => {
+    viewStore.setState({ searchQuery: query, selectedHitSeq });
+    return () => viewStore.setState({ searchQuery: '', selectedHitSeq: undefined });
+  }, [query, selectedHitSeq, viewStore]);
 
   return {
     search,

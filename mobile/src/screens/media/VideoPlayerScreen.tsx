@@ -28,6 +28,8 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
   const errorText = useErrorText(transfer?.error);
   const actions = useFileActions();
   const isFocused = useIsFocused();
+  // A recall or deletion removes both the file and its transfer. So does Cancel, which also leaves the screen.
+  const isRemoved = !file && !transfer && isFocused;
 
   function cancelDownload(): void {
     actions.cancelTransfer(attachment.id);
@@ -45,7 +47,13 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
       <View className="flex-1" style={THEMES.dark.variables}>
         {isFocused && <StatusBar style="light" />}
         <Screen
-          header={<Header title={attachment.fileName} subtitle={describeFile(t, attachment)} actions={buttons} />}
+          header={
+            isRemoved ? (
+              <Header />
+            ) : (
+              <Header title={attachment.fileName} subtitle={describeFile(t, attachment)} actions={buttons} />
+            )
+          }
         >
           {file && <VideoPlayer uri={file.uri} onShare={() => actions.shareFile(attachment)} />}
           {!file && errorText && (
@@ -54,7 +62,7 @@ export function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlaye
           {!file && !errorText && transfer && (
             <DownloadProgress attachment={attachment} transfer={transfer} onCancel={cancelDownload} />
           )}
-          {!file && !transfer && isFocused && (
+          {isRemoved && (
             <EmptyState
               icon="videocam-off"
               title={t('files.unavailableTitle')}

@@ -18,6 +18,7 @@ import { ReactionBar } from './ReactionBar';
 const GAP = 10;
 const REACTION_BAR_HEIGHT = 52;
 const MENU_ROW_HEIGHT = 46;
+const MENU_BORDER_WIDTH = 1;
 const MIN_BUBBLE_HEIGHT = 84;
 
 interface MessageMenuProps {
@@ -42,7 +43,7 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
   useBackButton(onClose);
 
   const heightAboveBubble = insets.top + GAP + (canReact ? REACTION_BAR_HEIGHT + GAP : 0);
-  const heightBelowBubble = menuItems.length * MENU_ROW_HEIGHT + 2 * GAP + insets.bottom;
+  const heightBelowBubble = menuItems.length * MENU_ROW_HEIGHT + 2 * MENU_BORDER_WIDTH + 2 * GAP + insets.bottom;
   const maxBubbleHeight = useWindowDimensions().height - heightAboveBubble - heightBelowBubble;
 
   return (
@@ -93,7 +94,7 @@ export function MessageMenu({ item, menuItems, onClose }: MessageMenuProps): Rea
             >
               <MessageContent item={item} />
             </View>
-            <View className={indentClass}>
+            <View className={`rounded-[17px] border border-border ${indentClass}`}>
               <Menu items={menuItems} onClose={onClose} />
             </View>
           </Pressable>

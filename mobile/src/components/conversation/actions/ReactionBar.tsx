@@ -19,7 +19,7 @@ export function ReactionBar({ ownEmoji, onSelect, onMore }: ReactionBarProps): R
   // An own reaction from the full picker replaces the last emoji, so that a tap can remove it.
   const candidates = ownEmoji ? [...QUICK_EMOJI.slice(0, -1), ownEmoji, ...QUICK_EMOJI] : QUICK_EMOJI;
   return (
-    <View className="h-[52px] max-w-full flex-row items-center rounded-full bg-card px-1">
+    <View className="h-[52px] max-w-full flex-row items-center rounded-full border border-border bg-card px-1">
       {uniq(candidates)
         .slice(0, QUICK_EMOJI.length)
         .map((emoji) => (

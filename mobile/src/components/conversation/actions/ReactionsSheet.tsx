@@ -1,20 +1,26 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Reaction } from '@tern/protocol';
-import { sortBy } from 'es-toolkit';
+import { clamp, sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ListRenderItemInfo } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SHEET_FRAME_HEIGHT } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useOwnUserId } from '@/hooks/account/useAccount';
 import { useAppNavigation } from '@/hooks/app/useAppNavigation';
 import { useUserName } from '@/hooks/contacts/useUserName';
 import { useUserProfile } from '@/hooks/contacts/useUserProfile';
 import { countReactions } from '@/utils/countReactions';
+
+const TAB_BAR_HEIGHT = 44;
+const ROW_HEIGHT = 64;
+const MIN_VISIBLE_ROW_COUNT = 2;
+const MAX_VISIBLE_ROW_COUNT = 6;
 
 interface ReactionsSheetProps {
   reactions: Reaction[];
@@ -68,6 +74,8 @@ export function ReactionsSheet({ reactions, onRemove, onClose }: ReactionsSheetP
   const navigation = useAppNavigation();
   const ownUserId = useOwnUserId();
   const [chosenEmoji, setChosenEmoji] = useState<string>();
+  const visibleRowCount = clamp(reactions.length, MIN_VISIBLE_ROW_COUNT, MAX_VISIBLE_ROW_COUNT);
+  const height = SHEET_FRAME_HEIGHT + TAB_BAR_HEIGHT + visibleRowCount * ROW_HEIGHT + useSafeAreaInsets().bottom;
   const filterEmoji = reactions.find(({ emoji }) => emoji === chosenEmoji)?.emoji;
   const matchingReactions = reactions.filter(({ emoji }) => !filterEmoji || emoji === filterEmoji);
 
@@ -81,7 +89,7 @@ export function ReactionsSheet({ reactions, onRemove, onClose }: ReactionsSheetP
   }
 
   return (
-    <Sheet title={t('messages.reactions.title')} height="55%" onClose={onClose}>
+    <Sheet title={t('messages.reactions.title')} height={height} onClose={onClose}>
       <View>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View role="tablist" className="flex-row gap-2 px-4">

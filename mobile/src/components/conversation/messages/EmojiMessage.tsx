@@ -9,12 +9,14 @@ import { MessageMeta } from '../MessageMeta';
 
 export function EmojiMessage({ item }: { item: MessageItem }): ReactNode {
   return (
-    <View className="items-end px-1">
+    <View className="items-start px-1">
       <SenderName item={item} />
-      <Text variant="inherit" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} className="text-[44px] leading-[56px]">
-        {item.message.body}
-      </Text>
-      <MessageMeta item={item} />
+      <View className="items-end">
+        <Text variant="inherit" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} className="text-[44px] leading-[56px]">
+          {item.message.body}
+        </Text>
+        <MessageMeta item={item} />
+      </View>
     </View>
   );
 }

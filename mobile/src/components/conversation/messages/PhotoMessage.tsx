@@ -13,7 +13,9 @@ import { MessageMeta } from '../MessageMeta';
 import { TextMessage } from './TextMessage';
 import { getCornerStyle } from '../Bubble';
 
-const WINDOW_WIDTH_FRACTION = 0.69;
+// Both as in MessageRow, so that a grid lines up with the widest bubble.
+const ROW_PADDING = 24;
+const ROW_WIDTH_FRACTION = 0.78;
 const MAX_GRID_WIDTH = 340;
 
 function UploadProgress({ photo }: { photo: Attachment }): ReactNode {
@@ -24,7 +26,8 @@ function UploadProgress({ photo }: { photo: Attachment }): ReactNode {
 /** One photo or an album, with its caption in a bubble below. */
 export function PhotoMessage({ item }: { item: MessageItem }): ReactNode {
   const navigation = useAppNavigation();
-  const maxWidth = Math.min(Math.round(useWindowDimensions().width * WINDOW_WIDTH_FRACTION), MAX_GRID_WIDTH);
+  const rowWidth = useWindowDimensions().width - ROW_PADDING;
+  const maxWidth = Math.min(Math.floor(rowWidth * ROW_WIDTH_FRACTION), MAX_GRID_WIDTH);
   const { message, isOutgoing, status, isRunEnd } = item;
   const messages = listItemMessages(item);
   const hasCaption = message.body !== undefined;
