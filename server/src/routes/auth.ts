@@ -9,6 +9,7 @@ import {
 } from '@tern/protocol';
 import { Router } from 'express';
 
+import { getClientNetwork } from './getClientNetwork';
 import { resetPassword } from '../services/accounts/resetPassword';
 import { sendCode } from '../services/accounts/sendCode';
 import { signInWithCode } from '../services/accounts/signInWithCode';
@@ -23,7 +24,7 @@ export function createAuthRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.post('/auth/codes', async (request, response) => {
-    await sendCode(context, { ...codeRequestSchema.parse(request.body), ipAddress: request.ip ?? '' });
+    await sendCode(context, { ...codeRequestSchema.parse(request.body), clientNetwork: getClientNetwork(request.ip) });
     response.sendStatus(204);
   });
 
@@ -33,7 +34,7 @@ export function createAuthRouter(context: ServiceContext): Router {
 
   router.post('/auth/sign-in/password', async (request, response) => {
     const body = passwordSignInRequestSchema.parse(request.body);
-    response.json(await signInWithPassword(context, { ...body, ipAddress: request.ip ?? '' }));
+    response.json(await signInWithPassword(context, { ...body, clientNetwork: getClientNetwork(request.ip) }));
   });
 
   router.post('/auth/sign-in/code', async (request, response) => {
@@ -46,7 +47,7 @@ export function createAuthRouter(context: ServiceContext): Router {
 
   router.post('/auth/device-links', async (request, response) => {
     const { device } = newDeviceLinkSchema.parse(request.body);
-    response.status(201).json(await createDeviceLink(context, { device, ipAddress: request.ip ?? '' }));
+    response.status(201).json(await createDeviceLink(context, { device, clientNetwork: getClientNetwork(request.ip) }));
   });
 
   router.post('/auth/sign-in/device-link', async (request, response) => {

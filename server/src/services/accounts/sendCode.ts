@@ -11,20 +11,20 @@ import { getTranslate } from '../../i18n/getTranslate';
 interface SendCodeInput {
   address: string;
   language: string;
-  ipAddress: string;
+  clientNetwork: string;
 }
 
 /** Never reads `users`, so neither the response nor its timing shows whether the address has an account. */
 export async function sendCode(
   context: ServiceContext,
-  { address, language, ipAddress }: SendCodeInput,
+  { address, language, clientNetwork }: SendCodeInput,
 ): Promise<void> {
   const { config, database, clock, rateLimiter } = context;
   if (!isEmailAddress(address) && !context.smsSender) {
     throw new ApiError('phone_not_supported', 'address is a phone number, but no SMS gateway is configured');
   }
   const addressHmac = computeHmac(config, address);
-  await rateLimiter.consumePoints('codesPerIp', ipAddress);
+  await rateLimiter.consumePoints('codesPerIp', clientNetwork);
   await rateLimiter.consumePoints('codeResends', addressHmac);
   await rateLimiter.consumePoints('codesPerAddress', addressHmac);
 

@@ -10,13 +10,13 @@ import { grantSession } from '../sessions/grantSession';
 
 export async function signInWithPassword(
   context: ServiceContext,
-  request: PasswordSignInRequest & { ipAddress: string },
+  request: PasswordSignInRequest & { clientNetwork: string },
 ): Promise<SessionGrant> {
   const { config, rateLimiter } = context;
   // Each attempt counts as a failure until it succeeds, so that concurrent guesses cannot exceed the limit.
-  const failureKey = computeHmac(config, `${request.address} ${request.ipAddress}`);
+  const failureKey = computeHmac(config, `${request.address} ${request.clientNetwork}`);
   await rateLimiter.consumePoints('passwordFailures', failureKey);
-  await rateLimiter.consumePoints('passwordFailuresPerIp', request.ipAddress);
+  await rateLimiter.consumePoints('passwordFailuresPerIp', request.clientNetwork);
 
   const grant = await grantSessionForPassword(context, request);
   if (!grant) {
@@ -24,7 +24,7 @@ export async function signInWithPassword(
   }
 
   await rateLimiter.refundPoint('passwordFailures', failureKey);
-  await rateLimiter.refundPoint('passwordFailuresPerIp', request.ipAddress);
+  await rateLimiter.refundPoint('passwordFailuresPerIp', request.clientNetwork);
   return grant;
 }
 

@@ -10,9 +10,9 @@ const TOKEN_BYTE_COUNT = 16;
 
 export async function createDeviceLink(
   { database, clock, rateLimiter }: ServiceContext,
-  { device, ipAddress }: { device: DeviceDescription; ipAddress: string },
+  { device, clientNetwork }: { device: DeviceDescription; clientNetwork: string },
 ): Promise<DeviceLink> {
-  await rateLimiter.consumePoints('deviceLinksPerIp', ipAddress);
+  await rateLimiter.consumePoints('deviceLinksPerIp', clientNetwork);
 
   const code = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const secret = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
