@@ -7,7 +7,7 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 export const MOBILE_DIRECTORY = fileURLToPath(new URL('../mobile', import.meta.url));
 export const PREVIEW_DIRECTORY = fileURLToPath(new URL('preview', import.meta.url));
 
-/** Runs the Expo CLI with every network request of its own turned off. */
+/** Runs the Expo CLI in offline mode, without telemetry. */
 export function spawnExpo(projectDirectory: string, cliArguments: string[]): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd: projectDirectory,

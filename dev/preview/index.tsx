@@ -17,7 +17,7 @@ function showPhoneFrame(): void {
   frame.id = 'phone-frame';
   frame.title = 'Tern';
   frame.src = location.href;
-  document.body.append(frame);
+  document.body.replaceChildren(frame);
 }
 
 async function startApp(): Promise<void> {
