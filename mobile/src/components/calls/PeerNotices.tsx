@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { CallTile } from '@/hooks/calls/useCallTiles';
 
 function Notice({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-call-panel/70 px-3 py-1.5">
       <Icon name={icon} size={16} color="call-muted" />
-      <Text variant="preview" color="white" numberOfLines={1} className="shrink">
+      <Text
+        variant="preview"
+        color="white"
+        numberOfLines={2}
+        className="shrink"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {text}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { InlineError } from '@/components/ui/InlineError';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useErrorText } from '@/hooks/app/useErrorText';
 import { usePhoneBookMatches } from '@/hooks/contacts/usePhoneBookMatches';
@@ -25,7 +25,7 @@ export function PhoneBookResults({ access }: { access: 'granted' | 'limited' }):
     <>
       {access === 'limited' && (
         <View className="flex-row items-center gap-4 bg-primary-soft px-4 py-1.5">
-          <Text variant="preview" className="flex-1">
+          <Text variant="preview" className="flex-1" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('contacts.phoneBook.limited')}
           </Text>
           <TextButton
@@ -39,14 +39,20 @@ export function PhoneBookResults({ access }: { access: 'granted' | 'limited' }):
       <View className="min-h-12 justify-center border-b border-border bg-surface px-4">
         {matches && progress === undefined ? (
           <View className="flex-row items-center gap-4">
-            <Text role="heading" variant="preview" weight="medium" className="flex-1">
+            <Text
+              role="heading"
+              variant="preview"
+              weight="medium"
+              className="flex-1"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t('contacts.phoneBook.matchCount', { count: matches.length })}
             </Text>
             <TextButton label={t('contacts.phoneBook.checkAgain')} variant="preview" onPress={runMatch} />
           </View>
         ) : (
           <View className="gap-1.5 py-2">
-            <Text variant="preview" weight="medium">
+            <Text variant="preview" weight="medium" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {t('contacts.phoneBook.matching')}
             </Text>
             <ProgressBar progress={progress ?? 0} label={t('contacts.phoneBook.matching')} />

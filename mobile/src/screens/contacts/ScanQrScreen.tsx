@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { PermissionDenied } from '@/components/ui/PermissionDenied';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Text, COMPACT_MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useQrScanner } from '@/hooks/qr/useQrScanner';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -51,7 +51,15 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>): ReactNode {
       <View pointerEvents="box-none" className="absolute" style={insets}>
         <View className="min-h-14 flex-row items-center gap-1.5 px-1.5">
           <IconButton icon="arrow-back" color="white" label={t('common.back')} onPress={() => navigation.goBack()} />
-          <Text role="heading" variant="title" weight="bold" color="white" numberOfLines={1} className="flex-1">
+          <Text
+            role="heading"
+            variant="title"
+            weight="bold"
+            color="white"
+            numberOfLines={1}
+            className="flex-1"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t('contacts.qr.scanTitle')}
           </Text>
           <IconButton
