@@ -135,5 +135,6 @@ test('video', async ({ chat: { page, peer, receiveFile } }) => {
 
   await peer.callEvent('message:recall', { conversationId, seq });
   await expect(page.getByText('Video unavailable')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Interview.avi' })).toBeHidden();
   await captureScreen(page, 'video-recalled');
 });

@@ -17,7 +17,7 @@ export function OlderMessagesStatus({ hasOlderMessages, hasFailed, onRetry }: Ol
   return (
     <View className="min-h-11 items-center justify-center px-4">
       {hasOlderMessages && hasFailed && (
-        <TextButton label={t('conversation.olderFailed')} variant="subtitle" onPress={onRetry} />
+        <TextButton label={t('conversation.olderFailed')} variant="subtitle" color="link-strong" onPress={onRetry} />
       )}
       {hasOlderMessages && !hasFailed && <Spinner />}
     </View>
