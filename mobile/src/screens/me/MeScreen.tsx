@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProfileCard } from '@/components/account/ProfileCard';
 import { SettingsCard } from '@/components/account/SettingsCard';
@@ -17,14 +18,22 @@ import { useDevices } from '@/hooks/devices/useDevices';
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
   const userId = useOwnUserId();
   const { data: account } = useAccount();
   const { data: devices } = useDevices();
   const openSavedMessages = useOpenSavedMessages();
 
   return (
-    <Screen background="grouped" hasBottomInset={false}>
-      <OfflineBanner />
+    <Screen
+      background="grouped"
+      hasBottomInset={false}
+      header={
+        <View style={{ paddingTop: insets.top }}>
+          <OfflineBanner />
+        </View>
+      }
+    >
       <ScrollView contentContainerClassName="pb-4">
         {account && <ProfileCard account={account} />}
         <Card>
