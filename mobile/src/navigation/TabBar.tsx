@@ -40,6 +40,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     { name: 'Me', icon: 'person', label: t('me.title') },
   ];
 
+  /** `useScrollToTop` listens for this event. */
+  function pressSelectedTab(): void {
+    navigation.emit({ type: 'tabPress', target: state.routes[state.index]?.key, canPreventDefault: true });
+  }
+
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
@@ -50,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={isSelected ? pressSelectedTab : () => navigation.navigate(name)}
               className="h-14 flex-1 items-center justify-center active:opacity-60"
             >
               <Icon name={icon} size={26} color={isSelected ? 'link' : 'icon'} />

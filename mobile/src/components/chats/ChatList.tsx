@@ -1,5 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Conversation } from '@tern/protocol';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssistantRow } from '@/components/groups/AssistantRow';
@@ -16,6 +18,8 @@ export function ChatList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { conversations, hasFailed, refreshList } = useChatList();
+  const listRef = useRef<FlashListRef<Conversation>>(null);
+  useScrollToTop(listRef);
 
   if (!conversations) {
     return hasFailed ? <ErrorState description={t('errors.network')} onRetry={refreshList} /> : <Skeleton />;
@@ -32,6 +36,7 @@ export function ChatList(): ReactNode {
   }
   return (
     <FlashList
+      ref={listRef}
       data={conversations.filter((conversation) => conversation.mode !== 'assistant')}
       ListHeaderComponent={
         <>

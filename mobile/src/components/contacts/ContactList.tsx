@@ -1,7 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Contact } from '@tern/protocol';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
+import type { ContactItem } from '@/hooks/contacts/buildContactItems';
 import { useContactItems } from '@/hooks/contacts/useContactItems';
 
 import { ContactRow } from './ContactRow';
@@ -10,8 +12,12 @@ import { SectionHeader } from './SectionHeader';
 
 export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
   const { items, toggleSection } = useContactItems(contacts);
+  const listRef = useRef<FlashListRef<ContactItem>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}

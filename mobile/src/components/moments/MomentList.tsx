@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Moment } from '@tern/protocol';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -48,6 +49,7 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
   const isFeed = authorId === undefined;
   const userId = authorId ?? ownUserId;
   const isOwnList = userId === ownUserId;
+  useScrollToTop(listRef);
 
   const cover = (
     <MomentsCover
