@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 
 import { BrowserDirectionRoot } from './browserLocalization';
+import { cancelClickAfterLongPress } from './cancelClickAfterLongPress';
 import { claimDeviceKey } from './claimDeviceKey';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { loadRoboto } from './loadRoboto';
@@ -24,6 +25,7 @@ async function startApp(): Promise<void> {
   const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? DEV_API_PORT);
   const [deviceKey] = await Promise.all([claimDeviceKey(), loadRoboto()]);
   const adapters = createBrowserAdapters(deviceKey);
+  addEventListener('click', cancelClickAfterLongPress, { capture: true });
   registerRootComponent(() => (
     <BrowserDirectionRoot>
       <App apiUrl={`http://${location.hostname}:${apiPort}`} adapters={adapters} />
