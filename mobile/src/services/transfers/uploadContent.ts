@@ -6,7 +6,7 @@ import { sendTransferRequest } from './sendTransferRequest';
 import type { SessionCore } from '../session/SessionCore';
 
 const MIN_CHUNK_BYTES = 128 * 1024;
-const MAX_CHUNK_BYTES = 4 * 1024 ** 2;
+const MAX_CHUNK_BYTES = 8 * 1024 ** 2;
 const TARGET_CHUNK_DURATION_MS = 1000;
 
 /** Progress is known only between chunks, so a chunk is as large as the connection sends in about a second. */
