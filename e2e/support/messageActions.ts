@@ -17,9 +17,11 @@ export async function swipeMessage(message: Locator): Promise<void> {
   await message.tap({ trial: true });
   const y = await message.evaluate((row) => row.getBoundingClientRect().top + 20);
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 300, y }] });
+  // Dated a second before the release. Otherwise Chromium starts a fling, and the next tap only cancels that.
+  const timestamp = Date.now() / 1000 - 1;
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 300, y }], timestamp });
   for (let x = 290; x >= 180; x -= 10) {
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }], timestamp });
   }
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
