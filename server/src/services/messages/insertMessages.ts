@@ -88,12 +88,12 @@ const executeInsert = definePreparedStatement('insert_messages', (database) =>
     .with(...Object.entries(STEPS).map(([name, query]) => database.$with(name, {}).as(query)))
     .select({
       messages: sql<Message[]>`json_agg(message order by seq)`,
-      recipientIds: sql<string[]>`(
-        select json_agg(user_id) from memberships
+      recipientIds: sql<string[]>`array_to_json(array(
+        select user_id from memberships
         where conversation_id = inserted.conversation_id
           and history_end_seq is null
           and user_id is distinct from inserted.blocker_id
-      )`,
+      ))`,
     })
     .from(sql`inserted`)
     .groupBy(sql`conversation_id, blocker_id`),
