@@ -15,6 +15,8 @@ export async function connectRedis(redisUrl: string, logger: Logger): Promise<Re
   const commands = new Redis(redisUrl, {
     enableOfflineQueue: false,
     enableAutoPipelining: true,
+    // A pipeline is sent only after the local broadcast, which would make the processes deliver in turn.
+    autoPipeliningIgnoredCommands: ['publish'],
     commandTimeout: COMMAND_TIMEOUT_MS,
   });
   const subscriber = new Redis(redisUrl, { maxRetriesPerRequest: null });
