@@ -61,7 +61,7 @@ test('transfers', async ({ openPhone, server }) => {
     }
   });
   await transferFile('Lease agreement.pdf', 'application/pdf', 3 * MEBIBYTE);
-  await expect(getVisibleText(page, /^[12](\.\d)? MB of 3 MB/)).toBeVisible();
+  await expect(getVisibleText(page, /^[12](\.\d)?\sMB of 3\sMB/)).toBeVisible();
   await captureScreen(page, 'devices-transfers');
 
   await page.context().setOffline(true);

@@ -93,7 +93,7 @@ test('documents', async ({ chat: { page, receiveFile } }) => {
   await sendDocuments(page, [
     { name: 'Pitch deck.pptx', mimeType: 'application/zip', buffer: randomBytes(5 * MEBIBYTE) },
   ]);
-  await expect(page.getByText(/MB of 5 MB/)).toBeVisible();
+  await expect(page.getByText(/MB of 5\sMB/)).toBeVisible();
   await page.route('**/attachments/*', (route) =>
     route.fulfill({ status: 404, json: { code: 'not_found', message: '' } }),
   );

@@ -4,7 +4,12 @@ export const files = {
   video: 'فيديو',
   voiceMessage: 'رسالة صوتية، {{duration}}',
   durationAndSize: '{{duration}} · {{size}}',
-  sizes: { bytes: '{{size}} بايت', kilobytes: '{{size}} ك.ب', megabytes: '{{size}} م.ب', gigabytes: '{{size}} غ.ب' },
+  sizes: {
+    bytes: '{{size}}\u00A0بايت',
+    kilobytes: '{{size}}\u00A0ك.ب',
+    megabytes: '{{size}}\u00A0م.ب',
+    gigabytes: '{{size}}\u00A0غ.ب',
+  },
   typeAndSize: '{{type}} · {{size}}',
   progress: '{{transferred}} من {{total}}',
   waiting: 'بانتظار الشبكة',
