@@ -53,10 +53,6 @@ async function startSeaweedFs() {
 const endpoint = await startSeaweedFs();
 const s3 = new S3({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
 await retry(() => s3.createBucket({ Bucket: BUCKET }), { retries: 50, delay: 200 });
-// A new SeaweedFS holds its first write for about 15 seconds, which would exceed the upload lock's timeout.
-await retry(() => s3.putObject({ Bucket: BUCKET, Key: 'readiness-check', Body: randomBytes(MEBIBYTE) }), {
-  retries: 3,
-});
 const cluster = await startCluster({
   storageEnvironment: {
     S3_BUCKET: BUCKET,
