@@ -15,6 +15,7 @@ import {
   uploadPhoto,
 } from '@tern/dev/server/testing/attachments';
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
+import type { TestClient } from '@tern/dev/server/testing/TestClient';
 import { findFreePort, startLocalService } from '@tern/dev/startLocalService';
 import { noop, range, retry } from 'es-toolkit';
 import { afterAll, expect, it } from 'vitest';
@@ -71,6 +72,13 @@ async function listObjectKeys() {
   return ((await s3.listObjectsV2({ Bucket: BUCKET })).Contents ?? []).map((object) => object.Key);
 }
 
+async function fetchUploadOffset(client: TestClient, attachmentId: string) {
+  const options = { method: 'HEAD', headers: { 'Tus-Resumable': '1.0.0' } };
+  const { status, headers } = await fetchAsClient(client, `/uploads/${attachmentId}`, options);
+  expect(status).toBe(200);
+  return Number(headers.get('Upload-Offset'));
+}
+
 it('resumes on one process an upload that stalled on another', async () => {
   const id = randomUUID();
   const content = randomBytes(20 * MEBIBYTE);
@@ -87,11 +95,8 @@ it('resumes on one process an upload that stalled on another', async () => {
   }).on('error', noop);
   await new Promise((resolve) => stalledRequest.write(content.subarray(0, 16 * MEBIBYTE), resolve));
 
-  const { headers } = await fetchAsClient(secondClient, `/uploads/${id}`, {
-    method: 'HEAD',
-    headers: { 'Tus-Resumable': '1.0.0' },
-  });
-  const offset = Number(headers.get('Upload-Offset'));
+  // A new SeaweedFS creates its volumes so late that the first process can hold the lock past its timeout.
+  const offset = await retry(() => fetchUploadOffset(secondClient, id), { retries: 3 });
   await sendChunk(secondClient, id, offset, content.subarray(offset));
   stalledRequest.destroy();
   await secondClient.callRoute('POST /attachments', { attachmentId: id });
