@@ -2,9 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
 
-// A test's page closes before optimised code would repay its compilation.
-const NO_OPTIMIZING_COMPILERS = '--js-flags=--no-maglev --no-opt --liftoff-only';
-
 export default defineConfig({
   globalSetup: './support/exportPreview.ts',
   outputDir: './test-results',
@@ -22,7 +19,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: [...CHROMIUM_ARGUMENTS, NO_OPTIMIZING_COMPILERS] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testIgnore: ['screenshots/**', 'cluster/**'] },
