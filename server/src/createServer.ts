@@ -45,7 +45,7 @@ export function createServer(dependencies: ServerDependencies): TernServer {
   const backgroundTasks = createBackgroundTasks(logger);
   const baseContext = {
     ...dependencies,
-    events: createEventPublisher(io),
+    events: createEventPublisher(io, redis !== null),
     rateLimiter: createRateLimiter(config, redis),
     metrics,
     backgroundTasks,

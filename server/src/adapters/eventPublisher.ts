@@ -1,4 +1,12 @@
-import type { ServerEventName, ServerEvents } from '@tern/protocol';
+import type { Message, ServerEventName, ServerEvents } from '@tern/protocol';
+
+/** New messages of one conversation, in seq order, with the users who may see them. */
+export interface Delivery {
+  messages: Message[];
+  recipientIds: string[];
+  /** A device that gets all of `messages` in its acknowledgements instead. */
+  excludedDeviceId?: string;
+}
 
 type PublishEvent<Recipients> = <Name extends ServerEventName>(
   recipients: Recipients,
@@ -12,6 +20,7 @@ export interface EventPublisher {
   publishToDevices: PublishEvent<string[]>;
   /** Skips one device, which has the same data from its acknowledgement. */
   publishToOtherDevices: PublishEvent<{ userIds: string[]; excludedDeviceId: string }>;
+  publishDeliveries: (deliveries: Delivery[]) => void;
   disconnectDevices: (deviceIds: string[]) => void;
   /** The sockets that are connected to this process. */
   getLocalSocketIds: () => string[];

@@ -14,10 +14,11 @@ import { listCallees, type Callee } from './listCallees';
 import { publishCallChange } from './publishCallChange';
 import { settleCall, type CallChange } from './settleCall';
 import { selectCalls, serializeCall } from './storedCalls';
+import type { Delivery } from '../../adapters/eventPublisher';
 import { assertCanSend } from '../conversations/conversationAccess';
 import { lockConversation } from '../conversations/lockConversation';
-import { insertMessage, type Delivery } from '../messages/insertMessages';
-import { publishDelivery } from '../messages/publishDelivery';
+import { insertMessage } from '../messages/insertMessages';
+import { publishDeliveries } from '../messages/publishDeliveries';
 
 /** The unique index on live participants refuses a user who is in another call. Such a callee is stored as busy. */
 async function insertParticipants(transaction: Database, caller: NewParticipant, callees: Callee[]): Promise<void> {
@@ -93,7 +94,7 @@ export async function startCall(context: ServiceContext, caller: Caller, request
   );
 
   if (delivery) {
-    publishDelivery(context, delivery);
+    publishDeliveries(context, [delivery]);
   }
   publishCallChange(context, change);
   return { call: serializeCall(change.call), iceConfiguration: getIceConfiguration(context, caller.userId) };

@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type GroupNotice } from '@tern/protocol';
 import { eq } from 'drizzle-orm';
 
+import type { Delivery } from '../../adapters/eventPublisher';
 import type { Database } from '../../database/connectDatabase';
 import { groups, type GroupRow } from '../../database/schema/groups';
 import type { ServiceContext } from '../context';
 import { assertCanSend, type MembershipKey } from '../conversations/conversationAccess';
 import { lockConversation } from '../conversations/lockConversation';
-import { insertMessage, type Delivery } from '../messages/insertMessages';
-import { publishDelivery } from '../messages/publishDelivery';
+import { insertMessage } from '../messages/insertMessages';
+import { publishDeliveries } from '../messages/publishDeliveries';
 
 /** A transaction that holds a group's lock on behalf of one of its members. */
 export interface GroupChange {
@@ -38,9 +39,7 @@ export async function changeGroup(
     assertCanSend(access);
     return applyChange({ transaction, group, actorId: key.userId, now: context.clock.now() });
   });
-  for (const notice of notices) {
-    publishDelivery(context, notice);
-  }
+  publishDeliveries(context, notices);
 }
 
 /** Like `changeGroup`, and throws `not_group_owner` for any member but the owner. */

@@ -8,7 +8,7 @@ import { insertNotice } from './changeGroup';
 import { filterInviteeIds } from './filterInviteeIds';
 import { startMemberships } from './groupMemberships';
 import { getConversation } from '../conversations/getConversation';
-import { publishDelivery } from '../messages/publishDelivery';
+import { publishDeliveries } from '../messages/publishDeliveries';
 
 /** A repeated `conversationId` changes nothing, and returns the conversation if the caller is in it. */
 export async function createGroup(
@@ -35,7 +35,7 @@ export async function createGroup(
   });
 
   if (notice) {
-    publishDelivery(context, notice);
+    publishDeliveries(context, [notice]);
   }
   return getConversation(context.database, { conversationId, userId: ownerId });
 }

@@ -4,9 +4,9 @@ import type { ServiceContext } from '../context';
 import { changeGroup, insertNotice, type GroupChange } from './changeGroup';
 import { endMemberships } from './groupMemberships';
 import { setGroupOwner } from './transferGroupOwnership';
+import type { Delivery } from '../../adapters/eventPublisher';
 import { memberships } from '../../database/schema/conversations';
 import { matchCurrentMembers, type MembershipKey } from '../conversations/conversationAccess';
-import type { Delivery } from '../messages/insertMessages';
 
 async function findNextOwnerId({ transaction, group }: GroupChange): Promise<string | undefined> {
   const [member] = await transaction

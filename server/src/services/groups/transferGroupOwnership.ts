@@ -1,8 +1,8 @@
 import type { ServiceContext } from '../context';
 import { changeGroupAsOwner, insertNotice, updateGroupRow, type GroupChange } from './changeGroup';
 import { requireOtherMember } from './requireOtherMember';
+import type { Delivery } from '../../adapters/eventPublisher';
 import type { MembershipKey } from '../conversations/conversationAccess';
-import type { Delivery } from '../messages/insertMessages';
 
 export async function transferGroupOwnership(
   context: ServiceContext,

@@ -2,6 +2,7 @@ import type { Message, MessageDetails, MessageKind } from '@tern/protocol';
 import { sql } from 'drizzle-orm';
 
 import { messageJson } from './messageJson';
+import type { Delivery } from '../../adapters/eventPublisher';
 import type { Database } from '../../database/connectDatabase';
 import { definePreparedStatement } from '../../database/definePreparedStatement';
 import { requireRow } from '../../database/requireRow';
@@ -15,12 +16,6 @@ export interface NewMessage {
   body?: string;
   attachmentId?: string;
   details?: MessageDetails;
-}
-
-/** Messages of one conversation, in seq order, with the users who may see them. */
-export interface Delivery {
-  messages: Message[];
-  recipientIds: string[];
 }
 
 // The steps of one statement, each a common table expression. One round trip commits a whole batch.

@@ -1,16 +1,19 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import { ApiError, type SendAck } from '@tern/protocol';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import type { BaseContext } from '../context';
 import { logUnexpectedError } from '../logUnexpectedError';
-import { insertMessages, type Delivery, type NewMessage } from './insertMessages';
-import { publishDelivery } from './publishDelivery';
+import { insertMessages, type NewMessage } from './insertMessages';
+import { publishDeliveries } from './publishDeliveries';
 import { writeSingleMessage } from './writeSingleMessage';
+import type { Delivery } from '../../adapters/eventPublisher';
 
-const PARTITION_COUNT = 3;
+const PARTITION_COUNT = 2;
 const MAX_BATCH_SIZE = 100;
+const LARGE_GROUP_SIZE = 100;
+const LARGE_GROUP_BATCH_DELAY_MS = 4;
 const MAX_PENDING_SEND_COUNT = 10_000;
 
 export interface MessageWriter {
@@ -45,19 +48,26 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
       // Sends that arrived in the same turn of the event loop join the first batch.
       await setImmediate();
       while (queue.length > 0) {
-        await writeBatch(queue.splice(0, MAX_BATCH_SIZE));
+        const batch = queue.splice(0, MAX_BATCH_SIZE);
+        const deliveries = await writeBatch(batch);
+        const hasConcurrentSends = batch.length + queue.length > 1;
+        // A batch of any size costs one socket write for each member, so a busy group gains from larger batches.
+        if (hasConcurrentSends && deliveries.some(({ recipientIds }) => recipientIds.length >= LARGE_GROUP_SIZE)) {
+          await setTimeout(LARGE_GROUP_BATCH_DELAY_MS);
+        }
       }
     } finally {
       queuesByPartition.delete(partition);
     }
   }
 
-  async function writeBatch(batch: PendingSend[]): Promise<void> {
+  async function writeBatch(batch: PendingSend[]): Promise<Delivery[]> {
     const uniqueSends = uniqBy(batch, (send) => send.newMessage.id);
     const sendsById = new Map(uniqueSends.map((send) => [send.newMessage.id, send]));
     const undecidedSends = new Set(batch);
 
-    for (const delivery of await insertBatch(uniqueSends)) {
+    const deliveries = await insertBatch(uniqueSends);
+    for (const delivery of deliveries) {
       const deviceIds: string[] = [];
       for (const message of delivery.messages) {
         const send = sendsById.get(message.id);
@@ -67,12 +77,14 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
           deviceIds.push(send.deviceId);
         }
       }
-      publishDelivery(context, delivery, uniq(deviceIds).length === 1 ? deviceIds[0] : undefined);
+      delivery.excludedDeviceId = uniq(deviceIds).length === 1 ? deviceIds[0] : undefined;
     }
+    publishDeliveries(context, deliveries);
 
     for (const send of undecidedSends) {
       send.resolve(writeSingleMessage(context, send.newMessage));
     }
+    return deliveries;
   }
 
   async function insertBatch(sends: PendingSend[]): Promise<Delivery[]> {

@@ -4,7 +4,7 @@ import { requireRow } from '../../database/requireRow';
 import type { BaseContext } from '../context';
 import { findStoredMessage, type StoredMessage } from './findStoredMessage';
 import { insertMessage, type NewMessage } from './insertMessages';
-import { publishDelivery } from './publishDelivery';
+import { publishDeliveries } from './publishDeliveries';
 import { assertCanSend } from '../conversations/conversationAccess';
 import { lockConversation } from '../conversations/lockConversation';
 
@@ -24,7 +24,7 @@ export async function writeSingleMessage(context: BaseContext, newMessage: NewMe
   if (outcome.duplicate) {
     return acknowledgeDuplicate(context, newMessage, outcome.duplicate);
   }
-  publishDelivery(context, outcome.delivery);
+  publishDeliveries(context, [outcome.delivery]);
   return { id, message: requireRow(outcome.delivery.messages) };
 }
 

@@ -8,7 +8,7 @@ import type { ServerDependencies } from '../context';
 import { logUnexpectedError } from '../logUnexpectedError';
 import { buildMessagePushes } from './buildMessagePushes';
 import { loadPushAudience } from './loadPushAudience';
-import type { Delivery } from '../messages/insertMessages';
+import type { Delivery } from '../../adapters/eventPublisher';
 
 const BATCH_INTERVAL_MS = 200;
 const PUSH_SLICE_SIZE = 1000;
