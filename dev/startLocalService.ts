@@ -40,3 +40,7 @@ export async function startLocalService(
     },
   };
 }
+
+export function startRedis(port: number): Promise<LocalService> {
+  return startLocalService('redis-server', ['--bind', '127.0.0.1', '--port', String(port), '--save', ''], port);
+}

@@ -1,13 +1,9 @@
 import { startProductionServer } from '@tern/dev/server/startProductionServer';
 import { startTestServer } from '@tern/dev/server/startTestServer';
 import { TestClient } from '@tern/dev/server/testing/TestClient';
-import { findFreePort, startLocalService } from '@tern/dev/startLocalService';
+import { findFreePort, startRedis } from '@tern/dev/startLocalService';
 import { startTcpProxy } from '@tern/dev/startTcpProxy';
 import { afterAll } from 'vitest';
-
-function startRedis(port: number) {
-  return startLocalService('redis-server', ['--bind', '127.0.0.1', '--port', String(port), '--save', ''], port);
-}
 
 /**
  * Starts two production processes with a Redis of their own, and PostgreSQL behind a proxy, for the Vitest file.
