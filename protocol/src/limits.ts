@@ -13,6 +13,8 @@ export const FRIEND_REQUEST_LIFETIME_MS = 7 * 24 * 60 * 60_000;
 
 export const MESSAGE_MAX_LENGTH = 10_000;
 export const PAYLOAD_MAX_BYTES = 256 * 1024;
+/** Events of one socket that have no acknowledgement yet. */
+export const MAX_PENDING_EVENT_COUNT = 1000;
 export const ACK_TIMEOUT_MS = 15_000;
 
 export const INITIAL_MESSAGE_COUNT = 200;

@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import type {
-  Account,
-  Acknowledgement,
-  CatchUpResponse,
-  ClientEventName,
-  ClientEvents,
-  Conversation,
-  ConversationList,
-  Message,
-  SendAck,
-  ServerEventName,
-  ServerEvents,
-  SessionGrant,
-  SyncVersions,
+import {
+  MAX_PENDING_EVENT_COUNT,
+  type Account,
+  type Acknowledgement,
+  type CatchUpResponse,
+  type ClientEventName,
+  type ClientEvents,
+  type Conversation,
+  type ConversationList,
+  type Message,
+  type SendAck,
+  type ServerEventName,
+  type ServerEvents,
+  type SessionGrant,
+  type SyncVersions,
 } from '@tern/protocol';
+import { chunk, range } from 'es-toolkit';
 import { io, type Socket } from 'socket.io-client';
 
 import { requireSuccess, sendRequest, type TestResponse } from './sendRequest';
@@ -104,10 +106,13 @@ export class TestClient {
   }
 
   /** Sends "Message 1" to "Message <count>", in order. */
-  sendNumberedTexts(conversationId: string, count: number): Promise<Message[]> {
-    return Promise.all(
-      Array.from({ length: count }, (_value, index) => this.sendText(conversationId, `Message ${index + 1}`)),
-    );
+  async sendNumberedTexts(conversationId: string, count: number): Promise<Message[]> {
+    const bodies = range(count).map((index) => `Message ${index + 1}`);
+    const messages: Message[] = [];
+    for (const concurrentBodies of chunk(bodies, MAX_PENDING_EVENT_COUNT)) {
+      messages.push(...(await Promise.all(concurrentBodies.map((body) => this.sendText(conversationId, body)))));
+    }
+    return messages;
   }
 
   catchUp(conversationId: string, versions: SyncVersions | null = null): Promise<CatchUpResponse> {

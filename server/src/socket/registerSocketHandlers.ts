@@ -19,7 +19,7 @@ export function registerSocketHandlers(context: ServiceContext, io: SocketServer
   io.use((socket, next) => {
     authenticateSocket(socket).then(
       (caller) => {
-        socket.data = { caller, callMutex: new Mutex(), presenceMutex: new Mutex() };
+        socket.data = { caller, pendingEventCount: 0, callMutex: new Mutex(), presenceMutex: new Mutex() };
         next();
       },
       (error: unknown) => {

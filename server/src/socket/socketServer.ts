@@ -8,6 +8,7 @@ import type { Caller, ServiceContext } from '../services/context';
 
 interface SocketData {
   caller: Caller;
+  pendingEventCount: number;
   callMutex: Mutex;
   presenceMutex: Mutex;
 }
