@@ -1,6 +1,9 @@
+import { once } from 'node:events';
+
 import { createDirectConversation } from '@tern/dev/server/testing/fixtures';
 import { sendRequest } from '@tern/dev/server/testing/sendRequest';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
 
 import { moveClient, startCluster } from './startCluster';
 
@@ -15,6 +18,26 @@ it('exits with code 0 on SIGTERM while a device is connected', async () => {
   await moveClient((await createDirectConversation(cluster.setupServer)).sender, cluster.firstUrl);
 
   expect(await cluster.restartFirstProcess('SIGTERM')).toBe(0);
+});
+
+it('exits with code 0 on SIGTERM while a device has stopped answering', async () => {
+  const rawSocket = new WebSocket(`${cluster.firstUrl}/socket.io/?EIO=4&transport=websocket`);
+  onTestFinished(() => rawSocket.terminate());
+  await once(rawSocket, 'message');
+  rawSocket.pause();
+
+  expect(await cluster.restartFirstProcess('SIGTERM')).toBe(0);
+});
+
+it('stores a message whose conversation is locked by a process that never commits', async () => {
+  const { sender, conversationId } = await createDirectConversation(cluster.setupServer);
+  const client = await moveClient(sender, cluster.firstUrl);
+  const idleConnection = await cluster.setupServer.context.database.$client.connect();
+  onTestFinished(() => idleConnection.release(true));
+  await idleConnection.query('begin');
+  await idleConnection.query('select from conversations where id = $1 for update', [conversationId]);
+
+  expect(await client.sendText(conversationId, 'hello')).toMatchObject({ seq: 1 });
 });
 
 it('is ready with a database', async () => {

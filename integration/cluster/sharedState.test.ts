@@ -1,6 +1,6 @@
 import { createDirectConversation, createUser } from '@tern/dev/server/testing/fixtures';
 import { sendRequest } from '@tern/dev/server/testing/sendRequest';
-import { range } from 'es-toolkit';
+import { range, withTimeout } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { moveClient, startCluster } from './startCluster';
@@ -65,4 +65,17 @@ it('closes the socket of a device that was signed out while Redis was down', asy
   await cluster.runWithoutRedis(() => sendRequest(cluster.secondUrl, 'DELETE /session', { token: sender.grant.token }));
 
   await expect.poll(() => sender.socket.connected).toBe(false);
+});
+
+it('delivers to another process again after Redis restarts', async () => {
+  await cluster.runWithoutRedis(() => Promise.resolve());
+
+  // Each process closes its sockets when it reconnects to Redis, so an attempt may lose its clients.
+  await expect
+    .poll(async () => {
+      const { sender, recipient, conversationId } = await createSplitConversation();
+      await withTimeout(() => sender.sendText(conversationId, 'hello'), 1000);
+      return withTimeout(() => recipient.getEvents('messages:changed'), 1000);
+    })
+    .toMatchObject([[{ body: 'hello' }]]);
 });

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 
 import { createMetrics } from './adapters/metrics';
 import { createRateLimiter } from './adapters/rateLimiter';
@@ -77,10 +78,10 @@ export function createServer(dependencies: ServerDependencies): TernServer {
       clearInterval(workerTimer);
       clearInterval(callSweepTimer);
       metricsServer?.close();
+      // `io.close` waits for every request, and for 30 seconds on a device that has stopped answering.
+      await Promise.race([io.close(), setTimeout(DRAIN_TIMEOUT_MS, null, { ref: false })]);
       // A transfer that is cut here resumes on another process.
-      const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
-      await io.close();
-      clearTimeout(drainTimer);
+      httpServer.closeAllConnections();
       await context.backgroundTasks.waitUntilIdle();
     },
   };

@@ -9,6 +9,7 @@ import type { Config } from '../config';
 
 const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const DEADLOCK_ERROR_CODE = '40P01';
 const DEADLOCK_RETRY_COUNT = 2;
 
@@ -38,6 +39,8 @@ export function connectDatabase(config: Config, logger: Logger): DatabasePool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // Frees the row locks of a process that has frozen or lost its network, on which other processes' sends wait.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: PLANNER_OPTIONS.join(' '),
   });
 
