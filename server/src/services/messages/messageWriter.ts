@@ -10,6 +10,7 @@ import { publishDeliveries } from './publishDeliveries';
 import { writeSingleMessage } from './writeSingleMessage';
 import type { Delivery } from '../../adapters/eventPublisher';
 
+// One batch is in PostgreSQL while another is published. More partitions only make the batches smaller.
 const PARTITION_COUNT = 2;
 const MAX_BATCH_SIZE = 100;
 const LARGE_GROUP_SIZE = 100;
@@ -25,6 +26,13 @@ interface PendingSend {
   newMessage: NewMessage;
   deviceId: string;
   resolve: (ack: SendAck | Promise<SendAck>) => void;
+}
+
+function isBusyLargeGroup({ messages, recipientIds }: Delivery, queue: PendingSend[]): boolean {
+  return (
+    recipientIds.length >= LARGE_GROUP_SIZE &&
+    (messages.length > 1 || queue.some(({ newMessage }) => newMessage.conversationId === messages[0]?.conversationId))
+  );
 }
 
 /** Group commit: sends queue by conversation in a few partitions, and each partition writes one batch at a time. */
@@ -48,11 +56,9 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
       // Sends that arrived in the same turn of the event loop join the first batch.
       await setImmediate();
       while (queue.length > 0) {
-        const batch = queue.splice(0, MAX_BATCH_SIZE);
-        const deliveries = await writeBatch(batch);
-        const hasConcurrentSends = batch.length + queue.length > 1;
+        const deliveries = await writeBatch(queue.splice(0, MAX_BATCH_SIZE));
         // A batch of any size costs one socket write for each member, so a busy group gains from larger batches.
-        if (hasConcurrentSends && deliveries.some(({ recipientIds }) => recipientIds.length >= LARGE_GROUP_SIZE)) {
+        if (queue.length < MAX_BATCH_SIZE && deliveries.some((delivery) => isBusyLargeGroup(delivery, queue))) {
           await setTimeout(LARGE_GROUP_BATCH_DELAY_MS);
         }
       }
@@ -66,21 +72,21 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
     const sendsById = new Map(uniqueSends.map((send) => [send.newMessage.id, send]));
     const undecidedSends = new Set(batch);
 
-    const deliveries = await insertBatch(uniqueSends);
-    for (const delivery of deliveries) {
-      const deviceIds: string[] = [];
-      for (const message of delivery.messages) {
-        const send = sendsById.get(message.id);
-        if (send) {
-          send.resolve({ id: message.id, message });
-          undecidedSends.delete(send);
-          deviceIds.push(send.deviceId);
-        }
-      }
-      delivery.excludedDeviceId = uniq(deviceIds).length === 1 ? deviceIds[0] : undefined;
+    function excludeOnlySendingDevice(delivery: Delivery): Delivery {
+      const deviceIds = uniq(delivery.messages.map(({ id }) => sendsById.get(id)?.deviceId));
+      return { ...delivery, excludedDeviceId: deviceIds.length === 1 ? deviceIds[0] : undefined };
     }
-    publishDeliveries(context, deliveries);
 
+    const deliveries = await insertBatch(uniqueSends);
+    publishDeliveries(context, deliveries.map(excludeOnlySendingDevice));
+
+    for (const message of deliveries.flatMap(({ messages }) => messages)) {
+      const send = sendsById.get(message.id);
+      if (send) {
+        send.resolve({ id: message.id, message });
+        undecidedSends.delete(send);
+      }
+    }
     for (const send of undecidedSends) {
       send.resolve(writeSingleMessage(context, send.newMessage));
     }
