@@ -11,6 +11,7 @@ import { BarBackground } from '@/components/ui/BarBackground';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { RecordButton } from '@/components/voice/RecordButton';
 import { useConversationView } from '@/hooks/conversation/conversationView';
 import { useComposer } from '@/hooks/conversation/useComposer';
@@ -89,6 +90,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           )}
         </View>
       )}
+      <UnsavedChangesGuard hasChanges={composer.hasUnsavedEdit} />
     </>
   );
 }

@@ -25,6 +25,8 @@ import { useTakeReply } from './useReply';
 export interface ComposerState extends ComposerInput {
   isTooLong: boolean;
   canSend: boolean;
+  /** Unlike a draft, an edit is not stored when the screen closes. */
+  hasUnsavedEdit: boolean;
   /** Takes what the field reports. */
   changeText: (text: string) => void;
   changeSelection: (selection: TextRange) => void;
@@ -45,6 +47,7 @@ export function useComposer(conversationId: string): ComposerState {
   const editedMessage = useConversationView((view) => view.editedMessage);
   const body = normalizeText(serializeComposerInput(input));
   const isTooLong = !isWithinLength(body, MESSAGE_MAX_LENGTH);
+  const hasUnsavedEdit = editedMessage !== null && body !== editedMessage.body;
 
   function setInput(changedInput: ComposerInput, isSelectionControlled = false): void {
     viewStore.setState({ input: changedInput, isSelectionControlled });
@@ -75,7 +78,7 @@ export function useComposer(conversationId: string): ComposerState {
 
   function saveEdit(message: Message): void {
     endEditing();
-    if (body !== message.body) {
+    if (hasUnsavedEdit) {
       session.messageActions.editMessage(message, body).catch((error: Error) => {
         viewStore.setState({ editedMessage: message, input });
         showError(error);
@@ -87,6 +90,7 @@ export function useComposer(conversationId: string): ComposerState {
     ...input,
     isTooLong,
     canSend: body !== '' && !isTooLong,
+    hasUnsavedEdit,
     changeText: (text) => setInput(applyTypedText(viewStore.getState().input, text)),
     changeSelection: (selection) =>
       viewStore.setState((view) => ({ input: { ...view.input, selection }, isSelectionControlled: false })),

@@ -49,14 +49,43 @@ it('copies the text without markup', async () => {
   expect(copyText).toHaveBeenCalledWith('Box 20*30*15\nuser_id_list');
 });
 
-it('keeps the typed text when an edit fails', async () => {
-  await openMenu({ body: 'at eight' });
-  fireEvent.press(screen.getByText('Edit'));
-  fireEvent.changeText(await screen.findByDisplayValue('at eight'), 'at nine');
-  phone.setOnline(false);
+describe('editing a message', () => {
+  beforeEach(async () => {
+    await openMenu({ body: 'at eight' });
+    fireEvent.press(screen.getByText('Edit'));
+    await screen.findByDisplayValue('at eight');
+  });
 
-  fireEvent.press(screen.getByLabelText('Save changes'));
+  it('keeps the typed text when the edit fails', async () => {
+    fireEvent.changeText(screen.getByLabelText('Message'), 'at nine');
+    phone.setOnline(false);
 
-  await screen.findByText(/No connection/);
-  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('at nine'));
+    fireEvent.press(screen.getByLabelText('Save changes'));
+
+    await screen.findByText(/No connection/);
+    await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('at nine'));
+  });
+
+  it('asks before Back discards a changed text', async () => {
+    fireEvent.changeText(screen.getByLabelText('Message'), 'at nine');
+
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('closes the chat on Discard', async () => {
+    fireEvent.changeText(screen.getByLabelText('Message'), 'at nine');
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    fireEvent.press(await screen.findByText('Discard'));
+
+    await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+  });
+
+  it('closes the chat on Back while the text is unchanged', async () => {
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+  });
 });
