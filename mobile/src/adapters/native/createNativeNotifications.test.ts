@@ -29,7 +29,7 @@ it.each([
   { trigger: null, shouldShowBanner: true },
 ])('sets shouldShowBanner to $shouldShowBanner for the trigger $trigger', async ({ trigger, shouldShowBanner }) => {
   createNativeNotifications();
-  const [handler] = library.setNotificationHandler.mock.calls[0];
+  const handler = library.setNotificationHandler.mock.calls[0]?.[0];
 
   expect(await handler?.handleNotification(buildNotification(trigger))).toMatchObject({ shouldShowBanner });
 });

@@ -22,7 +22,7 @@ it.each([
 });
 
 it('disables the reachability requests to a third party', () => {
-  const [[{ reachabilityShouldRun }]] = jest.mocked(configure).mock.calls;
+  const configuration = jest.mocked(configure).mock.calls[0]?.[0];
 
-  expect(reachabilityShouldRun?.()).toBe(false);
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });

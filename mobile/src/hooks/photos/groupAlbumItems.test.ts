@@ -28,7 +28,7 @@ function buildPhotoItem(fields: Partial<Message> = {}): MessageItem {
 it('merges the photos of an album under the key of the first', () => {
   const items = [buildPhotoItem(), buildPhotoItem({ body: 'Caption' })];
 
-  expect(groupAlbumItems(items)).toMatchObject([{ key: items[0].key, message: { body: 'Caption' }, album: items }]);
+  expect(groupAlbumItems(items)).toMatchObject([{ key: items[0]?.key, message: { body: 'Caption' }, album: items }]);
 });
 
 it.each([
