@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,8 @@ export function MeScreen(): ReactNode {
   const { data: account } = useAccount();
   const { data: devices } = useDevices();
   const openSavedMessages = useOpenSavedMessages();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen
@@ -34,7 +37,7 @@ export function MeScreen(): ReactNode {
         </View>
       }
     >
-      <ScrollView contentContainerClassName="pb-4">
+      <ScrollView ref={scrollRef} contentContainerClassName="pb-4">
         {account && <ProfileCard account={account} />}
         <Card>
           <CardRow
