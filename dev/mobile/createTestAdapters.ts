@@ -23,6 +23,8 @@ export interface TestAdapters extends DeviceAdapters {
   setForeground: (isForeground: boolean) => void;
   notifyConnectivityChange: () => void;
   receiveUrl: (url: string) => void;
+  /** Overwrites the database file with bytes that SQLite cannot read. */
+  corruptDatabase: () => Promise<void>;
   notifications: FakeNotifications;
   calls: FakeCalls;
   files: FakeFiles;
@@ -51,6 +53,7 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
   const openedUrls: string[] = [];
   const reportedErrors: unknown[] = [];
   const files = createFakeFiles();
+  const databaseFile = createMemoryDatabaseFile();
   let isForeground = true;
 
   return {
@@ -65,7 +68,7 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
       },
     },
     secureStorage: createMemorySecureStorage(),
-    sqlite: createSqlJsSqlite(initSqlJs(), createMemoryDatabaseFile()),
+    sqlite: createSqlJsSqlite(initSqlJs(), databaseFile),
     appState: { isForeground: () => isForeground, subscribe: appStateListeners.subscribe },
     connectivity: { subscribe: connectivityListeners.subscribe },
     crypto: { createUuid: randomUUID, computeSha256: async (text) => hash('sha256', text) },
@@ -94,6 +97,7 @@ export function createTestAdapters(overrides: Partial<DeviceAdapters> = {}): Tes
     },
     notifyConnectivityChange: connectivityListeners.notifyListeners,
     receiveUrl: urlListeners.notifyListeners,
+    corruptDatabase: () => databaseFile.writeBytes(() => new Uint8Array(4096).fill(1)),
     calls: createFakeCalls(),
     notifications: createFakeNotifications(),
     files,

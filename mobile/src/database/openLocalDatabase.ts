@@ -43,9 +43,11 @@ export async function openLocalDatabase(sqlite: Sqlite, migrations = MIGRATIONS)
 /** False on a new installation. */
 export async function hasLocalDatabase(sqlite: Sqlite): Promise<boolean> {
   const connection = await sqlite.openDatabase();
-  const version = await getSchemaVersion(connection);
-  await connection.close();
-  return version > 0;
+  try {
+    return (await getSchemaVersion(connection)) > 0;
+  } finally {
+    await connection.close();
+  }
 }
 
 async function runMigrations(connection: SqliteConnection, migrations: string[]): Promise<void> {

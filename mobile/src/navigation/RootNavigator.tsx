@@ -2,21 +2,19 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CallLayer } from '@/components/calls/CallLayer';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { useAppServices } from '@/context/AppContext';
 import { SessionContext } from '@/context/SessionContext';
 import { useLayoutDirection } from '@/i18n/LanguageContext';
+import { RestoreFailedScreen } from '@/screens/auth/RestoreFailedScreen';
 import { useTheme } from '@/theme/theme';
 
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
 export function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const direction = useLayoutDirection();
   const { adapters, sessionManager, signedOutQueryClient } = useAppServices();
@@ -32,7 +30,7 @@ export function RootNavigator(): ReactNode {
     return null;
   }
   if (state.status === 'restoreFailed') {
-    return <ErrorState description={t('errors.storage')} onRetry={() => void sessionManager.restoreSession()} />;
+    return <RestoreFailedScreen />;
   }
 
   const session = state.status === 'signedIn' ? state.session : null;

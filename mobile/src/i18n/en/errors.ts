@@ -2,6 +2,14 @@ export const errors = {
   network: 'No connection. Check your internet and try again.',
   unknown: 'Something went wrong. Please try again.',
   storage: 'Tern couldn’t open its data on this phone. Free up some space and try again.',
+  reset: {
+    hint: 'Still not working?',
+    action: 'Reset Tern’s data',
+    title: 'Reset Tern’s data?',
+    description:
+      'Unsent messages, drafts and files received from your other devices will be deleted from this phone. Your chats will download again.',
+    confirm: 'Reset',
+  },
   waitSeconds_one: 'Too many attempts. Try again in {{count}} second.',
   waitSeconds_other: 'Too many attempts. Try again in {{count}} seconds.',
   waitMinutes_one: 'Too many attempts. Try again in {{count}} minute.',

@@ -2,6 +2,14 @@ export const errors = {
   network: 'No hay conexión. Revisa tu internet e inténtalo de nuevo.',
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
   storage: 'Tern no pudo abrir sus datos en este teléfono. Libera espacio e inténtalo de nuevo.',
+  reset: {
+    hint: '¿Sigue sin funcionar?',
+    action: 'Restablecer los datos de Tern',
+    title: '¿Restablecer los datos de Tern?',
+    description:
+      'Se eliminarán de este teléfono los mensajes sin enviar, los borradores y los archivos recibidos de tus otros dispositivos. Tus chats se descargarán de nuevo.',
+    confirm: 'Restablecer',
+  },
   waitSeconds_one: 'Demasiados intentos. Vuelve a intentarlo en {{count}} segundo.',
   waitSeconds_many: 'Demasiados intentos. Vuelve a intentarlo en {{count}} de segundos.',
   waitSeconds_other: 'Demasiados intentos. Vuelve a intentarlo en {{count}} segundos.',

@@ -2,6 +2,14 @@ export const errors = {
   network: 'Không có kết nối. Hãy kiểm tra mạng rồi thử lại.',
   unknown: 'Đã xảy ra lỗi. Vui lòng thử lại.',
   storage: 'Tern không mở được dữ liệu trên điện thoại này. Hãy giải phóng dung lượng rồi thử lại.',
+  reset: {
+    hint: 'Vẫn không được?',
+    action: 'Đặt lại dữ liệu của Tern',
+    title: 'Đặt lại dữ liệu của Tern?',
+    description:
+      'Tin nhắn chưa gửi, bản nháp và tệp nhận từ các thiết bị khác của bạn sẽ bị xóa khỏi điện thoại này. Các đoạn chat sẽ được tải lại.',
+    confirm: 'Đặt lại',
+  },
   waitSeconds_other: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{count}} giây.',
   waitMinutes_other: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{count}} phút.',
   waitHours_other: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{count}} giờ.',

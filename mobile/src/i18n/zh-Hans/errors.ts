@@ -2,6 +2,13 @@ export const errors = {
   network: '网络未连接，请检查网络后重试。',
   unknown: '出了点问题，请重试。',
   storage: 'Tern 无法打开本机上的数据，请清理存储空间后重试。',
+  reset: {
+    hint: '仍然无法打开？',
+    action: '重置 Tern 的数据',
+    title: '重置 Tern 的数据？',
+    description: '未发送的消息、草稿以及从你的其他设备收到的文件将从本机删除。聊天记录会重新下载。',
+    confirm: '重置',
+  },
   waitSeconds_other: '尝试次数过多，请在 {{count}} 秒后重试。',
   waitMinutes_other: '尝试次数过多，请在 {{count}} 分钟后重试。',
   waitHours_other: '尝试次数过多，请在 {{count}} 小时后重试。',

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
-import { hasLocalDatabase } from '@/database/openLocalDatabase';
+import { hasLocalDatabase, openLocalDatabase } from '@/database/openLocalDatabase';
 
 import { createSession, type Session } from '../createSession';
 import { addPendingRevocation, sendPendingRevocations } from './pendingRevocations';
@@ -22,6 +22,8 @@ export type SessionState =
 export interface SessionManager {
   store: StoreApi<SessionState>;
   restoreSession: () => Promise<void>;
+  /** After a failed restore, deletes the database and the files, and restores the session with an empty cache. */
+  resetLocalData: () => Promise<void>;
   startSession: (grant: SessionGrant, isNewAccount?: boolean) => Promise<void>;
   /** Wipes the phone's data at once, and revokes the token when the server is reachable. */
   signOut: () => Promise<void>;
@@ -54,14 +56,18 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
     }
   }
 
+  async function deleteFilesAndDatabase(): Promise<void> {
+    await adapters.files.deleteAllFiles();
+    await adapters.clearImageCache();
+    await adapters.notifications.clearNotifications();
+    // Deleted last: its presence makes the next start repeat a wipe that was interrupted.
+    await sqlite.deleteDatabase();
+  }
+
   async function deleteLocalData(): Promise<void> {
     await secureStorage.deleteItem(CREDENTIALS_KEY);
     if (await hasLocalDatabase(sqlite)) {
-      await adapters.files.deleteAllFiles();
-      await adapters.clearImageCache();
-      await adapters.notifications.clearNotifications();
-      // Deleted last: its presence makes the next start repeat a wipe that was interrupted.
-      await sqlite.deleteDatabase();
+      await deleteFilesAndDatabase();
     }
   }
 
@@ -117,6 +123,16 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
     }
   }
 
+  async function resetLocalData(): Promise<void> {
+    if (store.getState().status === 'restoreFailed') {
+      await deleteFilesAndDatabase();
+      // Without a database, `restoreSession` would discard the credentials.
+      const emptyDatabase = await openLocalDatabase(sqlite);
+      await emptyDatabase.close();
+      await restoreSession();
+    }
+  }
+
   async function startSession({ token, deviceId, account }: SessionGrant, isNewAccount: boolean): Promise<void> {
     const credentials: StoredCredentials = { token, deviceId, userId: account.id };
     // Two sign-ins can overlap, as when a QR code is approved during a password request.
@@ -135,6 +151,7 @@ export function createSessionManager(adapters: DeviceAdapters, apiUrl: string): 
   return {
     store,
     restoreSession: () => transitions.add(restoreSession),
+    resetLocalData: () => transitions.add(resetLocalData),
     startSession: (grant, isNewAccount = false) => transitions.add(() => startSession(grant, isNewAccount)),
     signOut: () => transitions.add(signOut),
     closeSession: () => transitions.add(() => disposeSession('restoring')),
