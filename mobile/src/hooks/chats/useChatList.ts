@@ -1,5 +1,4 @@
 import type { Conversation } from '@tern/protocol';
-import { keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useSession } from '@/context/SessionContext';
@@ -17,11 +16,12 @@ interface ChatList {
 
 export function useChatList(): ChatList {
   // The selector runs for every keystroke and catch-up, so the sort stays outside it.
-  const conversationsById = useChatState((state) => keyBy(selectVisibleConversations(state), ({ id }) => id));
+  // A catch-up changes the order of the selected array, which the comparison of a Set ignores.
+  const visibleConversations = useChatState((state) => new Set(selectVisibleConversations(state)));
   const outbox = useChatState((state) => state.outbox);
   const conversations = useMemo(
-    () => sortConversations(Object.values(conversationsById), outbox),
-    [conversationsById, outbox],
+    () => sortConversations([...visibleConversations], outbox),
+    [visibleConversations, outbox],
   );
   const hasList = useChatState((state) => state.serverClockOffsetMs !== null);
   const hasListFailed = useChatState((state) => state.hasListFailed);
