@@ -9,7 +9,7 @@ import { groups, type GroupRow } from '../../database/schema/groups';
 import type { ServiceContext } from '../context';
 import { assertCanSend, type MembershipKey } from '../conversations/conversationAccess';
 import { lockConversation } from '../conversations/lockConversation';
-import { insertMessage } from '../messages/insertMessages';
+import { insertMessage, type NewMessage } from '../messages/insertMessages';
 import { publishDeliveries } from '../messages/publishDeliveries';
 
 /** A transaction that holds a group's lock on behalf of one of its members. */
@@ -61,15 +61,14 @@ export async function updateGroupRow({ transaction, group }: GroupChange, values
   await transaction.update(groups).set(values).where(eq(groups.conversationId, group.conversationId));
 }
 
+export function buildNoticeMessage({ conversationId }: GroupRow, actorId: string, notice: GroupNotice): NewMessage {
+  return { id: randomUUID(), conversationId, senderId: actorId, kind: 'system', details: { notice } };
+}
+
 /** Reaches those who are members at the time of the call, which must include the actor. */
 export function insertNotice(
   { transaction, group, actorId, now }: GroupChange,
   notice: GroupNotice,
 ): Promise<Delivery> {
-  const { conversationId } = group;
-  return insertMessage(
-    transaction,
-    { id: randomUUID(), conversationId, senderId: actorId, kind: 'system', details: { notice } },
-    now,
-  );
+  return insertMessage(transaction, buildNoticeMessage(group, actorId, notice), now);
 }

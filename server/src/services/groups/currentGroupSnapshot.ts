@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { memberships } from '../../database/schema/conversations';
 import { groups } from '../../database/schema/groups';
@@ -15,12 +15,7 @@ const earliestMemberIds = sql`array(
   limit ${MAX_PREVIEW_MEMBER_COUNT + 1}
 )`;
 
-/** The group's present state in the form of `memberships.groupSnapshot`. `conversationId` is a column or a literal id. */
-export function buildCurrentSnapshotQuery(conversationId: SQLWrapper | string): SQL {
-  return sql`(
-    select jsonb_build_object(
-      'name', ${groups.name}, 'memberCount', ${groups.memberCount}, 'earliestMemberIds', ${earliestMemberIds}
-    )
-    from ${groups} where ${groups.conversationId} = ${conversationId}
-  )`;
-}
+/** The present state of the query's `groups` row, in the form of `memberships.groupSnapshot`. */
+export const currentGroupSnapshot = sql`jsonb_build_object(
+  'name', ${groups.name}, 'memberCount', ${groups.memberCount}, 'earliestMemberIds', ${earliestMemberIds}
+)`;

@@ -1,9 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { updateGroupRow, type GroupChange } from './changeGroup';
-import { buildCurrentSnapshotQuery } from './currentGroupSnapshot';
+import type { GroupChange } from './changeGroup';
+import { currentGroupSnapshot } from './currentGroupSnapshot';
 import { matchAnyId } from '../../database/columns';
-import { conversations, memberships } from '../../database/schema/conversations';
+import type { Database } from '../../database/connectDatabase';
+import { memberships } from '../../database/schema/conversations';
+import { groups } from '../../database/schema/groups';
 import { matchCurrentMembers } from '../conversations/conversationAccess';
 
 /** The history of `userIds` starts with the next message, also for those who were members before. */
@@ -26,32 +28,36 @@ export async function startMemberships(change: GroupChange, userIds: string[]): 
       group_snapshot = null,
       is_hidden = false
   `);
-  await updateMemberCount(change);
+  await updateMemberCounts(change.transaction, [change.group.conversationId]);
 }
 
-/** The history of `userIds` ends with the latest message, so insert the notice first. */
-export async function endMemberships(change: GroupChange, userIds: string[]): Promise<void> {
-  const { conversationId } = change.group;
-  await change.transaction
-    .update(memberships)
-    .set({
-      historyEndSeq: conversations.lastSeq,
-      lastChangeVersion: conversations.changeVersion,
-      historyVersion: sql`${memberships.historyVersion} + 1`,
-      groupSnapshot: buildCurrentSnapshotQuery(conversationId),
-    })
-    .from(conversations)
-    .where(
-      and(
-        eq(conversations.id, conversationId),
-        matchCurrentMembers(conversationId),
-        matchAnyId(memberships.userId, userIds),
-      ),
-    );
-  await updateMemberCount(change);
+/** The history of `userIds` in each group ends with its latest message, so insert the notices first. */
+export async function endMemberships(
+  transaction: Database,
+  conversationIds: string[],
+  userIds: string[],
+): Promise<void> {
+  // `materialized` builds a snapshot once for each group, instead of once for each member.
+  await transaction.execute(sql`
+    with group_state as materialized (
+      select id, last_seq, change_version, ${currentGroupSnapshot} as snapshot
+      from groups join conversations on id = conversation_id
+      where ${matchAnyId(groups.conversationId, conversationIds)}
+    )
+    update memberships set
+      history_end_seq = group_state.last_seq,
+      last_change_version = group_state.change_version,
+      history_version = history_version + 1,
+      group_snapshot = group_state.snapshot
+    from group_state
+    where ${matchCurrentMembers(sql`group_state.id`)} and ${matchAnyId(memberships.userId, userIds)}
+  `);
+  await updateMemberCounts(transaction, conversationIds);
 }
 
-async function updateMemberCount(change: GroupChange): Promise<void> {
-  const memberCount = await change.transaction.$count(memberships, matchCurrentMembers(change.group.conversationId));
-  await updateGroupRow(change, { memberCount });
+async function updateMemberCounts(transaction: Database, conversationIds: string[]): Promise<void> {
+  await transaction
+    .update(groups)
+    .set({ memberCount: transaction.$count(memberships, matchCurrentMembers(groups.conversationId)) })
+    .where(matchAnyId(groups.conversationId, conversationIds));
 }

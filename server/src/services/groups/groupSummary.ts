@@ -2,7 +2,7 @@ import { getMentionedUserIds, type GroupSummary, type Message } from '@tern/prot
 import { desc, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
-import { buildCurrentSnapshotQuery, MAX_PREVIEW_MEMBER_COUNT } from './currentGroupSnapshot';
+import { currentGroupSnapshot, MAX_PREVIEW_MEMBER_COUNT } from './currentGroupSnapshot';
 import { users } from '../../database/schema/accounts';
 import { conversations, memberships } from '../../database/schema/conversations';
 import { groups } from '../../database/schema/groups';
@@ -59,7 +59,7 @@ export const groupSummaryJson = sql<GroupSummaryRow | null>`case when ${conversa
     'earliestMembers', ${earliestMembers},
     'mentionCandidates', ${mentionCandidates}
   )
-  from ${groups}, coalesce(${memberships.groupSnapshot}, ${buildCurrentSnapshotQuery(conversations.id)}) snapshot
+  from ${groups}, coalesce(${memberships.groupSnapshot}, ${currentGroupSnapshot}) snapshot
   where ${groups.conversationId} = ${conversations.id}
 ) end`;
 

@@ -8,7 +8,7 @@ export async function removeGroupMember(context: ServiceContext, key: Membership
   await changeGroupAsOwner(context, key, async (change) => {
     await requireOtherMember(change, memberId);
     const notice = await insertNotice(change, { type: 'removed', userIds: [memberId] });
-    await endMemberships(change, [memberId]);
+    await endMemberships(change.transaction, [key.conversationId], [memberId]);
     return [notice];
   });
 }
