@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { RECENT_PERIOD_MS } from './findIndexedHits';
+import { PERIOD_MAX_AGES_MS } from './findIndexedHits';
 import { INDEXING_DELAY_MS, indexMessages } from './indexMessages';
 import { searchSegments } from '../../database/schema/search';
 
@@ -80,11 +80,11 @@ describe('with interleaved conversations that are partly indexed', () => {
     const directId = await openDirectConversation(owner, firstMember);
     user = owner;
     // The group gets one segment for every two messages, and a single segment of the direct chat spans them all.
-    // A page of the older half spans several recent periods, and one of the newer half less than one.
+    // A page of the older half spans all periods, and one of the newer half only the first.
     for (const index of range(150)) {
       const isDirect = index % 5 === 0;
       messages.unshift(await user.sendText(isDirect ? directId : groupId, isDirect ? 'Hit' : `Hit ${'x'.repeat(900)}`));
-      server.clock.advanceSeconds(index < 75 ? RECENT_PERIOD_MS / 1000 / 10 : 60);
+      server.clock.advanceSeconds(index < 75 ? PERIOD_MAX_AGES_MS[1] / 1000 / 20 : 60);
     }
     await indexMessages(server.context);
   });
