@@ -13,6 +13,11 @@ export function matchBlock(blockerId: UserId, blockedId: UserId): SQL<boolean> {
   return sql`exists (select from ${blocks} where ${matchBlockRow(blockerId, blockedId)})`;
 }
 
-export function matchBlockEitherWay(firstUserId: UserId, secondUserId: UserId): SQL<boolean> {
-  return sql`(${matchBlock(firstUserId, secondUserId)} or ${matchBlock(secondUserId, firstUserId)})`;
+/** If `userId` is the same for every row, PostgreSQL reads that user's blocks once for the whole query. */
+export function matchBlockEitherWay(userId: UserId, otherUserId: UserId): SQL<boolean> {
+  return sql`(${otherUserId} in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${userId}
+    union all
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${userId}
+  ))`;
 }

@@ -27,7 +27,7 @@ export function matchMomentAudience(viewerId: UserId): SQL<boolean> {
         ${moments.visibility} = 'friends'
         or (${moments.visibility} = 'categories' and ${friendships.categoryId} = any(${moments.categoryIds}))
       )
-    ) and not ${matchBlockEitherWay(moments.authorId, viewerId)}
+    ) and not ${matchBlockEitherWay(viewerId, moments.authorId)}
   )`;
 }
 
