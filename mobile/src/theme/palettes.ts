@@ -11,14 +11,14 @@ export const AVATAR_COLORS = [
 ] as const;
 
 /**
- * The default cover: a sky from top to horizon, a sun, and three ridges from far to near. The top of the sky and the
- * two near ridges lie under white text, and have a contrast of at least 4.5:1 with it.
+ * The default cover: a sky from top to horizon, a sun, and three ridges from far to near. The first two colours of the
+ * sky and the ridges lie under white text, and have a contrast of at least 4.5:1 with it.
  */
 export const COVER_PALETTES = [
-  { sky: ['#4C3699', '#C084FC'], sun: '#FEF3C7', ridges: ['#7C5CC4', '#55409E', '#352A73'] },
-  { sky: ['#BE4238', '#FDBA74'], sun: '#FEF3C7', ridges: ['#C0527A', '#8B3A72', '#532860'] },
-  { sky: ['#216CB3', '#BAE6FD'], sun: '#FFFFFF', ridges: ['#6FA3CC', '#34797B', '#14532D'] },
-  { sky: ['#0F766E', '#BBF7D0'], sun: '#FFFFFF', ridges: ['#5CBFA0', '#1F7A70', '#134E4A'] },
+  { sky: ['#3B2A85', '#7A54CC', '#DDA8FF'], sun: '#FEF3C7', ridges: ['#6045B0', '#483490', '#2F2568'] },
+  { sky: ['#7A2560', '#C8445A', '#FDB070'], sun: '#FEF3C7', ridges: ['#9C3A6A', '#732F66', '#4A2352'] },
+  { sky: ['#153E8A', '#2B72CC', '#9AD8FD'], sun: '#FFFFFF', ridges: ['#245CA8', '#1B4684', '#122F5C'] },
+  { sky: ['#08474F', '#12826F', '#8FE3A8'], sun: '#FEF3C7', ridges: ['#0E6A62', '#0A524F', '#073B3A'] },
 ] as const;
 
 /** Each has a contrast of at least 4.5:1 with an incoming bubble and with the message list's background. */

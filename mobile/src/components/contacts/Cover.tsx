@@ -25,9 +25,10 @@ export function Cover({ user, height }: { user: UserProfile; height: number }): 
       <View className="flex-1" style={{ transform: [{ scaleX }] }}>
         <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.64">
-              <Stop offset="0.52" stopColor={sky[0]} />
-              <Stop offset="1" stopColor={sky[1]} />
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="0.72">
+              <Stop offset="0" stopColor={sky[0]} />
+              <Stop offset="0.45" stopColor={sky[1]} />
+              <Stop offset="1" stopColor={sky[2]} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
