@@ -3,6 +3,9 @@ import { createContext, use } from 'react';
 
 import colors from './colors.json';
 
+/** The value of the `max-w-content` class. */
+export const MAX_CONTENT_WIDTH = 720;
+
 export type ColorScheme = 'light' | 'dark';
 export type ColorName = keyof typeof colors.light | keyof typeof colors.fixed;
 

@@ -1,12 +1,14 @@
 import { without } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { EmojiKeyboard } from 'rn-emoji-keyboard';
 
-import { useTheme, type ColorName } from '@/theme/theme';
+import { MAX_CONTENT_WIDTH, useTheme, type ColorName } from '@/theme/theme';
 
 import { EMOJI_CATEGORIES, EmojiCategoryTabs, type EmojiCategory } from './EmojiCategoryTabs';
+
+const MIN_EMOJI_SIZE = 24;
 
 const KEYBOARD_STYLES = {
   container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
@@ -26,13 +28,17 @@ export function EmojiPicker({ background, onSelect }: EmojiPickerProps): ReactNo
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [category, setCategory] = useState<EmojiCategory>('smileys_emotion');
+  const { width } = useWindowDimensions();
+  // On mount, the library sets its column count to the window's width / (2 * emojiSize), even in a narrower parent.
+  const emojiSize = MIN_EMOJI_SIZE * Math.max(1, width / MAX_CONTENT_WIDTH);
   return (
     <>
       <View className="flex-1 overflow-hidden">
         <EmojiKeyboard
-          key={category}
+          key={`${category}:${width}`}
           disabledCategories={without(EMOJI_CATEGORIES, category)}
           onEmojiSelected={({ emoji }) => onSelect(emoji)}
+          emojiSize={emojiSize}
           categoryPosition="bottom"
           disableSafeArea
           translation={t('messages.emojiCategories', { returnObjects: true })}

@@ -11,7 +11,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/app/useBackButton';
-import { useTheme } from '@/theme/theme';
+import { MAX_CONTENT_WIDTH, useTheme } from '@/theme/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,7 +19,6 @@ import { Text } from './Text';
 // By default the library announces its parts as sliders and buttons, with English labels.
 const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
-const MAX_WIDTH = 720;
 /** The handle, the title and a bottom margin. */
 export const SHEET_FRAME_HEIGHT = 80;
 
@@ -66,7 +65,7 @@ function SheetHandle(): ReactNode {
 export function Sheet({ title, height = '90%', isContentDraggable = true, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const sideMargin = Math.max((useWindowDimensions().width - MAX_WIDTH) / 2, insets.left, insets.right);
+  const sideMargin = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef<BottomSheetModal>(null);
 
