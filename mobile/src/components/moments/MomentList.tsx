@@ -22,6 +22,7 @@ import { EmptyMoments } from './EmptyMoments';
 import { MomentRow } from './MomentRow';
 import { MomentsCover } from './MomentsCover';
 import { MomentsHeaderActions } from './MomentsHeaderActions';
+import { MomentSkeleton } from './MomentSkeleton';
 import { NewMomentsButton } from './NewMomentsButton';
 import { PostingStatus } from './PostingStatus';
 
@@ -86,7 +87,11 @@ export function MomentList({ authorId }: { authorId?: string }): ReactNode {
         }
         ListEmptyComponent={
           <ContentColumn>
-            {query.data ? <EmptyMoments userId={userId} /> : <QueryFallback query={query} />}
+            {query.data ? (
+              <EmptyMoments userId={userId} />
+            ) : (
+              <QueryFallback query={query} skeleton={<MomentSkeleton postCount={3} />} />
+            )}
           </ContentColumn>
         }
         ListFooterComponent={<PagedListFooter query={query} />}

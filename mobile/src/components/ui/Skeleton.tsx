@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { usePulse } from '@/hooks/app/usePulse';
+import { SkeletonFrame } from './SkeletonFrame';
 
 /** The widths of each row's two bars, in percent. */
 const ROW_WIDTHS = [
@@ -23,22 +21,17 @@ const ROW_WIDTHS = [
 
 /** Stands in for a list on its first load. */
 export function Skeleton(): ReactNode {
-  const { t } = useTranslation();
-  const pulse = usePulse(900);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() * 0.45 }));
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="flex-1 overflow-hidden">
-      <Animated.View style={pulseStyle}>
-        {ROW_WIDTHS.map(([titleWidth, subtitleWidth], index) => (
-          <View key={index} className="h-[72px] flex-row items-center gap-3 ps-4">
-            <View className="size-12 rounded-full bg-border" />
-            <View className="flex-1 justify-center gap-4 self-stretch border-b border-border pe-4">
-              <View className="h-3 rounded-full bg-border" style={{ width: `${titleWidth}%` }} />
-              <View className="h-3 rounded-full bg-border" style={{ width: `${subtitleWidth}%` }} />
-            </View>
+    <SkeletonFrame>
+      {ROW_WIDTHS.map(([titleWidth, subtitleWidth], index) => (
+        <View key={index} className="h-[72px] flex-row items-center gap-3 ps-4">
+          <View className="size-12 rounded-full bg-border" />
+          <View className="flex-1 justify-center gap-4 self-stretch border-b border-border pe-4">
+            <View className="h-3 rounded-full bg-border" style={{ width: `${titleWidth}%` }} />
+            <View className="h-3 rounded-full bg-border" style={{ width: `${subtitleWidth}%` }} />
           </View>
-        ))}
-      </Animated.View>
-    </View>
+        </View>
+      ))}
+    </SkeletonFrame>
   );
 }

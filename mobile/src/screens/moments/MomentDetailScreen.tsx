@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MomentSkeleton } from '@/components/moments/MomentSkeleton';
 import { MomentThread } from '@/components/moments/MomentThread';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -22,7 +23,7 @@ export function MomentDetailScreen({ navigation, route }: ScreenProps<'MomentDet
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
       <Screen header={<Header title={t('moments.detail.title')} />} hasBottomInset={!moment}>
         {moment && <MomentThread key={momentId} moment={moment} isCommenting={isCommenting} />}
-        {moment === undefined && <QueryFallback query={query} />}
+        {moment === undefined && <QueryFallback query={query} skeleton={<MomentSkeleton postCount={1} />} />}
         {moment === null && (
           <EmptyState
             icon="hide-image"
