@@ -1,8 +1,16 @@
+import type { Page } from '@playwright/test';
 import { drawLandscape } from '@tern/dev/server/seed/drawLandscape';
 
 import { captureScreen, expect, test } from './fixtures';
+import { applyVariant, BASE_VARIANT } from './variants';
 import { getButton, getField, getVisibleText, openChat, openTab } from '../support/actions';
 import { choosePhotos, denyCamera } from '../support/photos';
+
+async function openSharedMedia(page: Page, title: string): Promise<void> {
+  await openChat(page, title);
+  await getButton(page, 'Chat options').tap();
+  await getButton(page, 'Photos, files and links').tap();
+}
 
 test('photo messages', async ({ openPhone, people }) => {
   const page = await openPhone(people.maya);
@@ -49,13 +57,7 @@ test('photo messages', async ({ openPhone, people }) => {
 
 test('shared media', async ({ openPhone, people }) => {
   const page = await openPhone(people.maya);
-  async function openSharedMedia(title: string) {
-    await openChat(page, title);
-    await getButton(page, 'Chat options').tap();
-    await getButton(page, 'Photos, files and links').tap();
-  }
-
-  await openSharedMedia('Jonas Weber');
+  await openSharedMedia(page, 'Jonas Weber');
   await expect(getButton(page, /^Photo, /)).toHaveCount(6);
   await captureScreen(page, 'shared-photos');
   await openTab(page, 'Files');
@@ -63,11 +65,28 @@ test('shared media', async ({ openPhone, people }) => {
   await captureScreen(page, 'shared-files-empty');
 
   await page.reload();
-  await openSharedMedia('Linh Tran');
+  await page.route(/\/media\?type=photos/, () => undefined);
+  await openSharedMedia(page, 'Linh Tran');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'shared-photos-loading');
   await openTab(page, 'Files');
   await captureScreen(page, 'shared-files');
   await page.context().setOffline(true);
   await openTab(page, 'Links');
   await expect(getVisibleText(page, 'example.org')).toBeVisible();
   await captureScreen(page, 'shared-links-offline');
+});
+
+test('shared photos start at the right edge in Arabic', async ({ openPhone, people }) => {
+  const page = await openPhone(people.maya);
+  await openSharedMedia(page, 'Jonas Weber');
+  const firstPhoto = await getButton(page, /^Photo, /)
+    .first()
+    .elementHandle();
+
+  await applyVariant(page, { ...BASE_VARIANT, language: 'ar' });
+
+  await expect
+    .poll(() => firstPhoto?.evaluate((photo) => photo.getBoundingClientRect().right))
+    .toBe(BASE_VARIANT.viewport.width);
 });

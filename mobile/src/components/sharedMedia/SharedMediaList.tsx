@@ -10,6 +10,8 @@ import { useServerNow } from '@/hooks/app/useTime';
 import { buildSharedMediaRows } from '@/hooks/photos/buildSharedMediaRows';
 import { useSharedMedia } from '@/hooks/photos/useSharedMedia';
 
+import { GridCell } from './GridCell';
+import { GridSkeleton } from './GridSkeleton';
 import { SharedMediaItem } from './SharedMediaItem';
 
 const PHOTO_COLUMN_COUNT = 3;
@@ -29,7 +31,8 @@ export function SharedMediaList({
   const columnCount = type === 'photos' ? PHOTO_COLUMN_COUNT : 1;
 
   if (!rows) {
-    return <QueryFallback query={query} />;
+    const skeleton = type === 'photos' ? <GridSkeleton columnCount={columnCount} /> : undefined;
+    return <QueryFallback query={query} skeleton={skeleton} />;
   }
   if (rows.length === 0) {
     return (
@@ -47,6 +50,7 @@ export function SharedMediaList({
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       numColumns={columnCount}
+      CellRendererComponent={GridCell}
       overrideItemLayout={(layout, row) => {
         layout.span = row.type === 'month' ? columnCount : 1;
       }}
