@@ -8,6 +8,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 22;
 // The gaps take the rest of the width.
 const BAR_WIDTH_PERCENTAGE = 62;
+const INACTIVE_BAR_OPACITY = { light: 0.42, dark: 0.55 };
 
 interface WaveformProps {
   levels: number[];
@@ -17,7 +18,7 @@ interface WaveformProps {
 }
 
 function WaveformBars({ levels, activeBarCount, color = 'link' }: WaveformProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   return (
     <View pointerEvents="none" className="h-6 flex-row items-center justify-between">
       {levels.map((level, index) => (
@@ -28,7 +29,7 @@ function WaveformBars({ levels, activeBarCount, color = 'link' }: WaveformProps)
             width: `${BAR_WIDTH_PERCENTAGE / levels.length}%`,
             height: Math.max(MIN_BAR_HEIGHT, (level / WAVEFORM_MAX_LEVEL) * MAX_BAR_HEIGHT),
             backgroundColor: colors[color],
-            opacity: index < activeBarCount ? 1 : 0.42,
+            opacity: index < activeBarCount ? 1 : INACTIVE_BAR_OPACITY[scheme],
           }}
         />
       ))}
