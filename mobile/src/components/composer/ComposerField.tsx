@@ -18,7 +18,7 @@ export function ComposerField({ ref, composer, onFocus, children }: ComposerFiel
   // A selection that stays controlled during typing fights the keyboard's composing text on Android.
   const isSelectionControlled = useConversationView((view) => view.isSelectionControlled);
   return (
-    <View className="mx-0.5 flex-1 flex-row items-end">
+    <View className="me-1.5 ms-0.5 flex-1 flex-row items-end">
       <View className="absolute inset-x-0 inset-y-0.5 rounded-[20px] bg-input-background" />
       <TextInput
         ref={ref}

@@ -45,7 +45,7 @@ export function CommentRow({ moment, comment, onReply }: CommentRowProps): React
         </View>
         <RichText message={{ kind: 'text', body: comment.text }} variant="callout" selectable />
         {translationState.translation && <TranslatedText translation={translationState.translation} />}
-        <View className="flex-row gap-3">
+        <View className="mt-0.5 flex-row gap-4">
           {!isOwnComment && (
             <InlineAction label={t('moments.comments.reply')} color="text-secondary" onPress={onReply} />
           )}

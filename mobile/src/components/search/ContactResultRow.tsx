@@ -1,6 +1,7 @@
 import type { Contact } from '@tern/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,12 +27,14 @@ export function ContactResultRow({ contact, query }: { contact: Contact; query: 
       // Under a nickname, the real name may be what matched.
       subtitle={nickname ? <HighlightedText text={user.displayName} query={query} /> : categoryName}
       actions={
-        <IconButton
-          icon="info-outline"
-          size={22}
-          label={t('chats.options.viewProfile')}
-          onPress={() => navigation.navigate('Profile', { userId: user.id })}
-        />
+        <View className="-me-2.5">
+          <IconButton
+            icon="info-outline"
+            size={22}
+            label={t('chats.options.viewProfile')}
+            onPress={() => navigation.navigate('Profile', { userId: user.id })}
+          />
+        </View>
       }
       onPress={() => openDirectChat.mutate(user.id)}
     />
