@@ -10,8 +10,8 @@ import { publishDeliveries } from './publishDeliveries';
 import { writeSingleMessage } from './writeSingleMessage';
 import type { Delivery } from '../../adapters/eventPublisher';
 
-// One batch is in PostgreSQL while another is published. More partitions only make the batches smaller.
-const PARTITION_COUNT = 2;
+// Enough to have a batch in PostgreSQL while another is published. More only make the batches smaller.
+const PARTITION_COUNT = 3;
 const MAX_BATCH_SIZE = 100;
 const LARGE_GROUP_SIZE = 100;
 const LARGE_GROUP_BATCH_DELAY_MS = 4;
@@ -72,9 +72,9 @@ export function createMessageWriter(context: BaseContext): MessageWriter {
     const sendsById = new Map(uniqueSends.map((send) => [send.newMessage.id, send]));
     const undecidedSends = new Set(batch);
 
-    function excludeOnlySendingDevice(delivery: Delivery): Delivery {
-      const deviceIds = uniq(delivery.messages.map(({ id }) => sendsById.get(id)?.deviceId));
-      return { ...delivery, excludedDeviceId: deviceIds.length === 1 ? deviceIds[0] : undefined };
+    function excludeOnlySendingDevice({ messages, recipientIds }: Delivery): Delivery {
+      const deviceIds = uniq(messages.map(({ id }) => sendsById.get(id)?.deviceId));
+      return { messages, recipientIds, excludedDeviceId: deviceIds.length === 1 ? deviceIds[0] : undefined };
     }
 
     const deliveries = await insertBatch(uniqueSends);
