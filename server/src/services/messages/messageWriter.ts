@@ -11,7 +11,7 @@ import { writeSingleMessage } from './writeSingleMessage';
 import type { Delivery } from '../../adapters/eventPublisher';
 
 // Enough to have a batch in PostgreSQL while another is published. More only make the batches smaller.
-const PARTITION_COUNT = 3;
+const PARTITION_COUNT = 2;
 const MAX_BATCH_SIZE = 100;
 const LARGE_GROUP_SIZE = 100;
 const LARGE_GROUP_BATCH_DELAY_MS = 4;
